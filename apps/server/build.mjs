@@ -1,0 +1,19 @@
+import { readFileSync } from "node:fs";
+import { build } from "esbuild";
+
+const { dependencies } = JSON.parse(readFileSync("package.json", "utf8"));
+
+await build({
+  entryPoints: ["src/main.ts"],
+  outdir: "dist",
+  bundle: true,
+  platform: "node",
+  target: "node20",
+  format: "esm",
+  sourcemap: true,
+  // The workspace packages are TypeScript source, so they are bundled. The others load from node_modules.
+  external: Object.keys(dependencies).filter(
+    (name) => !name.startsWith("@tidyshift/"),
+  ),
+  logLevel: "info",
+});

@@ -1,0 +1,37 @@
+import { createTransport } from "nodemailer";
+import type { Mailer } from "../ports/mailer";
+
+// Below the app's 10 s request timeout, because a sign-in request waits for its email.
+const SMTP_TIMEOUT_MILLISECONDS = 8000;
+
+export function isLoopbackHost(hostname: string): boolean {
+  return /^(localhost|127(\.\d{1,3}){3}|\[::1\])$/i.test(hostname);
+}
+
+export function createSmtpMailer({
+  smtpUrl,
+  from,
+}: {
+  smtpUrl: string;
+  from: string;
+}): Mailer {
+  const transport = createTransport({
+    url: smtpUrl,
+    // A relay on loopback has no certificate that is valid for its address.
+    ...(isLoopbackHost(new URL(smtpUrl).hostname)
+      ? { ignoreTLS: true }
+      : { requireTLS: true }),
+    dnsTimeout: SMTP_TIMEOUT_MILLISECONDS,
+    connectionTimeout: SMTP_TIMEOUT_MILLISECONDS,
+    greetingTimeout: SMTP_TIMEOUT_MILLISECONDS,
+    socketTimeout: SMTP_TIMEOUT_MILLISECONDS,
+    disableFileAccess: true,
+    disableUrlAccess: true,
+  });
+
+  return {
+    async send({ to, subject, text, html }) {
+      await transport.sendMail({ from, to, subject, text, html });
+    },
+  };
+}

@@ -1,0 +1,66 @@
+import helmet from "@fastify/helmet";
+import rateLimit from "@fastify/rate-limit";
+import {
+  MAX_JSON_BODY_BYTES,
+  MAX_REQUESTS_PER_MINUTE,
+} from "@tidyshift/domain/limits";
+import fastify, { type FastifyBaseLogger, type FastifyInstance } from "fastify";
+import {
+  serializerCompiler,
+  validatorCompiler,
+} from "fastify-type-provider-zod";
+import type { Dependencies } from "./dependencies";
+import { ApiError } from "./http/api-error";
+import { registerAuthentication } from "./http/authentication";
+import { handleError, handleUnknownRoute } from "./http/error-handler";
+import { acceptEmptyJsonBody } from "./http/json-body";
+import { registerOpenApi } from "./http/openapi";
+import { createRequestTransactions } from "./http/request-context";
+import { registerRoutes } from "./routes";
+
+interface AppOptions {
+  /** Comma-separated addresses or CIDR ranges whose X-Forwarded-For header is trusted. */
+  trustedProxies?: string;
+}
+
+export async function createApp(
+  dependencies: Dependencies,
+  options: AppOptions = {},
+): Promise<FastifyInstance> {
+  const loggerInstance: FastifyBaseLogger = dependencies.logger;
+  const app = fastify({
+    loggerInstance,
+    bodyLimit: MAX_JSON_BODY_BYTES,
+    trustProxy: options.trustedProxies ?? false,
+    frameworkErrors: handleError,
+  });
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(handleUnknownRoute);
+  acceptEmptyJsonBody(app);
+  registerAuthentication(app, dependencies);
+
+  // Upgrading requests would break the pages of a server that is reached over plain HTTP.
+  await app.register(helmet, {
+    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+  });
+  await app.register(rateLimit, {
+    max: MAX_REQUESTS_PER_MINUTE,
+    timeWindow: "1 minute",
+    keyGenerator: (request) => request.accessClaims?.userId ?? request.ip,
+    errorResponseBuilder: () =>
+      new ApiError(
+        "rate_limited",
+        `The limit is ${MAX_REQUESTS_PER_MINUTE} requests per minute`,
+      ),
+  });
+  await registerOpenApi(app);
+
+  registerRoutes(app, {
+    ...dependencies,
+    ...createRequestTransactions(dependencies),
+  });
+  return app;
+}

@@ -1,0 +1,41 @@
+import { createAddressGeocoder } from "./adapters/address-geocoder";
+import { createSmtpMailer } from "./adapters/smtp-mailer";
+import { systemClock } from "./adapters/system-clock";
+import { createApp } from "./app";
+import { ConfigError, loadConfig } from "./config";
+import { openDatabase } from "./db/open-database";
+import type { Dependencies } from "./dependencies";
+import { createLogger } from "./logger";
+import { deriveAuthKeys } from "./modules/auth/auth-keys";
+import { startServer } from "./serve";
+
+async function main(): Promise<void> {
+  const config = loadConfig(process.env);
+  const logger = createLogger(config.LOG_LEVEL);
+  const database = await openDatabase(config.DATABASE_URL, logger);
+  const dependencies: Dependencies = {
+    database,
+    logger,
+    authKeys: await deriveAuthKeys(config.AUTH_SECRET),
+    publicUrl: config.PUBLIC_URL.replace(/\/+$/, ""),
+    clock: systemClock,
+    mailer: createSmtpMailer({
+      smtpUrl: config.SMTP_URL,
+      from: config.MAIL_FROM,
+    }),
+    geocoder: createAddressGeocoder(database),
+  };
+
+  const app = await createApp(dependencies, {
+    trustedProxies: config.TRUSTED_PROXIES,
+  });
+  await startServer(app, dependencies, {
+    host: config.HOST,
+    port: config.PORT,
+  });
+}
+
+main().catch((error: unknown) => {
+  console.error(error instanceof ConfigError ? error.message : error);
+  process.exit(1);
+});

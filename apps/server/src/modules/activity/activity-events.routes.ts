@@ -1,0 +1,3 @@
+export function registerActivityEventRoutes(): void {
+  // This module has no routes yet.
+}

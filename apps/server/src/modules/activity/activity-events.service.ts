@@ -1,0 +1,76 @@
+import { isDeepStrictEqual } from "node:util";
+import type {
+  ActivityAction,
+  ActivityDetails,
+  ChangedValue,
+  FieldChange,
+} from "@tidyshift/domain/schemas/activity-details";
+import type { Transaction } from "../../db/database";
+import type { ActorType } from "../../db/schema.generated";
+import type { Actor, CompanyContext } from "../../http/context";
+import type { Recipient } from "../notifications/notification-types";
+import { insertActivityEvent } from "./activity-events.repository";
+
+interface NewActivityEvent {
+  action: ActivityAction;
+  entityId: string;
+  details: ActivityDetails;
+  /** A finance event is visible only with finance access. No other event may contain an amount. */
+  isFinance?: boolean;
+}
+
+function toActorColumns(actor: Actor | null): {
+  actorType: ActorType;
+  actorId?: string;
+} {
+  if (actor === null) {
+    return { actorType: "system" };
+  }
+  return actor.role === "client"
+    ? { actorType: "client", actorId: actor.clientIds[0] }
+    : { actorType: "member", actorId: actor.memberId };
+}
+
+export async function recordActivityEvent(
+  context: CompanyContext,
+  { action, entityId, details, isFinance = false }: NewActivityEvent,
+): Promise<void> {
+  await insertActivityEvent(context.transaction, {
+    ...toActorColumns(context.actor),
+    action,
+    entityId,
+    details,
+    isFinance,
+    at: context.now,
+  });
+}
+
+/** The invitee is the actor: a sign-in has no request context of a company. */
+export async function recordJoinEvent(
+  transaction: Transaction,
+  invitee: Recipient,
+  name: string,
+  now: Date,
+): Promise<void> {
+  const action: ActivityAction = `${invitee.type}.joined`;
+  await insertActivityEvent(transaction, {
+    actorType: invitee.type,
+    actorId: invitee.id,
+    action,
+    entityId: invitee.id,
+    details: { name },
+    isFinance: false,
+    at: now,
+  });
+}
+
+/** Lists the `fields` whose values differ between `before` and `after`. */
+export function listChanges<Field extends string>(
+  before: Record<NoInfer<Field>, ChangedValue>,
+  after: Record<NoInfer<Field>, ChangedValue>,
+  fields: readonly Field[],
+): FieldChange[] {
+  return fields
+    .filter((field) => !isDeepStrictEqual(before[field], after[field]))
+    .map((field) => ({ field, before: before[field], after: after[field] }));
+}

@@ -1,0 +1,3 @@
+export function registerAnalyticsRoutes(): void {
+  // This module has no routes yet.
+}

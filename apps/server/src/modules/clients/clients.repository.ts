@@ -1,0 +1,70 @@
+import type { Page, SearchQuery } from "@tidyshift/domain/schemas/pagination";
+import {
+  sql,
+  type Insertable,
+  type Selectable,
+  type SelectQueryBuilder,
+  type Updateable,
+} from "kysely";
+import type { Transaction } from "../../db/database";
+import { fetchPage, sortByName } from "../../db/pagination";
+import type { Client, DB } from "../../db/schema.generated";
+import { matchSearchText } from "../../db/search";
+
+export interface ClientRow extends Selectable<Client> {
+  /** Unarchived sites only. */
+  siteCount: number;
+}
+
+function selectClients(
+  transaction: Transaction,
+): SelectQueryBuilder<DB, "client", ClientRow> {
+  return transaction
+    .selectFrom("client")
+    .selectAll("client")
+    .select(
+      sql<number>`(SELECT count(*)::integer FROM site WHERE client_id = client.id AND NOT archived)`.as(
+        "siteCount",
+      ),
+    )
+    .where("client.deletedAt", "is", null);
+}
+
+export function findClient(
+  transaction: Transaction,
+  clientId: string,
+): Promise<ClientRow | undefined> {
+  return selectClients(transaction)
+    .where("client.id", "=", clientId)
+    .executeTakeFirst();
+}
+
+export function findClientPage(
+  transaction: Transaction,
+  query: SearchQuery,
+): Promise<Page<ClientRow>> {
+  const matchingClients = selectClients(transaction).where(
+    matchSearchText(["client.sortName", "client.contactEmail"], query.search),
+  );
+  return fetchPage(matchingClients, sortByName("client"), query);
+}
+
+export async function insertClient(
+  transaction: Transaction,
+  client: Insertable<Client>,
+): Promise<void> {
+  await transaction.insertInto("client").values(client).execute();
+}
+
+export function updateClientRow(
+  transaction: Transaction,
+  clientId: string,
+  changes: Updateable<Client>,
+): Promise<Selectable<Client>> {
+  return transaction
+    .updateTable("client")
+    .set(changes)
+    .where("id", "=", clientId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}

@@ -1,0 +1,41 @@
+import {
+  companySchema,
+  createCompanySchema,
+} from "@tidyshift/domain/schemas/companies";
+import {
+  companyParamsSchema,
+  type RouteDependencies,
+  type Router,
+} from "../../http/routing";
+import { toCompany } from "./companies.mapper";
+import { createCompany } from "./companies.service";
+
+export function registerCompanyRoutes(
+  router: Router,
+  { withUser, withCompany }: RouteDependencies,
+): void {
+  router.post(
+    "/companies",
+    {
+      schema: {
+        summary: "Create a company with the signed-in user as its owner",
+        body: createCompanySchema,
+        response: { 200: companySchema },
+      },
+    },
+    (request) =>
+      withUser(request, (context) => createCompany(context, request.body)),
+  );
+
+  router.get(
+    "/companies/:companyId",
+    {
+      schema: {
+        summary: "Get a company",
+        params: companyParamsSchema,
+        response: { 200: companySchema },
+      },
+    },
+    (request) => withCompany(request, (context) => toCompany(context.company)),
+  );
+}

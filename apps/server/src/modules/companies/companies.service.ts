@@ -1,0 +1,72 @@
+import { randomUUID } from "node:crypto";
+import { addSeconds, DAY_SECONDS } from "@tidyshift/domain/rules/instants";
+import { getDefaultFirstName } from "@tidyshift/domain/rules/names";
+import { findTimezoneCountry } from "@tidyshift/domain/rules/regions";
+import type {
+  Company,
+  CreateCompanyInput,
+} from "@tidyshift/domain/schemas/companies";
+import { lockKey } from "../../db/locks";
+import type { UserContext } from "../../http/context";
+import { loadRequestContext } from "../../http/request-context";
+import { recordActivityEvent } from "../activity/activity-events.service";
+import { insertMember } from "../members/members.repository";
+import { toCompany } from "./companies.mapper";
+import { insertCompany } from "./companies.repository";
+import { findCompanyAccess } from "./company-access.repository";
+
+const TRIAL_DAYS = 30;
+
+export async function createCompany(
+  userContext: Omit<UserContext, "sessionId">,
+  input: CreateCompanyInput,
+): Promise<Company> {
+  const { transaction, now, user } = userContext;
+
+  await lockKey(transaction, input.id);
+  const existingAccess = await findCompanyAccess(
+    transaction,
+    input.id,
+    user.id,
+  );
+  if (
+    existingAccess?.actor.role === "owner" &&
+    existingAccess.actor.deactivatedAt === null
+  ) {
+    return toCompany(existingAccess.company);
+  }
+
+  const company = await insertCompany(transaction, {
+    id: input.id,
+    name: input.name,
+    currency: input.currency,
+    timezone: input.timezone,
+    country: findTimezoneCountry(input.timezone) ?? input.deviceCountry,
+    defaultLanguage: input.defaultLanguage,
+    planStatus: "trial",
+    trialEndsAt: addSeconds(now, TRIAL_DAYS * DAY_SECONDS),
+    createdAt: now,
+  });
+  const ownerName = input.ownerName ?? user.email.replace(/@.*$/, "");
+  await insertMember(transaction, {
+    id: randomUUID(),
+    companyId: company.id,
+    authUserId: user.id,
+    name: ownerName,
+    firstName: getDefaultFirstName(ownerName),
+    email: user.email,
+    role: "owner",
+    financeAccess: true,
+    language: user.language,
+    createdAt: now,
+    joinedAt: now,
+  });
+
+  const context = await loadRequestContext(userContext, company.id);
+  await recordActivityEvent(context, {
+    action: "company.created",
+    entityId: company.id,
+    details: { name: company.name },
+  });
+  return toCompany(company);
+}

@@ -1,0 +1,3 @@
+export function registerDamageReportRoutes(): void {
+  // This module has no routes yet.
+}

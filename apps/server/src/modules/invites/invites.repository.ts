@@ -1,0 +1,105 @@
+import type { Language } from "@tidyshift/domain/languages";
+import { sql, type Insertable, type SelectQueryBuilder } from "kysely";
+import type { Database, Transaction } from "../../db/database";
+import type { DB, Invite } from "../../db/schema.generated";
+import type { Recipient } from "../notifications/notification-types";
+
+export interface InviteRow {
+  id: string;
+  companyId: string;
+  companyName: string;
+  memberId: string | null;
+  clientId: string | null;
+  email: string;
+  language: Language;
+}
+
+function selectInvites(
+  database: Database,
+): SelectQueryBuilder<DB, "invite", InviteRow> {
+  return database
+    .selectFrom("invite")
+    .select([
+      "invite.id",
+      "invite.companyId",
+      "invite.memberId",
+      "invite.clientId",
+      "invite.email",
+    ])
+    .select([
+      sql<string>`(SELECT name FROM company WHERE id = invite.company_id)`.as(
+        "companyName",
+      ),
+      sql<Language>`coalesce(
+        (SELECT language FROM member WHERE id = invite.member_id),
+        (SELECT language FROM client WHERE id = invite.client_id)
+      )`.as("language"),
+    ])
+    .where(
+      "invite.companyId",
+      "in",
+      database
+        .selectFrom("company")
+        .select("id")
+        .where("deletedAt", "is", null),
+    );
+}
+
+export function findLiveInvite(
+  database: Database,
+  codeHash: string,
+  now: Date,
+): Promise<InviteRow | undefined> {
+  return selectInvites(database)
+    .where("invite.codeHash", "=", codeHash)
+    .where("invite.expiresAt", ">", now)
+    .executeTakeFirst();
+}
+
+/** Includes expired invites: expiry ends the code, while the address stays invited. */
+export function lockInvitesOfEmail(
+  transaction: Transaction,
+  email: string,
+): Promise<InviteRow[]> {
+  return selectInvites(transaction)
+    .where("invite.email", "=", email)
+    .orderBy("invite.id")
+    .forUpdate()
+    .execute();
+}
+
+export async function insertInvite(
+  transaction: Transaction,
+  invite: Insertable<Invite>,
+): Promise<string> {
+  const { id } = await transaction
+    .insertInto("invite")
+    .values(invite)
+    .returning("id")
+    .executeTakeFirstOrThrow();
+  return id;
+}
+
+export async function deleteInvite(
+  transaction: Transaction,
+  invitee: Recipient,
+): Promise<void> {
+  await transaction
+    .deleteFrom("invite")
+    .where(`${invitee.type}Id`, "=", invitee.id)
+    .execute();
+}
+
+/** Returns false if the invite has been voided. */
+export async function setInviteCodeHash(
+  transaction: Transaction,
+  inviteId: string,
+  codeHash: string,
+): Promise<boolean> {
+  const { numUpdatedRows } = await transaction
+    .updateTable("invite")
+    .set({ codeHash })
+    .where("id", "=", inviteId)
+    .executeTakeFirstOrThrow();
+  return numUpdatedRows > 0;
+}

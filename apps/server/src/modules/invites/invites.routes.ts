@@ -1,0 +1,39 @@
+import { acceptInviteSchema } from "@tidyshift/domain/schemas/auth";
+import { getBrowserLanguage } from "../../http/accept-language";
+import type { RouteDependencies, Router } from "../../http/routing";
+import { hashSecret } from "../auth/auth-keys";
+import { renderInvalidInvitePage, renderInvitePage } from "./invite.page";
+import { findLiveInvite } from "./invites.repository";
+
+export function registerInviteRoutes(
+  router: Router,
+  { database, authKeys, clock }: RouteDependencies,
+): void {
+  // Mail scanners follow links, so this page changes nothing. Only the app's POST redeems the code.
+  router.get(
+    "/invite/:inviteCode",
+    {
+      schema: {
+        summary: "Show the page that opens an invite in the app",
+        params: acceptInviteSchema,
+      },
+    },
+    async (request, reply) => {
+      const { inviteCode } = request.params;
+      const invite = await findLiveInvite(
+        database,
+        hashSecret(authKeys, inviteCode),
+        clock.now(),
+      );
+      void reply
+        .type("text/html; charset=utf-8")
+        .header("cache-control", "no-store");
+      if (invite === undefined) {
+        return reply
+          .status(404)
+          .send(renderInvalidInvitePage(getBrowserLanguage(request)));
+      }
+      return reply.send(renderInvitePage(invite, inviteCode));
+    },
+  );
+}

@@ -1,0 +1,102 @@
+import { randomInt } from "node:crypto";
+import { INVITE_LIFETIME_DAYS } from "@tidyshift/domain/limits";
+import { addSeconds, DAY_SECONDS } from "@tidyshift/domain/rules/instants";
+import {
+  INVITE_CODE_ALPHABET,
+  INVITE_CODE_LENGTH,
+} from "@tidyshift/domain/rules/invite-code";
+import { enterCompanyScope, type Transaction } from "../../db/database";
+import type { CompanyContext, UserContext } from "../../http/context";
+import { recordJoinEvent } from "../activity/activity-events.service";
+import { hashSecret, type AuthKeys } from "../auth/auth-keys";
+import { updateClientRow } from "../clients/clients.repository";
+import { updateMemberRow } from "../members/members.repository";
+import type { Recipient } from "../notifications/notification-types";
+import { queueNotifications } from "../notifications/notification-queue";
+import {
+  deleteInvite,
+  insertInvite,
+  setInviteCodeHash,
+  type InviteRow,
+} from "./invites.repository";
+
+/** Voids the invitee's earlier invite and queues an email with a new code. */
+export async function sendInvite(
+  context: CompanyContext,
+  invitee: Recipient,
+  email: string,
+): Promise<void> {
+  await deleteInvite(context.transaction, invitee);
+  const inviteId = await insertInvite(context.transaction, {
+    [`${invitee.type}Id`]: invitee.id,
+    email,
+    createdAt: context.now,
+    expiresAt: addSeconds(context.now, INVITE_LIFETIME_DAYS * DAY_SECONDS),
+  });
+  await queueNotifications(context, [invitee], {
+    kind: "invite",
+    payload: { inviteId },
+  });
+}
+
+/** Generates the invite's code and stores its hash. Returns null if the invite has been voided. */
+export async function issueInviteCode(
+  transaction: Transaction,
+  authKeys: AuthKeys,
+  inviteId: string,
+): Promise<string | null> {
+  const characters = Array.from(
+    { length: INVITE_CODE_LENGTH },
+    () => INVITE_CODE_ALPHABET[randomInt(INVITE_CODE_ALPHABET.length)],
+  );
+  const inviteCode = characters.join("");
+  const isLive = await setInviteCodeHash(
+    transaction,
+    inviteId,
+    hashSecret(authKeys, inviteCode),
+  );
+  return isLive ? inviteCode : null;
+}
+
+/** Links the user to the invited member or client. The transaction stays in that company's scope afterwards. */
+export async function joinCompany(
+  { transaction, now, user }: Omit<UserContext, "sessionId">,
+  invite: InviteRow,
+): Promise<void> {
+  await enterCompanyScope(transaction, invite.companyId);
+
+  if (invite.memberId !== null) {
+    const member = await updateMemberRow(transaction, invite.memberId, {
+      authUserId: user.id,
+      joinedAt: now,
+      language: user.language,
+    });
+    await completeJoin(
+      transaction,
+      { type: "member", id: member.id },
+      member.name,
+      now,
+    );
+  }
+  if (invite.clientId !== null) {
+    const client = await updateClientRow(transaction, invite.clientId, {
+      portalUserId: user.id,
+    });
+    await completeJoin(
+      transaction,
+      { type: "client", id: client.id },
+      client.name,
+      now,
+    );
+  }
+}
+
+async function completeJoin(
+  transaction: Transaction,
+  invitee: Recipient,
+  name: string,
+  now: Date,
+): Promise<void> {
+  await deleteInvite(transaction, invitee);
+  await recordJoinEvent(transaction, invitee, name, now);
+}

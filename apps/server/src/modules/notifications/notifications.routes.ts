@@ -1,0 +1,3 @@
+export function registerNotificationRoutes(): void {
+  // This module has no routes yet.
+}

@@ -1,0 +1,3 @@
+export function registerPhotoRoutes(): void {
+  // This module has no routes yet.
+}

@@ -1,0 +1,3 @@
+export function registerPortalRoutes(): void {
+  // This module has no routes yet.
+}

@@ -1,0 +1,3 @@
+export function registerProofOfServiceRoutes(): void {
+  // This module has no routes yet.
+}

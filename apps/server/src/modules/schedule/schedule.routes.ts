@@ -1,0 +1,3 @@
+export function registerScheduleRoutes(): void {
+  // This module has no routes yet.
+}

@@ -1,0 +1,3 @@
+export function registerSharedLinkRoutes(): void {
+  // This module has no routes yet.
+}

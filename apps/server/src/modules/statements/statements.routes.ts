@@ -1,0 +1,3 @@
+export function registerStatementRoutes(): void {
+  // This module has no routes yet.
+}

@@ -1,0 +1,104 @@
+import type {
+  Insertable,
+  Selectable,
+  SelectQueryBuilder,
+  Updateable,
+} from "kysely";
+import { isAnyOf } from "../../db/conditions";
+import type { Transaction } from "../../db/database";
+import type { DB, TimeEntry } from "../../db/schema.generated";
+
+export type TimeEntryRow = Selectable<TimeEntry>;
+
+export interface ShiftEntryRow extends TimeEntryRow {
+  firstName: string;
+}
+
+export function findTimeEntry(
+  transaction: Transaction,
+  timeEntryId: string,
+): Promise<TimeEntryRow | undefined> {
+  return transaction
+    .selectFrom("timeEntry")
+    .selectAll()
+    .where("id", "=", timeEntryId)
+    .executeTakeFirst();
+}
+
+function selectMemberEntries(
+  transaction: Transaction,
+  memberId: string,
+): SelectQueryBuilder<DB, "timeEntry", TimeEntryRow> {
+  return transaction
+    .selectFrom("timeEntry")
+    .selectAll()
+    .where("memberId", "=", memberId)
+    .orderBy("clockInAt");
+}
+
+export function listMemberEntriesOfShifts(
+  transaction: Transaction,
+  memberId: string,
+  shiftIds: string[],
+): Promise<TimeEntryRow[]> {
+  return selectMemberEntries(transaction, memberId)
+    .where(isAnyOf("shiftId", shiftIds))
+    .execute();
+}
+
+/** Includes the member's open entry. */
+export function listAcceptedEntriesEndingAfter(
+  transaction: Transaction,
+  memberId: string,
+  instant: Date,
+): Promise<TimeEntryRow[]> {
+  return selectMemberEntries(transaction, memberId)
+    .where("status", "=", "accepted")
+    .where((builder) =>
+      builder.or([
+        builder("clockOutAt", "is", null),
+        builder("clockOutAt", ">", instant),
+      ]),
+    )
+    .execute();
+}
+
+export function listAcceptedShiftEntries(
+  transaction: Transaction,
+  shiftId: string,
+): Promise<ShiftEntryRow[]> {
+  return transaction
+    .selectFrom("timeEntry")
+    .innerJoin("member", "member.id", "timeEntry.memberId")
+    .selectAll("timeEntry")
+    .select("member.firstName")
+    .where("timeEntry.shiftId", "=", shiftId)
+    .where("timeEntry.status", "=", "accepted")
+    .orderBy("timeEntry.clockInAt")
+    .orderBy("member.sortName")
+    .execute();
+}
+
+export function insertTimeEntry(
+  transaction: Transaction,
+  timeEntry: Insertable<TimeEntry>,
+): Promise<TimeEntryRow> {
+  return transaction
+    .insertInto("timeEntry")
+    .values(timeEntry)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export function updateTimeEntryRow(
+  transaction: Transaction,
+  timeEntryId: string,
+  changes: Updateable<TimeEntry>,
+): Promise<TimeEntryRow> {
+  return transaction
+    .updateTable("timeEntry")
+    .set(changes)
+    .where("id", "=", timeEntryId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}

@@ -1,0 +1,3 @@
+export function registerTimeEntryRoutes(): void {
+  // This module has no routes yet.
+}

@@ -1,0 +1,3 @@
+export function registerTimesheetRoutes(): void {
+  // This module has no routes yet.
+}

@@ -1,0 +1,60 @@
+import type { Dependencies } from "./dependencies";
+import { deleteExpiredCredentials } from "./modules/auth/auth.jobs";
+import { deliverDueNotifications } from "./modules/notifications/notifications.jobs";
+
+interface ScheduledJob {
+  run: (dependencies: Dependencies) => Promise<void>;
+  intervalSeconds: number;
+  /** A tick is skipped while this many runs of the job are unfinished. */
+  maxConcurrentRuns: number;
+}
+
+export const SCHEDULED_JOBS: ScheduledJob[] = [
+  {
+    run: deleteExpiredCredentials,
+    intervalSeconds: 3600,
+    maxConcurrentRuns: 1,
+  },
+  // Runs overlap, so that a slow recipient does not delay the notifications queued after it.
+  { run: deliverDueNotifications, intervalSeconds: 1, maxConcurrentRuns: 10 },
+];
+
+/** Resolves once the unfinished runs have ended. */
+type StopFunction = () => Promise<void>;
+
+function startJob(job: ScheduledJob, dependencies: Dependencies): StopFunction {
+  const activeRuns = new Set<Promise<void>>();
+
+  function startRun(): void {
+    if (activeRuns.size >= job.maxConcurrentRuns) {
+      return;
+    }
+    const activeRun = job
+      .run(dependencies)
+      .catch((error: unknown) =>
+        dependencies.logger.error(
+          { err: error, job: job.run.name },
+          "Scheduled job failed",
+        ),
+      )
+      .finally(() => activeRuns.delete(activeRun));
+    activeRuns.add(activeRun);
+  }
+
+  startRun();
+  const timer = setInterval(startRun, job.intervalSeconds * 1000);
+  return async () => {
+    clearInterval(timer);
+    await Promise.all(activeRuns);
+  };
+}
+
+/** Every server process runs every job. The jobs claim their rows in PostgreSQL, so none is handled twice. */
+export function startScheduler(dependencies: Dependencies): StopFunction {
+  const stopFunctions = SCHEDULED_JOBS.map((job) =>
+    startJob(job, dependencies),
+  );
+  return async () => {
+    await Promise.all(stopFunctions.map((stopJob) => stopJob()));
+  };
+}

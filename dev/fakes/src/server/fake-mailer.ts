@@ -1,0 +1,23 @@
+import type { Email, Mailer } from "@tidyshift/server/ports/mailer";
+
+export interface FakeMailer extends Mailer {
+  /** Oldest first. */
+  sentEmails: Email[];
+  /** While false, `send` rejects. */
+  isAvailable: boolean;
+}
+
+export function createFakeMailer(): FakeMailer {
+  const mailer: FakeMailer = {
+    sentEmails: [],
+    isAvailable: true,
+    send(email) {
+      if (!mailer.isAvailable) {
+        return Promise.reject(new Error("FakeMailer.isAvailable is false"));
+      }
+      mailer.sentEmails.push(email);
+      return Promise.resolve();
+    },
+  };
+  return mailer;
+}

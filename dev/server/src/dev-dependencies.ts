@@ -1,0 +1,33 @@
+import {
+  createFakePorts,
+  type FakePorts,
+} from "@tidyshift/fakes/server/fake-ports";
+import { systemClock } from "@tidyshift/server/adapters/system-clock";
+import { createDatabase } from "@tidyshift/server/db/database";
+import type { Dependencies } from "@tidyshift/server/dependencies";
+import { createLogger } from "@tidyshift/server/logger";
+import { deriveAuthKeys } from "@tidyshift/server/modules/auth/auth-keys";
+
+// Constant, so that a sign-in survives a restart of the dev server.
+const DEV_AUTH_SECRET = "tidyshift-development-auth-secret";
+
+export type DevDependencies = Dependencies & FakePorts;
+
+/** A real PostgreSQL database, and a fake for every other outside service. */
+export async function createDevDependencies(
+  databaseUrl: string,
+  {
+    logger = createLogger("error"),
+    clock = systemClock,
+    publicUrl = "http://localhost",
+  }: Partial<Pick<Dependencies, "logger" | "clock" | "publicUrl">> = {},
+): Promise<DevDependencies> {
+  return {
+    database: createDatabase(databaseUrl, logger),
+    logger,
+    authKeys: await deriveAuthKeys(DEV_AUTH_SECRET),
+    publicUrl,
+    clock,
+    ...createFakePorts(),
+  };
+}

@@ -1,0 +1,33 @@
+import { DEFAULT_LANGUAGE } from "@tidyshift/domain/languages";
+import { requestCodeSchema } from "@tidyshift/domain/schemas/auth";
+import type { Router } from "@tidyshift/server/http/routing";
+import { findOrCreateUser } from "@tidyshift/server/modules/account/account.repository";
+import { startSession } from "@tidyshift/server/modules/auth/sessions.service";
+import type { DevDependencies } from "./dev-dependencies";
+
+const LISTED_MESSAGE_COUNT = 30;
+
+/** The routes behind the dev panel. */
+export function registerDevRoutes(
+  router: Router,
+  { database, authKeys, clock, mailer }: DevDependencies,
+): void {
+  router.get("/dev/emails", { schema: { hide: true } }, () =>
+    mailer.sentEmails.slice(-LISTED_MESSAGE_COUNT).reverse(),
+  );
+
+  router.post(
+    "/dev/sessions",
+    { schema: { hide: true, body: requestCodeSchema } },
+    (request) =>
+      database.transaction().execute(async (transaction) => {
+        const now = clock.now();
+        const user = await findOrCreateUser(transaction, {
+          email: request.body.email,
+          language: DEFAULT_LANGUAGE,
+          createdAt: now,
+        });
+        return startSession(transaction, authKeys, user.id, now);
+      }),
+  );
+}

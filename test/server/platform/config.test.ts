@@ -1,0 +1,42 @@
+import { loadConfig } from "@tidyshift/server/config";
+import { expect, test } from "vitest";
+
+const ENVIRONMENT = {
+  DATABASE_URL: "postgres://tidyshift:password@db.example.com/tidyshift",
+  AUTH_SECRET: "s".repeat(32),
+  PUBLIC_URL: "https://app.example.com",
+  SMTP_URL: "smtps://user:password@mail.example.com",
+  MAIL_FROM: "Tidyshift <no-reply@example.com>",
+};
+
+test("listens on 127.0.0.1:3000 by default", () => {
+  expect(loadConfig(ENVIRONMENT)).toMatchObject({
+    HOST: "127.0.0.1",
+    PORT: 3000,
+  });
+});
+
+test.for([
+  "DATABASE_URL",
+  "AUTH_SECRET",
+  "PUBLIC_URL",
+  "SMTP_URL",
+  "MAIL_FROM",
+])("names %s when it is missing", (name) => {
+  expect(() => loadConfig({ ...ENVIRONMENT, [name]: "" })).toThrow(
+    `${name} is required`,
+  );
+});
+
+test.for([
+  ["DATABASE_URL", "mysql://db"],
+  ["AUTH_SECRET", "short"],
+  ["PUBLIC_URL", "app.example.com"],
+  ["SMTP_URL", "https://mail.example.com"],
+  ["MAIL_FROM", "Tidyshift"],
+  ["PORT", "http"],
+])("names %s when it is %j", ([name, value]) => {
+  expect(() => loadConfig({ ...ENVIRONMENT, [name]: value })).toThrow(
+    `${name} must`,
+  );
+});

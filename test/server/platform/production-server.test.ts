@@ -1,0 +1,82 @@
+import { execFile, spawn } from "node:child_process";
+import { once } from "node:events";
+import { promisify } from "node:util";
+import { systemClock } from "@tidyshift/server/adapters/system-clock";
+import { beforeAll, expect, onTestFinished, vi } from "vitest";
+import { listEmailsTo } from "../../support/emails";
+import { createCurrentShift } from "../../support/scenarios";
+import { test } from "../../support/server-test";
+import { startSmtpInbox } from "../../support/smtp-inbox";
+import { findUnusedPort } from "../../support/unused-port";
+
+const BUNDLE_PATH = "apps/server/dist/main.js";
+const executeFile = promisify(execFile);
+
+beforeAll(() => executeFile("npm", ["run", "build"]));
+
+async function startProductionServer(databaseUrl) {
+  const { smtpUrl, receivedEmails } = await startSmtpInbox();
+  const port = await findUnusedPort();
+  const url = `http://127.0.0.1:${port}`;
+  const serverProcess = spawn(process.execPath, [BUNDLE_PATH], {
+    env: {
+      DATABASE_URL: databaseUrl,
+      AUTH_SECRET: "s".repeat(32),
+      PUBLIC_URL: url,
+      SMTP_URL: smtpUrl,
+      MAIL_FROM: "no-reply@example.com",
+      PORT: port,
+    },
+    stdio: ["ignore", "ignore", "inherit"],
+  });
+  onTestFinished(() => serverProcess.kill("SIGKILL"));
+  await vi.waitFor(() => fetch(`${url}/health`), { timeout: 30_000 });
+  return {
+    url,
+    fetch,
+    serverProcess,
+    clock: systemClock,
+    mailer: { sentEmails: receivedEmails },
+  };
+}
+
+test("emails the client over SMTP after a shift is worked", async ({
+  databaseUrl,
+}) => {
+  const server = await startProductionServer(databaseUrl);
+  const times = {
+    start: new Date().toISOString(),
+    end: new Date(Date.now() + 3_600_000).toISOString(),
+  };
+  const { cleaner, client, shift } = await createCurrentShift(server, {
+    shift: times,
+  });
+
+  const timeEntry = await cleaner.clockIn(shift.id);
+  await cleaner.clockOut(timeEntry.id);
+
+  await expect
+    .poll(
+      () =>
+        listEmailsTo(server, client.contactEmail).map(({ subject }) => subject),
+      { timeout: 30_000 },
+    )
+    .toContain("Cleaning finished: Lumen Offices");
+});
+
+test("exits with status 0 on SIGTERM", async ({ databaseUrl }) => {
+  const { serverProcess } = await startProductionServer(databaseUrl);
+
+  serverProcess.kill("SIGTERM");
+
+  expect(await once(serverProcess, "exit")).toEqual([0, null]);
+});
+
+test("stops at start-up and names a missing setting", async () => {
+  await expect(
+    executeFile(process.execPath, [BUNDLE_PATH], { env: {} }),
+  ).rejects.toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining("AUTH_SECRET is required"),
+  });
+});
