@@ -1,0 +1,39 @@
+import { randomBytes } from "node:crypto";
+import { addSeconds, DAY_SECONDS } from "@tidyshift/domain/rules/instants";
+import type { Dependencies } from "../../dependencies";
+import type { CompanyContext } from "../../http/context";
+import { hashSecret } from "../auth/auth-keys";
+import {
+  deleteExpiredSharedLinks,
+  insertSharedLink,
+  lockPortalContact,
+} from "./shared-links.repository";
+
+const TOKEN_BYTES = 32;
+const LIFETIME_DAYS = 90;
+
+interface NewSharedLink {
+  clientId: string;
+  /** The address that the link is sent to. */
+  contactEmail: string;
+  target: { shiftId: string } | { damageReportId: string };
+}
+
+/** Only the token's hash is stored. If `contactEmail` has just lost portal access, the URL is already revoked. */
+export async function createSharedLinkUrl(
+  { transaction, now }: CompanyContext,
+  { authKeys, publicUrl }: Pick<Dependencies, "authKeys" | "publicUrl">,
+  { clientId, contactEmail, target }: NewSharedLink,
+): Promise<string> {
+  const token = randomBytes(TOKEN_BYTES).toString("hex");
+  if (await lockPortalContact(transaction, clientId, contactEmail)) {
+    await deleteExpiredSharedLinks(transaction, clientId, now);
+    await insertSharedLink(transaction, {
+      ...target,
+      tokenHash: hashSecret(authKeys, token),
+      clientId,
+      expiresAt: addSeconds(now, LIFETIME_DAYS * DAY_SECONDS),
+    });
+  }
+  return `${publicUrl}/shared/${token}`;
+}
