@@ -2,6 +2,11 @@ import { z } from "zod";
 
 const MIN_AUTH_SECRET_LENGTH = 32;
 
+const httpUrlSchema = z.url({
+  protocol: /^https?$/,
+  error: "must be an http:// or https:// URL",
+});
+
 const environmentSchema = z.object({
   DATABASE_URL: z
     .string()
@@ -12,10 +17,7 @@ const environmentSchema = z.object({
       MIN_AUTH_SECRET_LENGTH,
       `must have at least ${MIN_AUTH_SECRET_LENGTH} characters`,
     ),
-  PUBLIC_URL: z.url({
-    protocol: /^https?$/,
-    error: "must be an http:// or https:// URL",
-  }),
+  PUBLIC_URL: httpUrlSchema,
   SMTP_URL: z.url({
     protocol: /^smtps?$/,
     error: "must be an smtp:// or smtps:// URL",
@@ -26,6 +28,13 @@ const environmentSchema = z.object({
       /^[^\r\n]*[^\s<@]@[^\s>@]+>?$/,
       "must be an email address, with or without a name",
     ),
+  PHOTO_DIRECTORY: z.string().optional(),
+  S3_BUCKET: z
+    .string()
+    .regex(/^[\w.-]+$/, "must be a bucket name")
+    .optional(),
+  S3_REGION: z.string().default("us-east-1"),
+  S3_ENDPOINT: httpUrlSchema.optional(),
   HOST: z.string().default("127.0.0.1"),
   PORT: z.coerce
     .number("must be a port number")
@@ -42,7 +51,11 @@ const environmentSchema = z.object({
     .default("info"),
 });
 
-export type Config = z.infer<typeof environmentSchema>;
+export type Config = z.infer<typeof environmentSchema> &
+  (
+    | { PHOTO_DIRECTORY: string; S3_BUCKET: undefined }
+    | { PHOTO_DIRECTORY: undefined; S3_BUCKET: string }
+  );
 
 /** Its message has one line per invalid setting. It never contains a setting's value, which may be a secret. */
 export class ConfigError extends Error {}
@@ -52,13 +65,18 @@ export function loadConfig(environment: NodeJS.ProcessEnv): Config {
     Object.entries(environment).filter(([, value]) => value),
   );
   const result = environmentSchema.safeParse(settings);
-  if (result.success) {
-    return result.data;
+  const hasOnePhotoStore =
+    Boolean(settings.PHOTO_DIRECTORY) !== Boolean(settings.S3_BUCKET);
+  if (result.success && hasOnePhotoStore) {
+    return result.data as Config;
   }
 
-  const lines = result.error.issues.map(({ path, message }) => {
+  const lines = (result.error?.issues ?? []).map(({ path, message }) => {
     const name = String(path[0]);
     return name in settings ? `${name} ${message}` : `${name} is required`;
   });
+  if (!hasOnePhotoStore) {
+    lines.push("PHOTO_DIRECTORY or S3_BUCKET is required, but not both");
+  }
   throw new ConfigError(lines.join("\n"));
 }

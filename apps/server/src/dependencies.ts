@@ -4,6 +4,7 @@ import type { AuthKeys } from "./modules/auth/auth-keys";
 import type { Clock } from "./ports/clock";
 import type { Geocoder } from "./ports/geocoder";
 import type { Mailer } from "./ports/mailer";
+import type { PhotoStore } from "./ports/photo-store";
 
 /** Everything that an entry point hands to the HTTP app and the scheduled jobs. */
 export interface Dependencies {
@@ -15,4 +16,5 @@ export interface Dependencies {
   clock: Clock;
   mailer: Mailer;
   geocoder: Geocoder;
+  photoStore: PhotoStore;
 }

@@ -1,13 +1,27 @@
 import { createAddressGeocoder } from "./adapters/address-geocoder";
+import { createDirectoryPhotoStore } from "./adapters/directory-photo-store";
+import { createS3PhotoStore } from "./adapters/s3-photo-store";
 import { createSmtpMailer } from "./adapters/smtp-mailer";
 import { systemClock } from "./adapters/system-clock";
 import { createApp } from "./app";
-import { ConfigError, loadConfig } from "./config";
+import { ConfigError, loadConfig, type Config } from "./config";
 import { openDatabase } from "./db/open-database";
 import type { Dependencies } from "./dependencies";
 import { createLogger } from "./logger";
 import { deriveAuthKeys } from "./modules/auth/auth-keys";
+import type { PhotoStore } from "./ports/photo-store";
 import { startServer } from "./serve";
+
+function createPhotoStore(config: Config): PhotoStore {
+  if (config.S3_BUCKET === undefined) {
+    return createDirectoryPhotoStore(config.PHOTO_DIRECTORY);
+  }
+  return createS3PhotoStore({
+    bucket: config.S3_BUCKET,
+    region: config.S3_REGION,
+    endpoint: config.S3_ENDPOINT,
+  });
+}
 
 async function main(): Promise<void> {
   const config = loadConfig(process.env);
@@ -24,6 +38,7 @@ async function main(): Promise<void> {
       from: config.MAIL_FROM,
     }),
     geocoder: createAddressGeocoder(database),
+    photoStore: createPhotoStore(config),
   };
 
   const app = await createApp(dependencies, {

@@ -13,21 +13,26 @@ const DEV_AUTH_SECRET = "tidyshift-development-auth-secret";
 
 export type DevDependencies = Dependencies & FakePorts;
 
-/** A real PostgreSQL database, and a fake for every other outside service. */
+/** A real PostgreSQL database, and a fake for every other outside service. Photos stay in memory unless `photoStore` is given. */
 export async function createDevDependencies(
   databaseUrl: string,
   {
     logger = createLogger("error"),
     clock = systemClock,
     publicUrl = "http://localhost",
-  }: Partial<Pick<Dependencies, "logger" | "clock" | "publicUrl">> = {},
+    photoStore,
+  }: Partial<
+    Pick<Dependencies, "logger" | "clock" | "publicUrl" | "photoStore">
+  > = {},
 ): Promise<DevDependencies> {
+  const fakePorts = createFakePorts();
   return {
     database: createDatabase(databaseUrl, logger),
     logger,
     authKeys: await deriveAuthKeys(DEV_AUTH_SECRET),
     publicUrl,
     clock,
-    ...createFakePorts(),
+    ...fakePorts,
+    photoStore: photoStore ?? fakePorts.photoStore,
   };
 }

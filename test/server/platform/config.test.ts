@@ -7,6 +7,7 @@ const ENVIRONMENT = {
   PUBLIC_URL: "https://app.example.com",
   SMTP_URL: "smtps://user:password@mail.example.com",
   MAIL_FROM: "Tidyshift <no-reply@example.com>",
+  PHOTO_DIRECTORY: "/var/lib/tidyshift/photos",
 };
 
 test("listens on 127.0.0.1:3000 by default", () => {
@@ -35,8 +36,25 @@ test.for([
   ["SMTP_URL", "https://mail.example.com"],
   ["MAIL_FROM", "Tidyshift"],
   ["PORT", "http"],
+  ["S3_BUCKET", "s3://photos"],
+  ["S3_ENDPOINT", "storage.example.com"],
 ])("names %s when it is %j", ([name, value]) => {
   expect(() => loadConfig({ ...ENVIRONMENT, [name]: value })).toThrow(
     `${name} must`,
   );
+});
+
+test.for([
+  ["neither is set", { PHOTO_DIRECTORY: "" }],
+  ["both are set", { S3_BUCKET: "photos" }],
+])("names the two photo store settings when %s", ([, overrides]) => {
+  expect(() => loadConfig({ ...ENVIRONMENT, ...overrides })).toThrow(
+    "PHOTO_DIRECTORY or S3_BUCKET is required, but not both",
+  );
+});
+
+test("accepts S3_BUCKET instead of PHOTO_DIRECTORY", () => {
+  expect(
+    loadConfig({ ...ENVIRONMENT, PHOTO_DIRECTORY: "", S3_BUCKET: "photos" }),
+  ).toMatchObject({ S3_BUCKET: "photos", S3_REGION: "us-east-1" });
 });

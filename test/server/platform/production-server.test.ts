@@ -7,6 +7,7 @@ import { listEmailsTo } from "../../support/emails";
 import { createCurrentShift } from "../../support/scenarios";
 import { test } from "../../support/server-test";
 import { startSmtpInbox } from "../../support/smtp-inbox";
+import { createTemporaryDirectory } from "../../support/temporary-directory";
 import { findUnusedPort } from "../../support/unused-port";
 
 const BUNDLE_PATH = "apps/server/dist/main.js";
@@ -25,6 +26,7 @@ async function startProductionServer(databaseUrl) {
       PUBLIC_URL: url,
       SMTP_URL: smtpUrl,
       MAIL_FROM: "no-reply@example.com",
+      PHOTO_DIRECTORY: await createTemporaryDirectory(),
       PORT: port,
     },
     stdio: ["ignore", "ignore", "inherit"],

@@ -1,3 +1,107 @@
-export function registerPhotoRoutes(): void {
-  // This module has no routes yet.
+import { MAX_PHOTO_BYTES } from "@tidyshift/domain/limits";
+import {
+  photoQuerySchema,
+  photoSchema,
+} from "@tidyshift/domain/schemas/photos";
+import { z } from "zod";
+import {
+  recordParamsSchema,
+  type RouteDependencies,
+  type Router,
+} from "../../http/routing";
+import { getVisiblePhoto } from "./photo-access";
+import { deletePhotoFiles, sendPhoto, writePhotoFiles } from "./photo-files";
+import { processPhoto } from "./photo-processing";
+import { isRepeatedUpload, recordUpload } from "./photos.service";
+
+// The bytes decide the format, because pickers label files by their extension.
+const UPLOAD_CONTENT_TYPES = [
+  "image/jpeg",
+  "image/png",
+  "image/webp",
+  "application/octet-stream",
+];
+
+const imageBytesSchema = z
+  .custom<Buffer>(
+    (body) => Buffer.isBuffer(body),
+    "must be the bytes of an image",
+  )
+  .meta({ type: "string", format: "binary" });
+
+function registerUploadRoute(
+  router: Router,
+  { withCompanyForSync, photoStore }: RouteDependencies,
+): void {
+  router.removeAllContentTypeParsers();
+  router.addContentTypeParser(
+    UPLOAD_CONTENT_TYPES,
+    { parseAs: "buffer" },
+    (_request, body, done) => done(null, body),
+  );
+
+  router.put(
+    "/photos/:id",
+    {
+      bodyLimit: MAX_PHOTO_BYTES,
+      schema: {
+        summary: "Upload a photo; repeating the request changes nothing",
+        consumes: UPLOAD_CONTENT_TYPES,
+        params: recordParamsSchema,
+        body: imageBytesSchema,
+        response: { 200: photoSchema },
+      },
+    },
+    async (request) => {
+      const { companyId, id } = request.params;
+      if (
+        await withCompanyForSync(request, (context) =>
+          isRepeatedUpload(context, id),
+        )
+      ) {
+        return { id };
+      }
+
+      // The files are written first, so that a recorded photo always has them.
+      const images = await processPhoto(request.body);
+      const location = await writePhotoFiles(photoStore, companyId, images);
+      const isRecorded = await withCompanyForSync(request, (context) =>
+        recordUpload(context, id, location.storageId),
+      );
+      if (!isRecorded) {
+        await deletePhotoFiles(photoStore, location);
+      }
+      return { id };
+    },
+  );
+}
+
+export function registerPhotoRoutes(
+  router: Router,
+  dependencies: RouteDependencies,
+): void {
+  const { withCompany, photoStore } = dependencies;
+
+  // A nested scope keeps the upload's body parser from applying to other routes.
+  void router.register((scope, _options, done) => {
+    registerUploadRoute(scope, dependencies);
+    done();
+  });
+
+  router.get(
+    "/photos/:id",
+    {
+      schema: {
+        summary: "Get a photo or its thumbnail as JPEG",
+        params: recordParamsSchema,
+        querystring: photoQuerySchema,
+      },
+    },
+    async (request, reply) => {
+      const photo = await withCompany(request, (context) =>
+        getVisiblePhoto(context, request.params.id),
+      );
+      await sendPhoto(reply, photoStore, photo, request.query.size);
+    },
+  );
 }

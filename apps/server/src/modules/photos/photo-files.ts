@@ -1,0 +1,66 @@
+// These functions call the photo store, so they run outside database transactions.
+import { randomUUID } from "node:crypto";
+import type { Readable } from "node:stream";
+import { PHOTO_SIZES, type PhotoSize } from "@tidyshift/domain/schemas/photos";
+import type { FastifyReply } from "fastify";
+import type { PhotoKey, PhotoStore } from "../../ports/photo-store";
+import type { PhotoImages } from "./photo-processing";
+import type { PhotoRow } from "./photos.repository";
+
+type PhotoLocation = Pick<PhotoRow, "companyId" | "storageId">;
+
+function toPhotoKey(
+  { companyId, storageId }: PhotoLocation,
+  size: PhotoSize,
+): PhotoKey {
+  return { companyId, fileName: `${storageId}-${size}.jpg` };
+}
+
+export async function writePhotoFiles(
+  photoStore: PhotoStore,
+  companyId: string,
+  images: PhotoImages,
+): Promise<PhotoLocation> {
+  const location = { companyId, storageId: randomUUID() };
+  await Promise.all(
+    PHOTO_SIZES.map((size) =>
+      photoStore.writeFile(toPhotoKey(location, size), images[size]),
+    ),
+  );
+  return location;
+}
+
+export async function deletePhotoFiles(
+  photoStore: PhotoStore,
+  location: PhotoLocation,
+): Promise<void> {
+  await Promise.all(
+    PHOTO_SIZES.map((size) =>
+      photoStore.deleteFile(toPhotoKey(location, size)),
+    ),
+  );
+}
+
+/** Resolves to a stream of JPEG bytes. */
+export function openPhoto(
+  photoStore: PhotoStore,
+  location: PhotoLocation,
+  size: PhotoSize,
+): Promise<Readable> {
+  return photoStore.openFile(toPhotoKey(location, size));
+}
+
+/** The caller must have authorized the read. */
+export async function sendPhoto(
+  reply: FastifyReply,
+  photoStore: PhotoStore,
+  location: PhotoLocation,
+  size: PhotoSize,
+): Promise<void> {
+  const stream = await openPhoto(photoStore, location, size);
+  await reply
+    .type("image/jpeg")
+    .header("cache-control", "private, max-age=86400, immutable")
+    .header("vary", "authorization")
+    .send(stream);
+}
