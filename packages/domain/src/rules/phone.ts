@@ -13,3 +13,8 @@ export function parsePhone(
   const phoneNumber = parsePhoneNumberFromString(text, defaultCountry);
   return phoneNumber?.isValid() ? phoneNumber.number : null;
 }
+
+/** Groups the digits of an E.164 number for display: "+385 91 555 0142". */
+export function formatPhone(phone: string): string {
+  return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
+}

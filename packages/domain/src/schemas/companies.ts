@@ -4,10 +4,14 @@ import {
   currencySchema,
   idSchema,
   languageSchema,
+  localTimeSchema,
   nameSchema,
+  shortTextSchema,
   timestampSchema,
   timezoneSchema,
 } from "./fields";
+
+const MAX_TRAVEL_MINUTES = 480;
 
 export const createCompanySchema = z.object({
   id: idSchema,
@@ -21,6 +25,22 @@ export const createCompanySchema = z.object({
 });
 export type CreateCompanyInput = z.infer<typeof createCompanySchema>;
 
+export const updateCompanySchema = z
+  .object({
+    name: nameSchema,
+    phone: shortTextSchema.nullable(),
+    country: countrySchema,
+    currency: currencySchema,
+    timezone: timezoneSchema,
+    defaultLanguage: languageSchema,
+    breaksCountAsWork: z.boolean(),
+    nightStartTime: localTimeSchema,
+    nightEndTime: localTimeSchema,
+    maxTravelMinutes: z.int().min(0).max(MAX_TRAVEL_MINUTES),
+  })
+  .partial();
+export type UpdateCompanyInput = z.infer<typeof updateCompanySchema>;
+
 export const companySchema = z
   .object({
     id: idSchema,
@@ -30,6 +50,10 @@ export const companySchema = z
     country: z.string().nullable(),
     phone: z.string().nullable(),
     defaultLanguage: languageSchema,
+    breaksCountAsWork: z.boolean(),
+    nightStartTime: localTimeSchema,
+    nightEndTime: localTimeSchema,
+    maxTravelMinutes: z.int(),
     planStatus: z.enum(["trial", "active", "past_due", "canceled"]),
     createdAt: timestampSchema,
   })

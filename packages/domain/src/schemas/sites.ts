@@ -1,12 +1,26 @@
 import { z } from "zod";
-import { MAX_GEOFENCE_METERS, MIN_GEOFENCE_METERS } from "../limits";
+import {
+  MAX_CHECKLIST_ITEMS,
+  MAX_GEOFENCE_METERS,
+  MAX_SITE_PHOTOS,
+  MIN_GEOFENCE_METERS,
+} from "../limits";
 import {
   idSchema,
   latitudeSchema,
+  localDateSchema,
   longitudeSchema,
   longTextSchema,
+  moneySchema,
   nameSchema,
 } from "./fields";
+import { searchQuerySchema } from "./pagination";
+import { rateSchema } from "./rates";
+import { reportRule } from "./validation-rules";
+
+function hasNoDuplicates(values: string[]): boolean {
+  return new Set(values).size === values.length;
+}
 
 export const createSiteSchema = z.object({
   id: idSchema,
@@ -22,8 +36,40 @@ export const createSiteSchema = z.object({
     .optional(),
   instructions: longTextSchema.optional(),
   accessNotes: longTextSchema.optional(),
+  checklist: z
+    .array(nameSchema)
+    .max(MAX_CHECKLIST_ITEMS)
+    .refine(hasNoDuplicates, reportRule("duplicate_value"))
+    .optional(),
+  /** The whole list of reference photos, in display order. */
+  photoIds: z
+    .array(idSchema)
+    .max(MAX_SITE_PHOTOS)
+    .refine(hasNoDuplicates, reportRule("duplicate_value"))
+    .optional(),
+  pricePerVisit: moneySchema.nullish(),
+  priceEffectiveFrom: localDateSchema.optional(),
 });
 export type CreateSiteInput = z.infer<typeof createSiteSchema>;
+
+export const updateSiteSchema = createSiteSchema
+  .omit({ id: true })
+  .partial()
+  .refine(
+    ({ lat, lng }) => lat === undefined || lng !== undefined,
+    reportRule("required", "lng"),
+  )
+  .refine(
+    ({ lat, lng }) => lng === undefined || lat !== undefined,
+    reportRule("required", "lat"),
+  );
+export type UpdateSiteInput = z.infer<typeof updateSiteSchema>;
+
+export const siteQuerySchema = searchQuerySchema.extend({
+  archived: z.stringbool().optional(),
+  clientId: idSchema.optional(),
+});
+export type SiteQuery = z.infer<typeof siteQuerySchema>;
 
 /** The part of a site that other records embed. It holds no instructions, access notes or price. */
 export const siteSummarySchema = z
@@ -34,6 +80,8 @@ export const siteSummarySchema = z
     lat: z.number().nullable(),
     lng: z.number().nullable(),
     geofenceMeters: z.int(),
+    /** The first reference photo. Null if there is none or the caller may not read it. */
+    thumbnailPhotoId: idSchema.nullable(),
   })
   .meta({ id: "SiteSummary" });
 export type SiteSummary = z.infer<typeof siteSummarySchema>;
@@ -41,9 +89,18 @@ export type SiteSummary = z.infer<typeof siteSummarySchema>;
 export const siteSchema = siteSummarySchema
   .extend({
     clientId: idSchema,
+    clientName: z.string(),
     instructions: z.string(),
     accessNotes: z.string(),
+    checklist: z.array(z.string()),
+    photoIds: z.array(idSchema),
     archived: z.boolean(),
+    /** Today's price. Absent without finance access. */
+    pricePerVisit: z.string().nullish(),
+    /** Newest first. Absent in lists and without finance access. */
+    priceHistory: z.array(rateSchema).optional(),
+    /** The shifts that archiving would cancel. Absent in lists and for cleaners. */
+    futureShiftCount: z.int().optional(),
   })
   .meta({ id: "Site" });
 export type Site = z.infer<typeof siteSchema>;

@@ -5,6 +5,10 @@ import type {
   ChangedValue,
   FieldChange,
 } from "@tidyshift/domain/schemas/activity-details";
+import {
+  CHANGED_FIELD_KINDS,
+  type ChangedField,
+} from "@tidyshift/domain/schemas/activity-fields";
 import type { Transaction } from "../../db/database";
 import type { ActorType } from "../../db/schema.generated";
 import type { Actor, CompanyContext } from "../../http/context";
@@ -45,6 +49,22 @@ export async function recordActivityEvent(
   });
 }
 
+/** Records an edit of `record`, unless `changes` is empty. */
+export async function recordChanges(
+  context: CompanyContext,
+  action: ActivityAction,
+  record: { id: string; name: string },
+  changes: FieldChange[],
+): Promise<void> {
+  if (changes.length > 0) {
+    await recordActivityEvent(context, {
+      action,
+      entityId: record.id,
+      details: { name: record.name, changes },
+    });
+  }
+}
+
 /** The invitee is the actor: a sign-in has no request context of a company. */
 export async function recordJoinEvent(
   transaction: Transaction,
@@ -65,12 +85,16 @@ export async function recordJoinEvent(
 }
 
 /** Lists the `fields` whose values differ between `before` and `after`. */
-export function listChanges<Field extends string>(
+export function listChanges<Field extends ChangedField>(
   before: Record<NoInfer<Field>, ChangedValue>,
   after: Record<NoInfer<Field>, ChangedValue>,
   fields: readonly Field[],
 ): FieldChange[] {
   return fields
     .filter((field) => !isDeepStrictEqual(before[field], after[field]))
-    .map((field) => ({ field, before: before[field], after: after[field] }));
+    .map((field) =>
+      CHANGED_FIELD_KINDS[field] === "omitted"
+        ? { field }
+        : { field, before: before[field], after: after[field] },
+    );
 }

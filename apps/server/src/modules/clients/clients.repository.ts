@@ -49,6 +49,23 @@ export function findClientPage(
   return fetchPage(matchingClients, sortByName("client"), query);
 }
 
+/**
+ * Serializes the deletion of a client with the writes that give it a site.
+ * The lock is its own statement, so that `siteCount` reflects the transaction that held it before.
+ */
+export async function lockClient(
+  transaction: Transaction,
+  clientId: string,
+): Promise<ClientRow | undefined> {
+  await transaction
+    .selectFrom("client")
+    .select("id")
+    .where("id", "=", clientId)
+    .forNoKeyUpdate()
+    .execute();
+  return findClient(transaction, clientId);
+}
+
 export async function insertClient(
   transaction: Transaction,
   client: Insertable<Client>,

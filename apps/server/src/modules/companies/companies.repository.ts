@@ -1,4 +1,4 @@
-import type { Insertable, Selectable } from "kysely";
+import type { Insertable, Selectable, Updateable } from "kysely";
 import type { Transaction } from "../../db/database";
 import type { Company } from "../../db/schema.generated";
 
@@ -23,6 +23,31 @@ export function insertCompany(
   return transaction
     .insertInto("company")
     .values(company)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export function lockCompany(
+  transaction: Transaction,
+  companyId: string,
+): Promise<CompanyRow> {
+  return transaction
+    .selectFrom("company")
+    .selectAll()
+    .where("id", "=", companyId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+}
+
+export function updateCompanyRow(
+  transaction: Transaction,
+  companyId: string,
+  changes: Updateable<Company>,
+): Promise<CompanyRow> {
+  return transaction
+    .updateTable("company")
+    .set(changes)
+    .where("id", "=", companyId)
     .returningAll()
     .executeTakeFirstOrThrow();
 }

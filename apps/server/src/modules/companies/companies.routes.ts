@@ -1,6 +1,7 @@
 import {
   companySchema,
   createCompanySchema,
+  updateCompanySchema,
 } from "@tidyshift/domain/schemas/companies";
 import {
   companyParamsSchema,
@@ -8,7 +9,7 @@ import {
   type Router,
 } from "../../http/routing";
 import { toCompany } from "./companies.mapper";
-import { createCompany } from "./companies.service";
+import { createCompany, updateCompany } from "./companies.service";
 
 export function registerCompanyRoutes(
   router: Router,
@@ -37,5 +38,19 @@ export function registerCompanyRoutes(
       },
     },
     (request) => withCompany(request, (context) => toCompany(context.company)),
+  );
+
+  router.patch(
+    "/companies/:companyId",
+    {
+      schema: {
+        summary: "Change a company's details and settings",
+        params: companyParamsSchema,
+        body: updateCompanySchema,
+        response: { 200: companySchema },
+      },
+    },
+    (request) =>
+      withCompany(request, (context) => updateCompany(context, request.body)),
   );
 }

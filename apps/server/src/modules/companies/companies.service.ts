@@ -5,17 +5,42 @@ import { findTimezoneCountry } from "@tidyshift/domain/rules/regions";
 import type {
   Company,
   CreateCompanyInput,
+  UpdateCompanyInput,
 } from "@tidyshift/domain/schemas/companies";
 import { lockKey } from "../../db/locks";
-import type { UserContext } from "../../http/context";
+import { createFieldError } from "../../http/api-error";
+import { requireRole } from "../../http/authorization";
+import type { RequestContext, UserContext } from "../../http/context";
+import { parsePhoneField } from "../../http/phone-field";
 import { loadRequestContext } from "../../http/request-context";
-import { recordActivityEvent } from "../activity/activity-events.service";
+import {
+  listChanges,
+  recordActivityEvent,
+  recordChanges,
+} from "../activity/activity-events.service";
 import { insertMember } from "../members/members.repository";
 import { toCompany } from "./companies.mapper";
-import { insertCompany } from "./companies.repository";
+import {
+  insertCompany,
+  lockCompany,
+  updateCompanyRow,
+} from "./companies.repository";
 import { findCompanyAccess } from "./company-access.repository";
 
 const TRIAL_DAYS = 30;
+
+const LOGGED_FIELDS = [
+  "name",
+  "phone",
+  "country",
+  "currency",
+  "timezone",
+  "defaultLanguage",
+  "breaksCountAsWork",
+  "nightStartTime",
+  "nightEndTime",
+  "maxTravelMinutes",
+] as const;
 
 export async function createCompany(
   userContext: Omit<UserContext, "sessionId">,
@@ -69,4 +94,36 @@ export async function createCompany(
     details: { name: company.name },
   });
   return toCompany(company);
+}
+
+/** A new currency converts no amount, and a new time zone moves no shift. */
+export async function updateCompany(
+  context: RequestContext,
+  input: UpdateCompanyInput,
+): Promise<Company> {
+  const { transaction, actor } = context;
+  requireRole(actor, ["owner"]);
+
+  const company = toCompany(await lockCompany(transaction, context.company.id));
+  const country = input.country ?? company.country;
+  const updatedCompany = toCompany(
+    await updateCompanyRow(transaction, company.id, {
+      ...input,
+      phone:
+        input.phone === undefined
+          ? company.phone
+          : parsePhoneField("phone", input.phone, country),
+    }),
+  );
+  if (updatedCompany.nightStartTime === updatedCompany.nightEndTime) {
+    throw createFieldError("nightEndTime", "end_not_after_start");
+  }
+
+  await recordChanges(
+    context,
+    "company.updated",
+    updatedCompany,
+    listChanges(company, updatedCompany, LOGGED_FIELDS),
+  );
+  return updatedCompany;
 }

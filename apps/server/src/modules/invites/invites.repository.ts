@@ -1,5 +1,10 @@
 import type { Language } from "@tidyshift/domain/languages";
-import { sql, type Insertable, type SelectQueryBuilder } from "kysely";
+import {
+  sql,
+  type Insertable,
+  type RawBuilder,
+  type SelectQueryBuilder,
+} from "kysely";
 import type { Database, Transaction } from "../../db/database";
 import type { DB, Invite } from "../../db/schema.generated";
 import type { Recipient } from "../notifications/notification-types";
@@ -66,6 +71,27 @@ export function lockInvitesOfEmail(
     .orderBy("invite.id")
     .forUpdate()
     .execute();
+}
+
+/** Call this before locking the member or client: a sign-in locks the invite first too. */
+export async function lockInvite(
+  transaction: Transaction,
+  invitee: Recipient,
+): Promise<void> {
+  await transaction
+    .selectFrom("invite")
+    .select("id")
+    .where(`${invitee.type}Id`, "=", invitee.id)
+    .forUpdate()
+    .execute();
+}
+
+/** Builds a subquery for the time of the open invite of the outer query's member or client. */
+export function selectInvitedAt(
+  inviteeType: Recipient["type"],
+): RawBuilder<Date | null> {
+  const inviteeIdColumn = sql.ref(`invite.${inviteeType}Id`);
+  return sql`(SELECT invite.created_at FROM invite WHERE ${inviteeIdColumn} = ${sql.table(inviteeType)}.id)`;
 }
 
 export async function insertInvite(

@@ -1,10 +1,9 @@
 import { randomInt } from "node:crypto";
-import { INVITE_LIFETIME_DAYS } from "@tidyshift/domain/limits";
-import { addSeconds, DAY_SECONDS } from "@tidyshift/domain/rules/instants";
 import {
   INVITE_CODE_ALPHABET,
   INVITE_CODE_LENGTH,
 } from "@tidyshift/domain/rules/invite-code";
+import { getInviteExpiry } from "@tidyshift/domain/rules/invite-state";
 import { enterCompanyScope, type Transaction } from "../../db/database";
 import type { CompanyContext, UserContext } from "../../http/context";
 import { recordJoinEvent } from "../activity/activity-events.service";
@@ -31,7 +30,7 @@ export async function sendInvite(
     [`${invitee.type}Id`]: invitee.id,
     email,
     createdAt: context.now,
-    expiresAt: addSeconds(context.now, INVITE_LIFETIME_DAYS * DAY_SECONDS),
+    expiresAt: getInviteExpiry(context.now),
   });
   await queueNotifications(context, [invitee], {
     kind: "invite",

@@ -1,30 +1,38 @@
 import {
   createMemberSchema,
+  memberQuerySchema,
   memberSchema,
+  updateMemberSchema,
 } from "@tidyshift/domain/schemas/members";
-import {
-  createPageSchema,
-  searchQuerySchema,
-} from "@tidyshift/domain/schemas/pagination";
+import { createPageSchema } from "@tidyshift/domain/schemas/pagination";
 import {
   companyParamsSchema,
   recordParamsSchema,
   type RouteDependencies,
   type Router,
 } from "../../http/routing";
-import { createMember, getMember, listMembers } from "./members.service";
+import {
+  createMember,
+  getMember,
+  listMembers,
+  updateMember,
+} from "./members.service";
+import { registerProfileRoutes } from "./profile.routes";
 
 export function registerMemberRoutes(
   router: Router,
-  { withCompany }: RouteDependencies,
+  dependencies: RouteDependencies,
 ): void {
+  const { withCompany } = dependencies;
+  registerProfileRoutes(router, dependencies);
+
   router.get(
     "/members",
     {
       schema: {
         summary: "List members by name",
         params: companyParamsSchema,
-        querystring: searchQuerySchema,
+        querystring: memberQuerySchema,
         response: { 200: createPageSchema(memberSchema) },
       },
     },
@@ -57,5 +65,21 @@ export function registerMemberRoutes(
     },
     (request) =>
       withCompany(request, (context) => getMember(context, request.params.id)),
+  );
+
+  router.patch(
+    "/members/:id",
+    {
+      schema: {
+        summary: "Change a member",
+        params: recordParamsSchema,
+        body: updateMemberSchema,
+        response: { 200: memberSchema },
+      },
+    },
+    (request) =>
+      withCompany(request, (context) =>
+        updateMember(context, request.params.id, request.body),
+      ),
   );
 }

@@ -1,33 +1,42 @@
-import { addSeconds, DAY_SECONDS } from "@tidyshift/domain/rules/instants";
-import type { Page, SearchQuery } from "@tidyshift/domain/schemas/pagination";
-import type { Insertable, Selectable, SelectQueryBuilder } from "kysely";
+import { toLocalDate } from "@tidyshift/domain/rules/calendar";
+import type { Page } from "@tidyshift/domain/schemas/pagination";
+import type { SiteQuery } from "@tidyshift/domain/schemas/sites";
+import {
+  type Insertable,
+  type Selectable,
+  type SelectQueryBuilder,
+  type Updateable,
+} from "kysely";
 import type { Transaction } from "../../db/database";
 import { fetchPage, sortByName } from "../../db/pagination";
 import type { DB, Site } from "../../db/schema.generated";
 import { matchSearchText } from "../../db/search";
 import type { RequestContext } from "../../http/context";
-import { selectAssignedSiteIds } from "../shifts/assignments.repository";
+import { selectPhotoIds } from "../photos/photos.repository";
+import { selectRateOn } from "../rates/rates.repository";
+import { isSiteVisible } from "./site-visibility";
 
-const CLEANER_ACCESS_AFTER_SHIFT_SECONDS = DAY_SECONDS;
+export interface SiteRow extends Selectable<Site> {
+  clientName: string;
+  photoIds: string[];
+  /** Today's price. */
+  pricePerVisit: string | null;
+}
 
-export type SiteRow = Selectable<Site>;
-
-/** A cleaner sees a site only while they have an upcoming or recently ended shift there. */
-function selectVisibleSites({
-  transaction,
-  actor,
-  now,
-}: RequestContext): SelectQueryBuilder<DB, "site", SiteRow> {
-  const sites = transaction.selectFrom("site").selectAll("site");
-  if (actor.role !== "cleaner") {
-    return sites;
-  }
-  const endingAfter = addSeconds(now, -CLEANER_ACCESS_AFTER_SHIFT_SECONDS);
-  return sites.where(
-    "site.id",
-    "in",
-    selectAssignedSiteIds(transaction, actor.memberId, endingAfter),
-  );
+function selectVisibleSites(
+  context: RequestContext,
+): SelectQueryBuilder<DB, "site" | "client", SiteRow> {
+  const today = toLocalDate(context.now, context.company.timezone);
+  return context.transaction
+    .selectFrom("site")
+    .innerJoin("client", "client.id", "site.clientId")
+    .selectAll("site")
+    .select([
+      "client.name as clientName",
+      selectPhotoIds("siteId", "site.id").as("photoIds"),
+      selectRateOn("sitePrice", "site.id", today).as("pricePerVisit"),
+    ])
+    .where(isSiteVisible(context));
 }
 
 export function findVisibleSite(
@@ -41,21 +50,52 @@ export function findVisibleSite(
 
 export function findVisibleSitePage(
   context: RequestContext,
-  query: SearchQuery,
+  query: SiteQuery,
 ): Promise<Page<SiteRow>> {
-  const matchingSites = selectVisibleSites(context).where(
-    matchSearchText(["site.sortName", "site.searchAddress"], query.search),
+  let matchingSites = selectVisibleSites(context).where(
+    matchSearchText(
+      ["site.sortName", "site.searchAddress", "client.sortName"],
+      query.search,
+    ),
   );
+  if (query.archived !== undefined) {
+    matchingSites = matchingSites.where("site.archived", "=", query.archived);
+  }
+  if (query.clientId !== undefined) {
+    matchingSites = matchingSites.where("site.clientId", "=", query.clientId);
+  }
   return fetchPage(matchingSites, sortByName("site"), query);
 }
 
-export function insertSite(
+/** The lock is its own statement, so that the joined columns reflect the transaction that held it before. */
+export async function lockVisibleSite(
+  context: RequestContext,
+  siteId: string,
+): Promise<SiteRow | undefined> {
+  await context.transaction
+    .selectFrom("site")
+    .select("id")
+    .where("id", "=", siteId)
+    .forNoKeyUpdate()
+    .execute();
+  return findVisibleSite(context, siteId);
+}
+
+export async function insertSite(
   transaction: Transaction,
   site: Insertable<Site>,
-): Promise<SiteRow> {
-  return transaction
-    .insertInto("site")
-    .values(site)
-    .returningAll()
-    .executeTakeFirstOrThrow();
+): Promise<void> {
+  await transaction.insertInto("site").values(site).execute();
+}
+
+export async function updateSiteRow(
+  transaction: Transaction,
+  siteId: string,
+  changes: Updateable<Site>,
+): Promise<void> {
+  await transaction
+    .updateTable("site")
+    .set(changes)
+    .where("id", "=", siteId)
+    .execute();
 }

@@ -1,15 +1,17 @@
+import { createPageSchema } from "@tidyshift/domain/schemas/pagination";
 import {
-  createPageSchema,
-  searchQuerySchema,
-} from "@tidyshift/domain/schemas/pagination";
-import { createSiteSchema, siteSchema } from "@tidyshift/domain/schemas/sites";
+  createSiteSchema,
+  siteQuerySchema,
+  siteSchema,
+  updateSiteSchema,
+} from "@tidyshift/domain/schemas/sites";
 import {
   companyParamsSchema,
   recordParamsSchema,
   type RouteDependencies,
   type Router,
 } from "../../http/routing";
-import { createSite, getSite, listSites } from "./sites.service";
+import { createSite, getSite, listSites, updateSite } from "./sites.service";
 
 export function registerSiteRoutes(
   router: Router,
@@ -21,7 +23,7 @@ export function registerSiteRoutes(
       schema: {
         summary: "List sites by name",
         params: companyParamsSchema,
-        querystring: searchQuerySchema,
+        querystring: siteQuerySchema,
         response: { 200: createPageSchema(siteSchema) },
       },
     },
@@ -54,5 +56,21 @@ export function registerSiteRoutes(
     },
     (request) =>
       withCompany(request, (context) => getSite(context, request.params.id)),
+  );
+
+  router.patch(
+    "/sites/:id",
+    {
+      schema: {
+        summary: "Change a site",
+        params: recordParamsSchema,
+        body: updateSiteSchema,
+        response: { 200: siteSchema },
+      },
+    },
+    (request) =>
+      withCompany(request, (context) =>
+        updateSite(context, request.params.id, request.body),
+      ),
   );
 }
