@@ -1,47 +1,33 @@
-import { MAX_SHIFT_HOURS } from "@tidyshift/domain/limits";
+import type { Interval } from "@tidyshift/domain/rules/instants";
+import type { Assignment } from "@tidyshift/domain/rules/overlap";
 import {
-  addSeconds,
-  HOUR_SECONDS,
-  type Interval,
-} from "@tidyshift/domain/rules/instants";
-import type {
-  Expression,
-  Insertable,
-  Selectable,
-  SelectQueryBuilder,
+  sql,
+  type Expression,
+  type Selectable,
+  type SelectQueryBuilder,
 } from "kysely";
 import { isAnyOf } from "../../db/conditions";
 import type { Transaction } from "../../db/database";
 import type { DB, ShiftAssignment } from "../../db/schema.generated";
+import {
+  listAddedCleanerIds,
+  listRemovedCleanerIds,
+  type ShiftChange,
+} from "./planned-shift";
+import {
+  hasAssigneeEntry,
+  isEndingAfter,
+  isOverlapping,
+} from "./shift-conditions";
 
-export interface OverlappingAssignment {
-  shiftId: string;
-  memberId: string;
-  memberName: string;
-  siteName: string;
-  startAt: Date;
-  endAt: Date;
-}
-
-/** Current assignments to shifts that are not canceled and end after `endingAfter`. */
-function selectAssignmentsEndingAfter(
+/** Current assignments to shifts that are not canceled. */
+export function selectActiveAssignments(
   transaction: Transaction,
-  endingAfter: Date,
-): SelectQueryBuilder<DB, "shiftAssignment" | "shift", object> {
-  return (
-    transaction
-      .selectFrom("shiftAssignment")
-      .innerJoin("shift", "shift.id", "shiftAssignment.shiftId")
-      .where("shiftAssignment.unassignedAt", "is", null)
-      .where("shiftAssignment.isCanceled", "=", false)
-      .where("shiftAssignment.endAt", ">", endingAfter)
-      // Implied by the previous condition; it bounds the scan of the (member_id, start_at) index.
-      .where(
-        "shiftAssignment.startAt",
-        ">",
-        addSeconds(endingAfter, -(MAX_SHIFT_HOURS + 1) * HOUR_SECONDS),
-      )
-  );
+): SelectQueryBuilder<DB, "shiftAssignment", object> {
+  return transaction
+    .selectFrom("shiftAssignment")
+    .where("shiftAssignment.unassignedAt", "is", null)
+    .where("shiftAssignment.isCanceled", "=", false);
 }
 
 export function selectAssignedSiteIds(
@@ -49,33 +35,41 @@ export function selectAssignedSiteIds(
   memberId: string,
   endingAfter: Date,
 ): Expression<string> {
-  return selectAssignmentsEndingAfter(transaction, endingAfter)
+  return selectActiveAssignments(transaction)
+    .innerJoin("shift", "shift.id", "shiftAssignment.shiftId")
     .where("shiftAssignment.memberId", "=", memberId)
+    .where(isEndingAfter("shiftAssignment", endingAfter))
     .select("shift.siteId")
     .$asScalar();
 }
 
-export function findOverlappingAssignment(
+export function listActiveAssignments(
   transaction: Transaction,
   memberIds: string[],
   interval: Interval,
-): Promise<OverlappingAssignment | undefined> {
-  return selectAssignmentsEndingAfter(transaction, interval.start)
-    .innerJoin("site", "site.id", "shift.siteId")
-    .innerJoin("member", "member.id", "shiftAssignment.memberId")
-    .select([
-      "shift.id as shiftId",
-      "member.id as memberId",
-      "member.name as memberName",
-      "site.name as siteName",
-      "shift.startAt",
-      "shift.endAt",
-    ])
-    .where(isAnyOf("shiftAssignment.memberId", memberIds))
-    .where("shiftAssignment.startAt", "<", interval.end)
-    .orderBy("shiftAssignment.startAt")
-    .limit(1)
-    .executeTakeFirst();
+): Promise<Assignment[]> {
+  return selectActiveAssignments(transaction)
+    .select(["shiftId", "memberId", "startAt as start", "endAt as end"])
+    .where(isAnyOf("memberId", memberIds))
+    .where(isOverlapping("shiftAssignment", interval))
+    .execute();
+}
+
+/** The member's shifts, canceled ones included, that they have not clocked in to. */
+export async function listUnworkedShiftIds(
+  transaction: Transaction,
+  memberId: string,
+  endingAfter: Date,
+): Promise<string[]> {
+  const assignments = await transaction
+    .selectFrom("shiftAssignment")
+    .select("shiftId")
+    .where("memberId", "=", memberId)
+    .where("unassignedAt", "is", null)
+    .where(isEndingAfter("shiftAssignment", endingAfter))
+    .where((builder) => builder.not(hasAssigneeEntry()))
+    .execute();
+  return assignments.map(({ shiftId }) => shiftId);
 }
 
 /** Also finds an assignment that has since ended. */
@@ -92,9 +86,48 @@ export function findAssignment(
     .executeTakeFirst();
 }
 
-export async function insertAssignments(
+export async function assignAddedCleaners(
   transaction: Transaction,
-  assignments: Insertable<ShiftAssignment>[],
+  changes: ShiftChange[],
+  now: Date,
 ): Promise<void> {
-  await transaction.insertInto("shiftAssignment").values(assignments).execute();
+  const rows = changes.flatMap((change) =>
+    listAddedCleanerIds(change).map((memberId) => ({
+      shift_id: change.after.id,
+      member_id: memberId,
+      start_at: change.after.start,
+      end_at: change.after.end,
+      is_canceled: change.after.isCanceled,
+    })),
+  );
+  if (rows.length === 0) {
+    return;
+  }
+  await sql`
+    INSERT INTO shift_assignment (shift_id, member_id, start_at, end_at, is_canceled, assigned_at)
+    SELECT shift_id, member_id, start_at, end_at, is_canceled, ${now}
+    FROM json_populate_recordset(NULL::shift_assignment, ${JSON.stringify(rows)})
+    ON CONFLICT (shift_id, member_id) DO UPDATE SET assigned_at = excluded.assigned_at, unassigned_at = NULL
+  `.execute(transaction);
+}
+
+export async function unassignRemovedCleaners(
+  transaction: Transaction,
+  changes: ShiftChange[],
+  now: Date,
+): Promise<void> {
+  const rows = changes.flatMap((change) =>
+    listRemovedCleanerIds(change).map((memberId) => ({
+      shift_id: change.after.id,
+      member_id: memberId,
+    })),
+  );
+  if (rows.length === 0) {
+    return;
+  }
+  await sql`
+    UPDATE shift_assignment SET unassigned_at = ${now}
+    FROM json_populate_recordset(NULL::shift_assignment, ${JSON.stringify(rows)}) AS removed
+    WHERE shift_assignment.shift_id = removed.shift_id AND shift_assignment.member_id = removed.member_id
+  `.execute(transaction);
 }

@@ -2,6 +2,7 @@ import type { Shift } from "@tidyshift/domain/schemas/shifts";
 import type { MemberActor } from "../../http/context";
 import { toTimeEntry } from "../time-entries/time-entries.mapper";
 import type { TimeEntryRow } from "../time-entries/time-entries.repository";
+import { toShiftCleaners } from "./shift-cleaners";
 import type { ShiftDetailRow } from "./shifts.repository";
 
 /** `ownTimeEntries` may also hold the actor's entries of other shifts. */
@@ -9,18 +10,21 @@ export function toShift(
   row: ShiftDetailRow,
   actor: MemberActor,
   ownTimeEntries: TimeEntryRow[],
+  now: Date,
 ): Shift {
   return {
     id: row.id,
     siteId: row.siteId,
     site: row.site,
     cleanerIds: row.cleaners.map(({ id }) => id),
-    cleaners: row.cleaners.map(({ id, firstName, name }) =>
-      actor.role === "cleaner" ? { id, firstName } : { id, firstName, name },
-    ),
+    cleaners:
+      actor.role === "cleaner"
+        ? row.cleaners.map(({ id, firstName }) => ({ id, firstName }))
+        : toShiftCleaners(row, now),
     start: row.startAt.toISOString(),
     end: row.endAt.toISOString(),
     recurrenceId: row.recurrenceId,
+    recurrence: row.recurrence,
     status: row.status,
     completedAt: row.completedAt?.toISOString() ?? null,
     finishNote: row.finishNote,

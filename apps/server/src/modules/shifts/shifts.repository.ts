@@ -1,9 +1,9 @@
 import type { Interval } from "@tidyshift/domain/rules/instants";
 import type { Page, PageQuery } from "@tidyshift/domain/schemas/pagination";
+import type { RecurrenceRule } from "@tidyshift/domain/schemas/recurrence";
 import type { SiteSummary } from "@tidyshift/domain/schemas/sites";
 import {
   sql,
-  type Insertable,
   type Selectable,
   type SelectQueryBuilder,
   type Updateable,
@@ -13,13 +13,22 @@ import type { Transaction } from "../../db/database";
 import { fetchPage, sortByTime } from "../../db/pagination";
 import type { DB, Shift } from "../../db/schema.generated";
 import { selectSiteSummary } from "../sites/site-summary";
+import { selectRecurrenceRule } from "./recurrences.repository";
+import { selectShiftCleaners, type ShiftCleanerRow } from "./shift-cleaners";
+import {
+  hasAssigneeEntry,
+  isListed,
+  isOverlapping,
+  isStartingIn,
+} from "./shift-conditions";
 
 export interface ShiftRow extends Selectable<Shift> {
   site: SiteSummary;
 }
 
 export interface ShiftDetailRow extends ShiftRow {
-  cleaners: { id: string; name: string; firstName: string }[];
+  cleaners: ShiftCleanerRow[];
+  recurrence: RecurrenceRule | null;
   finishNotice: { sentAt: string | null } | null;
 }
 
@@ -27,6 +36,8 @@ interface ShiftFilter extends PageQuery {
   startingIn: Interval;
   siteId?: string;
   memberId?: string;
+  /** With `memberId`, adds the member's shifts that run at this time or that they have not clocked out of. */
+  runningAt?: Date;
 }
 
 function selectShifts(
@@ -42,14 +53,8 @@ export function selectShiftDetails(
   transaction: Transaction,
 ): SelectQueryBuilder<DB, "shift", ShiftDetailRow> {
   return selectShifts(transaction).select([
-    sql<ShiftDetailRow["cleaners"]>`(
-      SELECT coalesce(
-        json_agg(json_build_object('id', member.id, 'name', member.name, 'firstName', member.first_name) ORDER BY member.sort_name),
-        '[]'
-      )
-      FROM shift_assignment JOIN member ON member.id = shift_assignment.member_id
-      WHERE shift_assignment.shift_id = shift.id AND shift_assignment.unassigned_at IS NULL
-    )`.as("cleaners"),
+    selectShiftCleaners().as("cleaners"),
+    selectRecurrenceRule().as("recurrence"),
     sql<ShiftDetailRow["finishNotice"]>`(
       SELECT json_build_object('sentAt', sent_at) FROM notification
       WHERE notification.shift_id = shift.id AND kind = 'cleaning_finished' AND recipient_type = 'client'
@@ -66,10 +71,26 @@ function selectOwnShiftIds(
     .selectFrom("shiftAssignment")
     .select("shiftAssignment.shiftId")
     .where("shiftAssignment.memberId", "=", memberId)
-    .where(sql<boolean>`(shift_assignment.unassigned_at IS NULL OR EXISTS (
-      SELECT FROM time_entry
-      WHERE time_entry.shift_id = shift_assignment.shift_id AND time_entry.member_id = ${memberId} AND time_entry.status <> 'voided'
-    ))`);
+    .where(
+      sql<boolean>`(shift_assignment.unassigned_at IS NULL OR ${hasAssigneeEntry()})`,
+    );
+}
+
+function selectRunningShiftIds(
+  transaction: Transaction,
+  memberId: string,
+  now: Date,
+): SelectQueryBuilder<DB, "shiftAssignment", { shiftId: string }> {
+  const openEntryShiftIds = transaction
+    .selectFrom("timeEntry")
+    .select("timeEntry.shiftId")
+    .where("timeEntry.memberId", "=", memberId)
+    .where("timeEntry.clockOutAt", "is", null)
+    .where("timeEntry.status", "!=", "voided");
+  return selectOwnShiftIds(transaction, memberId)
+    .where("shiftAssignment.isCanceled", "=", false)
+    .where(isOverlapping("shiftAssignment", { start: now, end: now }))
+    .union(openEntryShiftIds);
 }
 
 /** With `memberId`, finds the shift only if it is that member's. */
@@ -93,18 +114,24 @@ export function findShiftPage(
   transaction: Transaction,
   filter: ShiftFilter,
 ): Promise<Page<ShiftDetailRow>> {
-  const { start, end } = filter.startingIn;
-  let query = selectShiftDetails(transaction)
-    .where("shift.startAt", ">=", start)
-    .where("shift.startAt", "<", end);
-  if (filter.siteId !== undefined) {
-    query = query.where("shift.siteId", "=", filter.siteId);
+  const { startingIn, siteId, memberId, runningAt } = filter;
+  let query = selectShiftDetails(transaction).where(isListed());
+  if (siteId !== undefined) {
+    query = query.where("shift.siteId", "=", siteId);
   }
-  if (filter.memberId !== undefined) {
-    const ownShiftIds = selectOwnShiftIds(transaction, filter.memberId)
-      .where("shiftAssignment.startAt", ">=", start)
-      .where("shiftAssignment.startAt", "<", end);
-    query = query.where("shift.id", "in", ownShiftIds);
+  if (memberId === undefined) {
+    query = query.where(isStartingIn("shift", startingIn));
+  } else {
+    const startingIds = selectOwnShiftIds(transaction, memberId).where(
+      isStartingIn("shiftAssignment", startingIn),
+    );
+    const shiftIds = runningAt
+      ? selectRunningShiftIds(transaction, memberId, runningAt).union(
+          startingIds,
+        )
+      : startingIds;
+    // ARRAY makes the planner start from the member's shifts instead of the company's.
+    query = query.where(sql<boolean>`shift.id = ANY(ARRAY${shiftIds})`);
   }
   return fetchPage(query, sortByTime("shift", "startAt", "asc"), filter);
 }
@@ -122,13 +149,6 @@ export function lockShifts(
     .orderBy("shift.id")
     .forNoKeyUpdate()
     .execute();
-}
-
-export async function insertShifts(
-  transaction: Transaction,
-  shifts: Insertable<Shift>[],
-): Promise<void> {
-  await transaction.insertInto("shift").values(shifts).execute();
 }
 
 export async function updateShiftRow(

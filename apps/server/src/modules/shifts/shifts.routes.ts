@@ -1,8 +1,12 @@
 import { createPageSchema } from "@tidyshift/domain/schemas/pagination";
+import { extendSeriesSchema } from "@tidyshift/domain/schemas/recurrence";
 import {
+  changedShiftSchema,
   createShiftSchema,
   shiftQuerySchema,
   shiftSchema,
+  shiftScopeQuerySchema,
+  updateShiftSchema,
 } from "@tidyshift/domain/schemas/shifts";
 import {
   companyParamsSchema,
@@ -10,7 +14,11 @@ import {
   type RouteDependencies,
   type Router,
 } from "../../http/routing";
-import { createShift, getShift, listShifts } from "./shifts.service";
+import { cancelShift, restoreShift } from "./cancel-shifts.service";
+import { createShift } from "./create-shifts.service";
+import { extendSeries } from "./series.service";
+import { getShift, listShifts } from "./shifts.service";
+import { updateShift } from "./update-shift.service";
 
 export function registerShiftRoutes(
   router: Router,
@@ -35,7 +43,7 @@ export function registerShiftRoutes(
     "/shifts",
     {
       schema: {
-        summary: "Create a shift",
+        summary: "Create a shift or a series; returns the first shift",
         params: companyParamsSchema,
         body: createShiftSchema,
         response: { 200: shiftSchema },
@@ -56,5 +64,75 @@ export function registerShiftRoutes(
     },
     (request) =>
       withCompany(request, (context) => getShift(context, request.params.id)),
+  );
+
+  router.patch(
+    "/shifts/:id",
+    {
+      schema: {
+        summary: "Edit a shift, or it and all future occurrences",
+        params: recordParamsSchema,
+        querystring: shiftScopeQuerySchema,
+        body: updateShiftSchema,
+        response: { 200: changedShiftSchema },
+      },
+    },
+    (request) =>
+      withCompany(request, (context) =>
+        updateShift(
+          context,
+          request.params.id,
+          request.query.scope,
+          request.body,
+        ),
+      ),
+  );
+
+  router.post(
+    "/shifts/:id/cancel",
+    {
+      schema: {
+        summary: "Cancel a shift, or it and all future occurrences",
+        params: recordParamsSchema,
+        querystring: shiftScopeQuerySchema,
+        response: { 200: changedShiftSchema },
+      },
+    },
+    (request) =>
+      withCompany(request, (context) =>
+        cancelShift(context, request.params.id, request.query.scope),
+      ),
+  );
+
+  router.post(
+    "/shifts/:id/restore",
+    {
+      schema: {
+        summary: "Restore a canceled shift, or it and all future occurrences",
+        params: recordParamsSchema,
+        querystring: shiftScopeQuerySchema,
+        response: { 200: changedShiftSchema },
+      },
+    },
+    (request) =>
+      withCompany(request, (context) =>
+        restoreShift(context, request.params.id, request.query.scope),
+      ),
+  );
+
+  router.post(
+    "/shifts/:id/extend",
+    {
+      schema: {
+        summary: "Extend a shift's series to a later date",
+        params: recordParamsSchema,
+        body: extendSeriesSchema,
+        response: { 200: changedShiftSchema },
+      },
+    },
+    (request) =>
+      withCompany(request, (context) =>
+        extendSeries(context, request.params.id, request.body.untilDate),
+      ),
   );
 }

@@ -1,0 +1,138 @@
+import type { Interval } from "@tidyshift/domain/rules/instants";
+import { deriveShiftState } from "@tidyshift/domain/rules/shift-status";
+import { sql, type RawBuilder } from "kysely";
+import { isAnyOf } from "../../db/conditions";
+import type { Transaction } from "../../db/database";
+import {
+  isMove,
+  type PlannedShift,
+  type PlannedSite,
+  type ShiftChange,
+} from "./planned-shift";
+import { isEndingAfter, isStarted, isStartingIn } from "./shift-conditions";
+
+/** A shift must match every key that is present. */
+export interface PlannedShiftFilter {
+  shiftIds?: string[];
+  siteIds?: string[];
+  recurrenceId?: string;
+  endingAfter?: Date;
+  startingIn?: Interval;
+}
+
+export function listPlannedShifts(
+  transaction: Transaction,
+  filter: PlannedShiftFilter,
+): Promise<PlannedShift[]> {
+  let query = transaction
+    .selectFrom("shift")
+    .innerJoin("site", "site.id", "shift.siteId")
+    .select([
+      "shift.id",
+      "shift.startAt as start",
+      "shift.endAt as end",
+      "shift.recurrenceId",
+      "shift.occurrenceDate",
+      "shift.isIndividuallyEdited",
+      "shift.isCanceled",
+      "shift.cancelCause",
+      isStarted().as("isStarted"),
+      sql<PlannedSite>`json_build_object('id', site.id, 'name', site.name, 'clientId', shift.client_id)`.as(
+        "site",
+      ),
+      sql<string[]>`ARRAY(
+        SELECT member_id FROM shift_assignment WHERE shift_id = shift.id AND unassigned_at IS NULL
+      )`.as("cleanerIds"),
+    ])
+    .orderBy("shift.startAt");
+  if (filter.shiftIds !== undefined) {
+    query = query.where(isAnyOf("shift.id", filter.shiftIds));
+  }
+  if (filter.siteIds !== undefined) {
+    query = query.where(isAnyOf("shift.siteId", filter.siteIds));
+  }
+  if (filter.recurrenceId !== undefined) {
+    query = query.where("shift.recurrenceId", "=", filter.recurrenceId);
+  }
+  if (filter.endingAfter !== undefined) {
+    query = query.where(isEndingAfter("shift", filter.endingAfter));
+  }
+  if (filter.startingIn !== undefined) {
+    query = query.where(isStartingIn("shift", filter.startingIn));
+  }
+  return query.execute();
+}
+
+export function listPlannedSites(
+  transaction: Transaction,
+  siteIds: string[],
+): Promise<(PlannedSite & { archived: boolean })[]> {
+  return transaction
+    .selectFrom("site")
+    .select(["id", "name", "clientId", "archived"])
+    .where(isAnyOf("id", siteIds))
+    .execute();
+}
+
+/**
+ * Passes the rows as one JSON parameter, because a statement takes at most 65,535 parameters.
+ * The status is that of a shift without time entries.
+ */
+function toShiftRecordset(
+  changes: ShiftChange[],
+  now: Date,
+): RawBuilder<unknown> {
+  const rows = changes.map((change) => {
+    const shift = change.after;
+    return {
+      id: shift.id,
+      site_id: shift.site.id,
+      client_id: shift.site.clientId,
+      recurrence_id: shift.recurrenceId,
+      occurrence_date: shift.occurrenceDate,
+      is_individually_edited: shift.isIndividuallyEdited,
+      start_at: shift.start,
+      end_at: shift.end,
+      is_canceled: shift.isCanceled,
+      cancel_cause: shift.cancelCause,
+      status: deriveShiftState(shift, [], now).status,
+      moved_at: isMove(change) ? now : null,
+    };
+  });
+  return sql`json_populate_recordset(NULL::shift, ${JSON.stringify(rows)})`;
+}
+
+export async function insertPlannedShifts(
+  transaction: Transaction,
+  changes: ShiftChange[],
+  now: Date,
+): Promise<void> {
+  await sql`
+    INSERT INTO shift (id, site_id, client_id, recurrence_id, occurrence_date, start_at, end_at, status, created_at)
+    SELECT id, site_id, client_id, recurrence_id, occurrence_date, start_at, end_at, status, ${now}
+    FROM ${toShiftRecordset(changes, now)}
+  `.execute(transaction);
+}
+
+/** A shift whose start changes is checked for lateness again. */
+export async function updatePlannedShifts(
+  transaction: Transaction,
+  changes: ShiftChange[],
+  now: Date,
+): Promise<void> {
+  await sql`
+    UPDATE shift SET
+      site_id = planned.site_id,
+      client_id = planned.client_id,
+      is_individually_edited = planned.is_individually_edited,
+      start_at = planned.start_at,
+      end_at = planned.end_at,
+      is_canceled = planned.is_canceled,
+      cancel_cause = planned.cancel_cause,
+      status = planned.status,
+      moved_at = coalesce(planned.moved_at, shift.moved_at),
+      late_checked_at = CASE WHEN planned.start_at = shift.start_at THEN shift.late_checked_at END
+    FROM ${toShiftRecordset(changes, now)} AS planned
+    WHERE shift.id = planned.id
+  `.execute(transaction);
+}

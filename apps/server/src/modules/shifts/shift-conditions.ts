@@ -1,0 +1,67 @@
+// SQL conditions on the row named `shift`, and on `shift_assignment` where a name says "assignee".
+import { MAX_SHIFT_HOURS } from "@tidyshift/domain/limits";
+import {
+  addSeconds,
+  HOUR_SECONDS,
+  type Interval,
+} from "@tidyshift/domain/rules/instants";
+import { sql, type RawBuilder } from "kysely";
+
+type TimedTable = "shift" | "shiftAssignment";
+
+// An occurrence is an hour longer than its wall times when daylight saving ends.
+const MAX_SHIFT_SECONDS = (MAX_SHIFT_HOURS + 1) * HOUR_SECONDS;
+
+export function isStartingIn(
+  table: TimedTable,
+  { start, end }: Interval,
+): RawBuilder<boolean> {
+  const startAt = sql.ref(`${table}.startAt`);
+  return sql`(${startAt} >= ${start} AND ${startAt} < ${end})`;
+}
+
+/** The condition on start_at is implied by the one on end_at; it bounds the index scan. */
+export function isEndingAfter(
+  table: TimedTable,
+  instant: Date,
+): RawBuilder<boolean> {
+  return sql`(
+    ${sql.ref(`${table}.endAt`)} > ${instant}
+    AND ${sql.ref(`${table}.startAt`)} > ${addSeconds(instant, -MAX_SHIFT_SECONDS)}
+  )`;
+}
+
+export function isOverlapping(
+  table: TimedTable,
+  { start, end }: Interval,
+): RawBuilder<boolean> {
+  return sql`(${isEndingAfter(table, start)} AND ${sql.ref(`${table}.startAt`)} < ${end})`;
+}
+
+export function isStarted(): RawBuilder<boolean> {
+  return sql`EXISTS (
+    SELECT FROM time_entry WHERE time_entry.shift_id = shift.id AND time_entry.status <> 'voided'
+  )`;
+}
+
+/** Lists omit an occurrence that was removed from its series, unless someone worked it. */
+export function isListed(): RawBuilder<boolean> {
+  return sql`(shift.cancel_cause IS DISTINCT FROM 'rule_change' OR ${isStarted()})`;
+}
+
+export function hasAssigneeEntry(): RawBuilder<boolean> {
+  return sql`EXISTS (
+    SELECT FROM time_entry
+    WHERE time_entry.shift_id = shift_assignment.shift_id AND time_entry.member_id = shift_assignment.member_id
+      AND time_entry.status <> 'voided'
+  )`;
+}
+
+export function isAssigneeAbsent(): RawBuilder<boolean> {
+  return sql`EXISTS (
+    SELECT FROM absence
+    WHERE absence.member_id = shift_assignment.member_id
+      AND (shift_assignment.start_at AT TIME ZONE (SELECT timezone FROM company))::date
+        BETWEEN absence.from_date AND absence.to_date
+  )`;
+}

@@ -1,0 +1,111 @@
+import type { CompanyContext } from "../../http/context";
+import { queueNotifications } from "../notifications/notification-queue";
+import type {
+  NotificationMessage,
+  ShiftChangedPayload,
+} from "../notifications/notification-types";
+import { isMove, type PlannedShift, type ShiftChange } from "./planned-shift";
+
+/** What a change means for one member. */
+interface Effect {
+  type: "assigned" | ShiftChangedPayload["change"];
+  shift: PlannedShift;
+}
+
+type Effects = [Effect, ...Effect[]];
+
+function isExpectedAt(shift: PlannedShift, memberId: string): boolean {
+  return !shift.isCanceled && shift.cleanerIds.includes(memberId);
+}
+
+function findEffect(change: ShiftChange, memberId: string): Effect | null {
+  const { before, after } = change;
+  const wasExpected = before !== null && isExpectedAt(before, memberId);
+  if (!isExpectedAt(after, memberId)) {
+    const type = after.isCanceled ? "canceled" : "unassigned";
+    return wasExpected ? { type, shift: before } : null;
+  }
+  if (!wasExpected) {
+    return { type: before?.isCanceled ? "restored" : "assigned", shift: after };
+  }
+  return isMove(change) ? { type: "updated", shift: after } : null;
+}
+
+function groupEffectsByMemberId(changes: ShiftChange[]): Map<string, Effects> {
+  const effectsByMemberId = new Map<string, Effects>();
+  for (const change of changes) {
+    const previousIds = change.before?.cleanerIds ?? [];
+    for (const memberId of new Set([
+      ...previousIds,
+      ...change.after.cleanerIds,
+    ])) {
+      const effect = findEffect(change, memberId);
+      if (effect === null) {
+        continue;
+      }
+      const effects = effectsByMemberId.get(memberId);
+      if (effects === undefined) {
+        effectsByMemberId.set(memberId, [effect]);
+      } else {
+        effects.push(effect);
+      }
+    }
+  }
+  return effectsByMemberId;
+}
+
+function toMessage(
+  { type, shift }: Effect,
+  shiftCount: number,
+): NotificationMessage {
+  const payload = {
+    shiftId: shift.id,
+    siteName: shift.site.name,
+    start: shift.start.toISOString(),
+    end: shift.end.toISOString(),
+    shiftCount,
+  };
+  return type === "assigned"
+    ? { kind: "shift_assigned", payload }
+    : { kind: "shift_changed", payload: { ...payload, change: type } };
+}
+
+/** Effects of several types, as after a change of weekdays, are an update of the shifts that the member now has. */
+function summarizeEffects(effects: Effects): NotificationMessage {
+  const [firstEffect] = effects;
+  const currentEffects = effects.filter(
+    ({ type }) => type !== "canceled" && type !== "unassigned",
+  );
+  const [firstCurrentEffect] = currentEffects;
+  const isMixed = effects.some(({ type }) => type !== firstEffect.type);
+  return isMixed && firstCurrentEffect
+    ? toMessage(
+        { ...firstCurrentEffect, type: "updated" },
+        currentEffects.length,
+      )
+    : toMessage(firstEffect, effects.length);
+}
+
+/** Queues one notice per affected member other than the actor. `changes` must be sorted by start. */
+export async function queueShiftNotices(
+  context: CompanyContext,
+  changes: ShiftChange[],
+): Promise<void> {
+  const { actor, now } = context;
+  const effectsByMemberId = groupEffectsByMemberId(
+    changes.filter(
+      ({ before, after }) =>
+        after.end > now || (before !== null && before.end > now),
+    ),
+  );
+  if (actor !== null && actor.role !== "client") {
+    effectsByMemberId.delete(actor.memberId);
+  }
+  for (const [id, effects] of effectsByMemberId) {
+    await queueNotifications(
+      context,
+      [{ type: "member", id }],
+      summarizeEffects(effects),
+    );
+  }
+}
