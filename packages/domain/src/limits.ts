@@ -21,6 +21,10 @@ export const INVITE_LIFETIME_DAYS = 14;
 export const MAX_SERIES_MONTHS = 24;
 export const MAX_INTERVAL_WEEKS = 8;
 export const MAX_REPORT_MONTHS = 24;
+export const MAX_EXPORT_ROWS = 100_000;
+
+export const MAX_ENTRY_HOURS = 36;
+export const MAX_BREAKS_PER_ENTRY = 100;
 
 export const MAX_PHOTO_BYTES = 15 * 1024 * 1024;
 export const MAX_PHOTO_PIXELS = 50_000_000;

@@ -32,6 +32,7 @@ export const ACTIVITY_ACTIONS = [
   "shift.missed",
   "shift.checklist_updated",
   "shift.photos_added",
+  "shift.photo_removed",
   "shift.rated",
   "shift.rating_acknowledged",
   "time_entry.clocked_in",

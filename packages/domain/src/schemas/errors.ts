@@ -27,6 +27,8 @@ export const ERROR_STATUS_BY_CODE = {
   invalid_photo: 422,
   photo_too_large: 422,
   photo_unavailable: 422,
+  too_many_photos: 422,
+  export_too_large: 422,
   portal_disabled: 422,
   not_a_series: 422,
   member_inactive: 422,

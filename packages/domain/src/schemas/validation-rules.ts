@@ -1,4 +1,4 @@
-import { MAX_SHIFT_HOURS } from "../limits";
+import { MAX_ENTRY_HOURS, MAX_SHIFT_HOURS } from "../limits";
 
 /**
  * The rules that zod has no issue code for, with the API's message for each.
@@ -18,6 +18,7 @@ export const VALIDATION_RULE_MESSAGES = {
   end_not_after_start: "must be after the start",
   end_before_start: "must not be before the start",
   shift_too_long: `must be at most ${MAX_SHIFT_HOURS} hours after the start`,
+  entry_too_long: `must be at most ${MAX_ENTRY_HOURS} hours after the clock-in`,
   range_too_long: "must be at most 2 years after the start",
   no_occurrence: "must include at least one date with a chosen weekday",
   in_future: "must not be in the future",
