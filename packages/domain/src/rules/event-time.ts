@@ -8,7 +8,7 @@ import {
 } from "./instants";
 
 const MAX_IMMEDIATE_SEND_DELAY_SECONDS = 10;
-const MAX_CLOCK_SKEW_SECONDS = 5 * MINUTE_SECONDS;
+export const MAX_CLOCK_SKEW_SECONDS = 5 * MINUTE_SECONDS;
 const MAX_EVENT_AGE_SECONDS = DAY_SECONDS;
 
 /** `occurredAt` and `sentAt` are both read from the phone's clock. */

@@ -43,6 +43,17 @@ export const clockOutSchema = deviceTimestampsSchema.extend({
 });
 export type ClockOutInput = z.infer<typeof clockOutSchema>;
 
+export const startBreakSchema = deviceTimestampsSchema.extend({ id: idSchema });
+export type StartBreakInput = z.infer<typeof startBreakSchema>;
+
+const timeEntryBreakSchema = z.object({
+  id: idSchema,
+  startAt: timestampSchema,
+  /** Null while the break runs. */
+  endAt: timestampSchema.nullable(),
+});
+export type TimeEntryBreak = z.infer<typeof timeEntryBreakSchema>;
+
 export const timeEntrySchema = z
   .object({
     id: idSchema,
@@ -67,6 +78,12 @@ export const timeEntrySchema = z
     editedBy: idSchema.nullable(),
     editReason: z.string().nullable(),
     reviewedAt: timestampSchema.nullable(),
+    /** True if the entry is pending, or is accepted with a flag that no manager has reviewed. */
+    needsReview: z.boolean(),
+    /** Oldest first. */
+    breaks: z.array(timeEntryBreakSchema),
+    /** The total of the finished breaks. */
+    breakSeconds: z.int(),
   })
   .meta({ id: "TimeEntry" });
 export type TimeEntry = z.infer<typeof timeEntrySchema>;

@@ -1,31 +1,23 @@
 import type { AutoClose } from "@tidyshift/domain/rules/auto-close";
+import { sumBreakSeconds } from "@tidyshift/domain/rules/breaks";
 import { updateFlags } from "@tidyshift/domain/rules/time-entry-flags";
 import type { CompanyContext } from "../../http/context";
 import { recordActivityEvent } from "../activity/activity-events.service";
 import { recomputeShiftStatus } from "../shifts/shift-status.service";
-import type { ShiftRow } from "../shifts/shifts.repository";
-import {
-  updateTimeEntryRow,
-  type TimeEntryRow,
-} from "../time-entries/time-entries.repository";
+import { updateTimeEntryRow } from "../time-entries/time-entries.repository";
 import { describeTimeEntry } from "../time-entries/time-entry-activity";
+import type { LockedEntry } from "../time-entries/time-entry-lock";
 
-interface OpenEntry {
-  timeEntry: TimeEntryRow;
-  shift: ShiftRow;
-  memberName: string;
-}
-
-/** The entry's member and shift must be locked. */
 export async function closeEntryAutomatically(
   context: CompanyContext,
-  { timeEntry, shift, memberName }: OpenEntry,
-  autoClose: AutoClose,
+  { timeEntry, shift, memberName }: LockedEntry,
+  { clockOutAt, dueAt }: AutoClose,
 ): Promise<void> {
   await updateTimeEntryRow(context.transaction, timeEntry.id, {
-    clockOutAt: autoClose.clockOutAt,
+    clockOutAt,
     clockOutSource: "auto_close",
-    autoCloseDueAt: autoClose.dueAt,
+    autoCloseDueAt: dueAt,
+    breakSeconds: sumBreakSeconds({ ...timeEntry, clockOutAt }),
     flags: updateFlags(timeEntry.flags, { auto_closed: true }),
     reviewedAt: null,
   });

@@ -1,3 +1,4 @@
+import { sumBreakSeconds } from "@tidyshift/domain/rules/breaks";
 import { resolveClockOut } from "@tidyshift/domain/rules/clock-out";
 import { resolveEventTime } from "@tidyshift/domain/rules/event-time";
 import { evaluateGeofence } from "@tidyshift/domain/rules/geofence";
@@ -10,37 +11,15 @@ import type {
   ClockOutInput,
   TimeEntry,
 } from "@tidyshift/domain/schemas/time-entries";
-import type { Transaction } from "../../db/database";
-import { createNotFoundError, requireRecord } from "../../http/api-error";
 import { requireRole } from "../../http/authorization";
 import type { RequestContext } from "../../http/context";
 import { recordActivityEvent } from "../activity/activity-events.service";
-import { lockMembers } from "../members/members.repository";
 import { recomputeShiftStatus } from "../shifts/shift-status.service";
-import { lockShifts } from "../shifts/shifts.repository";
+import { findOverlappingEntry } from "../time-entries/attendance.repository";
 import { toTimeEntry } from "../time-entries/time-entries.mapper";
-import {
-  findTimeEntry,
-  listAcceptedEntriesEndingAfter,
-  updateTimeEntryRow,
-  type TimeEntryRow,
-} from "../time-entries/time-entries.repository";
+import { updateTimeEntryRow } from "../time-entries/time-entries.repository";
 import { describeTimeEntry } from "../time-entries/time-entry-activity";
-
-async function hasOverlappingEntry(
-  transaction: Transaction,
-  timeEntry: TimeEntryRow,
-  clockOutAt: Date,
-): Promise<boolean> {
-  const laterEntries = await listAcceptedEntriesEndingAfter(
-    transaction,
-    timeEntry.memberId,
-    timeEntry.clockInAt,
-  );
-  return laterEntries.some(
-    ({ id, clockInAt }) => id !== timeEntry.id && clockInAt < clockOutAt,
-  );
-}
+import { lockMemberEntry } from "../time-entries/time-entry-lock";
 
 /** Never refuses for place or time: whatever is implausible is flagged for a manager. */
 export async function clockOut(
@@ -51,16 +30,14 @@ export async function clockOut(
   const { transaction, actor, now } = context;
   requireRole(actor, MEMBER_ROLES);
 
-  await lockMembers(transaction, [actor.memberId]);
-  const timeEntry = await findTimeEntry(transaction, timeEntryId);
-  if (timeEntry?.memberId !== actor.memberId) {
-    throw createNotFoundError("time entry", timeEntryId);
-  }
+  const { timeEntry, shift } = await lockMemberEntry(
+    transaction,
+    actor.memberId,
+    timeEntryId,
+  );
   if (timeEntry.clockOutReceivedAt !== null) {
     return toTimeEntry(timeEntry);
   }
-  const [lockedShift] = await lockShifts(transaction, [timeEntry.shiftId]);
-  const shift = requireRecord(lockedShift, "shift", timeEntry.shiftId);
 
   const eventTime = resolveEventTime(input, now);
   const geofence = evaluateGeofence(shift.site, input.position);
@@ -71,7 +48,8 @@ export async function clockOut(
   );
   const isOverlapping =
     timeEntry.status === "accepted" &&
-    (await hasOverlappingEntry(transaction, timeEntry, clockOutAt));
+    (await findOverlappingEntry(transaction, { ...timeEntry, clockOutAt })) !==
+      undefined;
   const newFlags = [
     ...eventTime.flags,
     ...selectFlags({
@@ -94,6 +72,7 @@ export async function clockOut(
     clockOutAt,
     clockOutSource,
     proposedClockOutAt,
+    breakSeconds: sumBreakSeconds({ ...timeEntry, clockOutAt }),
     clockOutReceivedAt: now,
     clockOutLat: input.position?.lat,
     clockOutLng: input.position?.lng,

@@ -1,6 +1,9 @@
+import { idSchema } from "@tidyshift/domain/schemas/fields";
 import {
   clockInSchema,
   clockOutSchema,
+  deviceTimestampsSchema,
+  startBreakSchema,
   timeEntrySchema,
 } from "@tidyshift/domain/schemas/time-entries";
 import {
@@ -8,6 +11,7 @@ import {
   type RouteDependencies,
   type Router,
 } from "../../http/routing";
+import { endBreak, startBreak } from "./breaks.service";
 import { clockIn } from "./clock-in.service";
 import { clockOut } from "./clock-out.service";
 
@@ -44,6 +48,43 @@ export function registerClockingRoutes(
     (request) =>
       withCompanyForSync(request, (context) =>
         clockOut(context, request.params.id, request.body),
+      ),
+  );
+
+  router.post(
+    "/time-entries/:id/breaks",
+    {
+      schema: {
+        summary: "Start a break",
+        params: recordParamsSchema,
+        body: startBreakSchema,
+        response: { 200: timeEntrySchema },
+      },
+    },
+    (request) =>
+      withCompanyForSync(request, (context) =>
+        startBreak(context, request.params.id, request.body),
+      ),
+  );
+
+  router.post(
+    "/time-entries/:id/breaks/:breakId/end",
+    {
+      schema: {
+        summary: "End a break",
+        params: recordParamsSchema.extend({ breakId: idSchema }),
+        body: deviceTimestampsSchema,
+        response: { 200: timeEntrySchema },
+      },
+    },
+    (request) =>
+      withCompanyForSync(request, (context) =>
+        endBreak(
+          context,
+          request.params.id,
+          request.params.breakId,
+          request.body,
+        ),
       ),
   );
 }

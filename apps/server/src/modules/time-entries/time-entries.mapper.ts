@@ -1,3 +1,4 @@
+import { clipBreaks } from "@tidyshift/domain/rules/breaks";
 import type { TimeEntry } from "@tidyshift/domain/schemas/time-entries";
 import type { TimeEntryRow } from "./time-entries.repository";
 
@@ -25,5 +26,8 @@ export function toTimeEntry(row: TimeEntryRow): TimeEntry {
     editedBy: row.editedBy,
     editReason: row.editReason,
     reviewedAt: row.reviewedAt?.toISOString() ?? null,
+    needsReview: row.needsReview,
+    breaks: clipBreaks(row),
+    breakSeconds: row.breakSeconds,
   };
 }

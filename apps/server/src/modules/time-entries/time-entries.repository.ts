@@ -7,20 +7,30 @@ import type {
 import { isAnyOf } from "../../db/conditions";
 import type { Transaction } from "../../db/database";
 import type { DB, TimeEntry } from "../../db/schema.generated";
+import { selectBreaks, type BreakRow } from "./breaks.repository";
 
-export type TimeEntryRow = Selectable<TimeEntry>;
+export interface TimeEntryRow extends Selectable<TimeEntry> {
+  breaks: BreakRow[];
+}
 
-export interface ShiftEntryRow extends TimeEntryRow {
+export interface ShiftEntryRow extends Selectable<TimeEntry> {
   firstName: string;
+}
+
+export function selectTimeEntries(
+  transaction: Transaction,
+): SelectQueryBuilder<DB, "timeEntry", TimeEntryRow> {
+  return transaction
+    .selectFrom("timeEntry")
+    .selectAll("timeEntry")
+    .select(selectBreaks());
 }
 
 export function findTimeEntry(
   transaction: Transaction,
   timeEntryId: string,
 ): Promise<TimeEntryRow | undefined> {
-  return transaction
-    .selectFrom("timeEntry")
-    .selectAll()
+  return selectTimeEntries(transaction)
     .where("id", "=", timeEntryId)
     .executeTakeFirst();
 }
@@ -29,9 +39,7 @@ function selectMemberEntries(
   transaction: Transaction,
   memberId: string,
 ): SelectQueryBuilder<DB, "timeEntry", TimeEntryRow> {
-  return transaction
-    .selectFrom("timeEntry")
-    .selectAll()
+  return selectTimeEntries(transaction)
     .where("memberId", "=", memberId)
     .orderBy("clockInAt");
 }
@@ -87,6 +95,7 @@ export function insertTimeEntry(
     .insertInto("timeEntry")
     .values(timeEntry)
     .returningAll()
+    .returning(selectBreaks())
     .executeTakeFirstOrThrow();
 }
 
@@ -100,5 +109,6 @@ export function updateTimeEntryRow(
     .set(changes)
     .where("id", "=", timeEntryId)
     .returningAll()
+    .returning(selectBreaks())
     .executeTakeFirstOrThrow();
 }

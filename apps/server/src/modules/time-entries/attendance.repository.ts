@@ -1,0 +1,175 @@
+import type { Interval } from "@tidyshift/domain/rules/instants";
+import type {
+  AttendancePage,
+  AttendanceQuery,
+} from "@tidyshift/domain/schemas/attendance";
+import { idSchema, timestampSchema } from "@tidyshift/domain/schemas/fields";
+import type { Page } from "@tidyshift/domain/schemas/pagination";
+import type { SiteSummary } from "@tidyshift/domain/schemas/sites";
+import { sql, type SelectQueryBuilder } from "kysely";
+import { z } from "zod";
+import type { Transaction } from "../../db/database";
+import { fetchPage, type SortOrder } from "../../db/pagination";
+import type { DB } from "../../db/schema.generated";
+import { matchSearchText } from "../../db/search";
+import { selectSiteSummary } from "../sites/site-summary";
+import {
+  selectTimeEntries,
+  type TimeEntryRow,
+} from "./time-entries.repository";
+
+export interface AttendanceRow extends TimeEntryRow {
+  memberName: string;
+  shift: { start: string; end: string; site: SiteSummary };
+}
+
+export type EntryInterval = Pick<
+  TimeEntryRow,
+  "id" | "memberId" | "clockInAt" | "clockOutAt"
+>;
+
+interface AttendanceCriteria extends AttendanceQuery {
+  clockInInterval: Interval | undefined;
+}
+
+type AttendanceSelect = SelectQueryBuilder<DB, "timeEntry", AttendanceRow>;
+
+const FLAGGED_FIRST: SortOrder<AttendanceRow> = {
+  columns: [
+    "timeEntry.needsReview",
+    "timeEntry.isFlagged",
+    "timeEntry.clockInAt",
+    "timeEntry.id",
+  ],
+  direction: "desc",
+  cursorSchema: z.tuple([z.boolean(), z.boolean(), timestampSchema, idSchema]),
+  getCursorValues: (row) => [
+    row.needsReview,
+    row.isFlagged,
+    row.clockInAt,
+    row.id,
+  ],
+};
+
+/** Uses subqueries instead of joins, because PostgreSQL evaluates them only for the rows of the page. */
+function selectAttendance(transaction: Transaction): AttendanceSelect {
+  return selectTimeEntries(transaction).select([
+    sql<string>`(SELECT name FROM member WHERE member.id = time_entry.member_id)`.as(
+      "memberName",
+    ),
+    sql<AttendanceRow["shift"]>`(
+      SELECT json_build_object('start', start_at, 'end', end_at, 'site', ${selectSiteSummary("shift.siteId")})
+      FROM shift WHERE shift.id = time_entry.shift_id
+    )`.as("shift"),
+  ]);
+}
+
+function selectMatchingEntries(
+  transaction: Transaction,
+  {
+    filter,
+    clockInInterval,
+    shiftId,
+    memberId,
+    siteId,
+    search,
+  }: AttendanceCriteria,
+): AttendanceSelect {
+  let query = selectAttendance(transaction);
+  if (filter === "needs_review") {
+    query = query.where("timeEntry.needsReview", "=", true);
+  } else if (clockInInterval !== undefined) {
+    query = query
+      .where("timeEntry.clockInAt", ">=", clockInInterval.start)
+      .where("timeEntry.clockInAt", "<", clockInInterval.end);
+  }
+  if (filter === "flagged") {
+    query = query.where("timeEntry.isFlagged", "=", true);
+  }
+  if (shiftId !== undefined) {
+    query = query.where("timeEntry.shiftId", "=", shiftId);
+  }
+  if (memberId !== undefined) {
+    query = query.where("timeEntry.memberId", "=", memberId);
+  }
+  if (siteId !== undefined) {
+    query = query.where(
+      "timeEntry.shiftId",
+      "in",
+      transaction.selectFrom("shift").select("id").where("siteId", "=", siteId),
+    );
+  }
+  return query.$if(Boolean(search), (entries) =>
+    entries
+      .innerJoin("member", "member.id", "timeEntry.memberId")
+      .innerJoin("shift", "shift.id", "timeEntry.shiftId")
+      .innerJoin("site", "site.id", "shift.siteId")
+      .where(matchSearchText(["member.sortName", "site.sortName"], search)),
+  );
+}
+
+export function findAttendanceRow(
+  transaction: Transaction,
+  timeEntryId: string,
+): Promise<AttendanceRow | undefined> {
+  return selectAttendance(transaction)
+    .where("id", "=", timeEntryId)
+    .executeTakeFirst();
+}
+
+export function findAttendancePage(
+  transaction: Transaction,
+  criteria: AttendanceCriteria,
+): Promise<Page<AttendanceRow>> {
+  return fetchPage(
+    selectMatchingEntries(transaction, criteria),
+    FLAGGED_FIRST,
+    criteria,
+  );
+}
+
+export async function countAttendance(
+  transaction: Transaction,
+  criteria: AttendanceCriteria,
+): Promise<AttendancePage["counts"]> {
+  const { all, flagged } = await selectMatchingEntries(transaction, {
+    ...criteria,
+    filter: "all",
+  })
+    .clearSelect()
+    .select([
+      sql<number>`count(*)::integer`.as("all"),
+      sql<number>`count(*) FILTER (WHERE is_flagged)::integer`.as("flagged"),
+    ])
+    .executeTakeFirstOrThrow();
+  const { needsReview } = await selectMatchingEntries(transaction, {
+    ...criteria,
+    filter: "needs_review",
+  })
+    .clearSelect()
+    .select(sql<number>`count(*)::integer`.as("needsReview"))
+    .executeTakeFirstOrThrow();
+  return { all, flagged, needsReview };
+}
+
+/** Finds another accepted entry of the member. An open entry has no end, and one of zero length overlaps nothing. */
+export function findOverlappingEntry(
+  transaction: Transaction,
+  { id, memberId, clockInAt, clockOutAt }: EntryInterval,
+): Promise<AttendanceRow | undefined> {
+  return (
+    selectAttendance(transaction)
+      .where("memberId", "=", memberId)
+      .where("id", "<>", id)
+      .where("status", "=", "accepted")
+      .where(
+        sql<boolean>`tstzrange(clock_in_at, clock_out_at) && tstzrange(${clockInAt}, ${clockOutAt})`,
+      )
+      // Implied by the previous condition; it bounds the scan of the (member_id, clock_out_at) index.
+      .where(
+        sql<boolean>`(clock_out_at IS NULL OR clock_out_at > ${clockInAt})`,
+      )
+      .orderBy("clockInAt")
+      .executeTakeFirst()
+  );
+}
