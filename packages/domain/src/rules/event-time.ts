@@ -1,15 +1,23 @@
 import type { TimeEntryFlag } from "../schemas/time-entries";
 import {
+  addSeconds,
   DAY_SECONDS,
   getSecondsBetween,
   MINUTE_SECONDS,
   truncateToSeconds,
   type Instant,
+  type Interval,
 } from "./instants";
 
 const MAX_IMMEDIATE_SEND_DELAY_SECONDS = 10;
 export const MAX_CLOCK_SKEW_SECONDS = 5 * MINUTE_SECONDS;
 const MAX_EVENT_AGE_SECONDS = DAY_SECONDS;
+
+/** PostgreSQL has no year 0, and the API writes a year with four digits. */
+const STORABLE_INTERVAL: Interval = {
+  start: new Date("1970-01-01T00:00:00Z"),
+  end: new Date("9999-01-01T00:00:00Z"),
+};
 
 /** `occurredAt` and `sentAt` are both read from the phone's clock. */
 export interface DeviceTimestamps {
@@ -33,6 +41,22 @@ export function isQueuedEvent({
   return (
     offlineQueued ||
     getSecondsBetween(occurredAt, sentAt) > MAX_IMMEDIATE_SEND_DELAY_SECONDS
+  );
+}
+
+/** Returns the first that lies in `interval` of: the device time, the device time corrected for clock skew, `serverTime`. */
+export function findTimeWithin(
+  interval: Interval,
+  { occurredAt, sentAt }: DeviceTimestamps,
+  serverTime: Date,
+): Date {
+  const candidates = [
+    new Date(occurredAt),
+    addSeconds(serverTime, -getSecondsBetween(occurredAt, sentAt)),
+  ];
+  return truncateToSeconds(
+    candidates.find((time) => interval.start <= time && time < interval.end) ??
+      serverTime,
   );
 }
 
@@ -60,7 +84,7 @@ export function resolveEventTime(
     flags.push("device_time_rejected");
   }
   return {
-    at: truncateToSeconds(timestamps.occurredAt),
+    at: findTimeWithin(STORABLE_INTERVAL, timestamps, serverTime),
     isQueued: true,
     flags,
   };

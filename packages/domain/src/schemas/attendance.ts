@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { MAX_BREAKS_PER_ENTRY, MAX_REPORT_MONTHS } from "../limits";
+import { MAX_REPORT_MONTHS } from "../limits";
 import { addMonths } from "../rules/calendar";
 import {
   idSchema,
@@ -12,6 +12,8 @@ import { createPageSchema, searchQuerySchema } from "./pagination";
 import { siteSummarySchema } from "./sites";
 import { timeEntrySchema, timeEntryStatusSchema } from "./time-entries";
 import { reportRule } from "./validation-rules";
+
+const MAX_BREAKS_PER_ENTRY = 100;
 
 const editReasonSchema = longTextSchema.min(1);
 
