@@ -1,10 +1,9 @@
+import { MAX_ENTRY_HOURS } from "../limits";
 import { instantSchema } from "../schemas/fields";
 import type { TimeEntryBreak } from "../schemas/time-entries";
 import type { ValidationRule } from "../schemas/validation-rules";
 import { MAX_CLOCK_SKEW_SECONDS } from "./event-time";
 import { getSecondsBetween, HOUR_SECONDS, type Instant } from "./instants";
-
-const MAX_ENTRY_HOURS = 36;
 
 export interface EntryTimes {
   clockInAt: Instant;
@@ -58,7 +57,7 @@ function validateClockOut(
     return "end_before_start";
   }
   if (!fitsMaxEntryDuration(clockInAt, clockOutAt)) {
-    return "shift_too_long";
+    return "entry_too_long";
   }
   return isInFuture(clockOutAt, now) ? "in_future" : null;
 }

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { MAX_REPORT_MONTHS } from "../limits";
+import { MAX_BREAKS_PER_ENTRY, MAX_REPORT_MONTHS } from "../limits";
 import { addMonths } from "../rules/calendar";
 import {
   idSchema,
@@ -12,8 +12,6 @@ import { createPageSchema, searchQuerySchema } from "./pagination";
 import { siteSummarySchema } from "./sites";
 import { timeEntrySchema, timeEntryStatusSchema } from "./time-entries";
 import { reportRule } from "./validation-rules";
-
-const MAX_BREAKS_PER_ENTRY = 100;
 
 const editReasonSchema = longTextSchema.min(1);
 
@@ -106,7 +104,7 @@ const timeEntrySnapshotSchema = timeEntrySchema.pick({
 });
 export type TimeEntrySnapshot = z.infer<typeof timeEntrySnapshotSchema>;
 
-const timeEntryChangeSchema = z.object({
+export const timeEntryChangeSchema = z.object({
   id: z.string(),
   changedBy: idSchema,
   /** The first name only, if the caller is a cleaner. */

@@ -10,9 +10,9 @@ import { createPageSchema, pageQuerySchema } from "./pagination";
 import { siteSummarySchema } from "./sites";
 import { reportRule } from "./validation-rules";
 
-const damageSeveritySchema = z.enum(["low", "medium", "high"]);
+export const damageSeveritySchema = z.enum(["low", "medium", "high"]);
 
-const damageStatusSchema = z.enum(["open", "resolved"]);
+export const damageStatusSchema = z.enum(["open", "resolved"]);
 export type DamageStatus = z.infer<typeof damageStatusSchema>;
 
 export const createDamageReportSchema = z.object({

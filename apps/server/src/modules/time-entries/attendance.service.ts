@@ -47,7 +47,7 @@ export async function getTimeEntry(
   if (!row || (actor.role === "cleaner" && row.memberId !== actor.memberId)) {
     throw createNotFoundError("time entry", timeEntryId);
   }
-  const changes = await listTimeEntryChanges(transaction, timeEntryId);
+  const changes = await listTimeEntryChanges(transaction, [timeEntryId]);
   return {
     ...toAttendanceEntry(row, company),
     history: changes.map((change) => toTimeEntryChange(change, actor)),

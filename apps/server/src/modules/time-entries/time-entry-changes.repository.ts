@@ -1,5 +1,6 @@
 import type { TimeEntryBreak } from "@tidyshift/domain/schemas/time-entries";
 import type { Insertable, Selectable } from "kysely";
+import { isAnyOf } from "../../db/conditions";
 import type { Transaction } from "../../db/database";
 import type { TimeEntryChange } from "../../db/schema.generated";
 
@@ -16,7 +17,7 @@ export interface TimeEntryChangeRow
 
 export function listTimeEntryChanges(
   transaction: Transaction,
-  timeEntryId: string,
+  timeEntryIds: string[],
 ): Promise<TimeEntryChangeRow[]> {
   return transaction
     .selectFrom("timeEntryChange")
@@ -26,7 +27,7 @@ export function listTimeEntryChanges(
       "member.name as editorName",
       "member.firstName as editorFirstName",
     ])
-    .where("timeEntryChange.timeEntryId", "=", timeEntryId)
+    .where(isAnyOf("timeEntryChange.timeEntryId", timeEntryIds))
     .orderBy("timeEntryChange.id")
     .$narrowType<BreakColumns>()
     .execute();
