@@ -4,7 +4,7 @@ import { build } from "esbuild";
 const { dependencies } = JSON.parse(readFileSync("package.json", "utf8"));
 
 await build({
-  entryPoints: ["src/main.ts"],
+  entryPoints: ["src/main.ts", "src/import-addresses.ts"],
   outdir: "dist",
   bundle: true,
   platform: "node",
