@@ -35,6 +35,11 @@ const environmentSchema = z.object({
     .optional(),
   S3_REGION: z.string().default("us-east-1"),
   S3_ENDPOINT: httpUrlSchema.optional(),
+  EXPO_PUSH_URL: httpUrlSchema.default("https://exp.host"),
+  EXPO_ACCESS_TOKEN: z
+    .string()
+    .regex(/^[!-~]+$/, "must contain no spaces or line breaks")
+    .optional(),
   HOST: z.string().default("127.0.0.1"),
   PORT: z.coerce
     .number("must be a port number")

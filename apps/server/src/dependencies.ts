@@ -5,6 +5,7 @@ import type { Clock } from "./ports/clock";
 import type { Geocoder } from "./ports/geocoder";
 import type { Mailer } from "./ports/mailer";
 import type { PhotoStore } from "./ports/photo-store";
+import type { PushSender } from "./ports/push-sender";
 
 /** Everything that an entry point hands to the HTTP app and the scheduled jobs. */
 export interface Dependencies {
@@ -15,6 +16,7 @@ export interface Dependencies {
   publicUrl: string;
   clock: Clock;
   mailer: Mailer;
+  pushSender: PushSender;
   geocoder: Geocoder;
   photoStore: PhotoStore;
 }

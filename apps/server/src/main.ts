@@ -1,5 +1,6 @@
 import { createAddressGeocoder } from "./adapters/address-geocoder";
 import { createDirectoryPhotoStore } from "./adapters/directory-photo-store";
+import { createExpoPushSender } from "./adapters/expo-push-sender";
 import { createS3PhotoStore } from "./adapters/s3-photo-store";
 import { createSmtpMailer } from "./adapters/smtp-mailer";
 import { systemClock } from "./adapters/system-clock";
@@ -36,6 +37,10 @@ async function main(): Promise<void> {
     mailer: createSmtpMailer({
       smtpUrl: config.SMTP_URL,
       from: config.MAIL_FROM,
+    }),
+    pushSender: createExpoPushSender({
+      baseUrl: config.EXPO_PUSH_URL,
+      accessToken: config.EXPO_ACCESS_TOKEN,
     }),
     geocoder: createAddressGeocoder(database),
     photoStore: createPhotoStore(config),

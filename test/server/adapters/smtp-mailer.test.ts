@@ -2,6 +2,7 @@ import {
   createSmtpMailer,
   isLoopbackHost,
 } from "@tidyshift/server/adapters/smtp-mailer";
+import { EmailRefusedError } from "@tidyshift/server/ports/mailer";
 import { expect, test } from "vitest";
 import { startSmtpInbox } from "../../support/smtp-inbox";
 
@@ -23,15 +24,25 @@ test("delivers the subject and both parts intact", async () => {
   ]);
 });
 
-test("rejects when the server refuses the recipient", async () => {
-  const { smtpUrl } = await startSmtpInbox({
-    onRcptTo: (_address, _session, done) => done(new Error("Unknown mailbox")),
-  });
+test.for([
+  [550, true],
+  [451, false],
+])(
+  "reports the reply %i as permanent: %s",
+  async ([responseCode, isPermanent]) => {
+    const { smtpUrl } = await startSmtpInbox({
+      onRcptTo: (_address, _session, done) =>
+        done(Object.assign(new Error("Mailbox unavailable"), { responseCode })),
+    });
 
-  await expect(
-    createSmtpMailer({ smtpUrl, from: FROM }).send(EMAIL),
-  ).rejects.toThrow("Unknown mailbox");
-});
+    const error = await createSmtpMailer({ smtpUrl, from: FROM })
+      .send(EMAIL)
+      .catch((reason) => reason);
+
+    expect(error.message).toContain("Mailbox unavailable");
+    expect(error instanceof EmailRefusedError).toBe(isPermanent);
+  },
+);
 
 test.for([
   ["localhost", true],

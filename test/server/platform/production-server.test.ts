@@ -4,6 +4,7 @@ import { promisify } from "node:util";
 import { systemClock } from "@tidyshift/server/adapters/system-clock";
 import { beforeAll, expect, onTestFinished, vi } from "vitest";
 import { listEmailsTo } from "../../support/emails";
+import { startExpoPushServer } from "../../support/expo-push-server";
 import { createCurrentShift } from "../../support/scenarios";
 import { test } from "../../support/server-test";
 import { startSmtpInbox } from "../../support/smtp-inbox";
@@ -17,6 +18,7 @@ beforeAll(() => executeFile("npm", ["run", "build"]));
 
 async function startProductionServer(databaseUrl) {
   const { smtpUrl, receivedEmails } = await startSmtpInbox();
+  const pushService = await startExpoPushServer();
   const port = await findUnusedPort();
   const url = `http://127.0.0.1:${port}`;
   const serverProcess = spawn(process.execPath, [BUNDLE_PATH], {
@@ -27,6 +29,7 @@ async function startProductionServer(databaseUrl) {
       SMTP_URL: smtpUrl,
       MAIL_FROM: "no-reply@example.com",
       PHOTO_DIRECTORY: await createTemporaryDirectory(),
+      EXPO_PUSH_URL: pushService.baseUrl,
       PORT: port,
     },
     stdio: ["ignore", "ignore", "inherit"],

@@ -1,8 +1,16 @@
 import { createTransport } from "nodemailer";
-import type { Mailer } from "../ports/mailer";
+import { z } from "zod";
+import { EmailRefusedError, type Mailer } from "../ports/mailer";
 
 // Below the app's 10 s request timeout, because a sign-in request waits for its email.
 const SMTP_TIMEOUT_MILLISECONDS = 8000;
+
+// A 5xx reply to AUTH or STARTTLS has another code: it is a fault of the settings, not of one email.
+const permanentRefusalSchema = z.object({
+  code: z.enum(["EENVELOPE", "EMESSAGE"]),
+  responseCode: z.number().min(500),
+  message: z.string(),
+});
 
 export function isLoopbackHost(hostname: string): boolean {
   return /^(localhost|127(\.\d{1,3}){3}|\[::1\])$/i.test(hostname);
@@ -31,7 +39,14 @@ export function createSmtpMailer({
 
   return {
     async send({ to, subject, text, html }) {
-      await transport.sendMail({ from, to, subject, text, html });
+      try {
+        await transport.sendMail({ from, to, subject, text, html });
+      } catch (error) {
+        const refusal = permanentRefusalSchema.safeParse(error);
+        throw refusal.success
+          ? new EmailRefusedError(refusal.data.message)
+          : error;
+      }
     },
   };
 }

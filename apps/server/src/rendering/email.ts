@@ -1,6 +1,22 @@
 import type { Language } from "@tidyshift/domain/languages";
 import type { Email } from "../ports/mailer";
+import { toSingleLine } from "./single-line";
 import { renderTemplate } from "./templates";
+
+const CHIP_COLORS = {
+  neutral: { text: "#56625E", background: "#ECE9E1" },
+  warning: { text: "#874A00", background: "#FDEED2" },
+  danger: { text: "#B3281E", background: "#FCE9E5" },
+};
+
+interface EmailFact {
+  label: string;
+  value: string;
+  /** Key figures stand side by side above the other facts. */
+  isKeyFigure?: boolean;
+  /** Shows the value as a status chip. */
+  chipTone?: keyof typeof CHIP_COLORS;
+}
 
 /** Plain text throughout. The HTML part and the text part are both built from it. */
 export interface EmailContent {
@@ -8,8 +24,11 @@ export interface EmailContent {
   /** Shown above the heading: the company that the email is from. */
   senderName: string;
   heading: string;
+  subheading?: string;
   paragraphs: string[];
-  facts?: { label: string; value: string }[];
+  /** Text that a user wrote. */
+  quotation?: string;
+  facts?: EmailFact[];
   action?: { label: string; url: string };
   code?: { label?: string; value: string };
   footnote: string;
@@ -17,7 +36,9 @@ export interface EmailContent {
 
 function renderTextPart({
   heading,
+  subheading,
   paragraphs,
+  quotation,
   facts = [],
   action,
   code,
@@ -25,7 +46,9 @@ function renderTextPart({
 }: EmailContent): string {
   const blocks = [
     heading,
+    subheading,
     ...paragraphs,
+    quotation,
     facts.map(({ label, value }) => `${label}: ${value}`).join("\n"),
     action && `${action.label}: ${action.url}`,
     code?.label,
@@ -35,6 +58,23 @@ function renderTextPart({
   return blocks.filter(Boolean).join("\n\n");
 }
 
+function renderHtmlPart(
+  { facts = [], ...content }: EmailContent,
+  language: Language,
+): string {
+  return renderTemplate("email", {
+    ...content,
+    language,
+    keyFigures: facts.filter((fact) => fact.isKeyFigure),
+    facts: facts
+      .filter((fact) => !fact.isKeyFigure)
+      .map((fact) => ({
+        ...fact,
+        chipColors: fact.chipTone && CHIP_COLORS[fact.chipTone],
+      })),
+  });
+}
+
 export function renderEmail(
   recipient: { email: string; language: Language },
   content: EmailContent,
@@ -42,8 +82,8 @@ export function renderEmail(
   return {
     to: recipient.email,
     // A site or company name may contain a line break, and a header may not.
-    subject: content.subject.replace(/\s*[\r\n]\s*/g, " "),
+    subject: toSingleLine(content.subject),
     text: renderTextPart(content),
-    html: renderTemplate("email", { ...content, language: recipient.language }),
+    html: renderHtmlPart(content, recipient.language),
   };
 }

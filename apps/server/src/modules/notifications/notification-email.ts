@@ -1,54 +1,70 @@
 import type { Dependencies } from "../../dependencies";
 import type { CompanyContext } from "../../http/context";
-import type { Email } from "../../ports/mailer";
-import { renderEmail } from "../../rendering/email";
-import { createLocalization } from "../../rendering/localization";
+import type { EmailContent } from "../../rendering/email";
+import type { Localization } from "../../rendering/localization";
 import { buildInviteEmail } from "../invites/invite.email";
 import { issueInviteCode } from "../invites/invites.service";
-import { buildCleaningFinishedEmail } from "./cleaning-finished.email";
-import {
-  findRecipientAddress,
-  type ClaimedNotification,
-} from "./notifications.repository";
+import { createSharedLinkUrl } from "../shared-links/shared-links.service";
+import { buildNotice } from "./notices/build-notice";
+import type { NoticeMessage, NotificationMessage } from "./notification-types";
+import type { RecipientDetails } from "./notifications.repository";
 
-/** Returns undefined if the notification is obsolete: its recipient lost access, or its invite was voided. */
-export async function prepareNotificationEmail(
-  { transaction, company }: CompanyContext,
+interface EmailContext extends CompanyContext {
+  recipient: RecipientDetails;
+  localization: Localization;
+}
+
+async function prepareInviteEmail(
+  { transaction, company, recipient, localization }: EmailContext,
   { authKeys, publicUrl }: Dependencies,
-  { recipient, message }: ClaimedNotification,
-): Promise<Email | undefined> {
-  const address = await findRecipientAddress(transaction, recipient);
-  if (address === undefined) {
+  inviteId: string,
+): Promise<EmailContent | undefined> {
+  const inviteCode = await issueInviteCode(transaction, authKeys, inviteId);
+  if (inviteCode === null) {
     return undefined;
   }
-  const localization = createLocalization(address.language, company);
+  return buildInviteEmail(localization, {
+    inviteeType: recipient.type,
+    companyName: company.name,
+    inviteCode,
+    publicUrl,
+  });
+}
 
-  switch (message.kind) {
-    case "cleaning_finished":
-      return renderEmail(
-        address,
-        buildCleaningFinishedEmail(localization, company.name, message.payload),
-      );
-    case "invite": {
-      const inviteCode = await issueInviteCode(
-        transaction,
-        authKeys,
-        message.payload.inviteId,
-      );
-      if (inviteCode === null) {
-        return undefined;
-      }
-      return renderEmail(
-        address,
-        buildInviteEmail(localization, {
-          inviteeType: recipient.type,
-          companyName: company.name,
-          inviteCode,
-          publicUrl,
-        }),
-      );
-    }
-    default:
-      return undefined;
+async function prepareNoticeEmail(
+  context: EmailContext,
+  dependencies: Dependencies,
+  message: NoticeMessage,
+): Promise<EmailContent> {
+  const { company, recipient, localization } = context;
+  const { title, email, clientLink } = buildNotice(localization, message);
+  const content: EmailContent = {
+    ...email,
+    subject: title,
+    senderName: company.name,
+    footnote: localization.t(`notice.footnote.${recipient.type}`, {
+      companyName: company.name,
+    }),
+  };
+  if (recipient.type === "member" || clientLink === undefined) {
+    return content;
   }
+
+  const url = await createSharedLinkUrl(context, dependencies, {
+    clientId: recipient.id,
+    contactEmail: recipient.email,
+    target: clientLink.target,
+  });
+  return { ...content, action: { label: clientLink.label, url } };
+}
+
+/** Stores the invite code or link that the email carries. Returns undefined for an invite that has been voided. */
+export function prepareEmailContent(
+  context: EmailContext,
+  dependencies: Dependencies,
+  message: NotificationMessage,
+): Promise<EmailContent | undefined> {
+  return message.kind === "invite"
+    ? prepareInviteEmail(context, dependencies, message.payload.inviteId)
+    : prepareNoticeEmail(context, dependencies, message);
 }

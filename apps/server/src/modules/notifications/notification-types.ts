@@ -1,7 +1,9 @@
 // A payload holds the facts as they were when the notification was queued. Instants are ISO 8601 strings.
 
+export const RECIPIENT_TYPES = ["member", "client"] as const;
+
 export interface Recipient {
-  type: "member" | "client";
+  type: (typeof RECIPIENT_TYPES)[number];
   id: string;
 }
 
@@ -46,10 +48,14 @@ export interface DamageReportedPayload {
   reporterFirstName: string;
 }
 
-export type NotificationMessage =
-  | { kind: "invite"; payload: { inviteId: string } }
+/** A notice goes by push or email and can be turned off. A new kind starts here; the type checker lists the rest. */
+export type NoticeMessage =
   | { kind: "shift_assigned"; payload: ShiftNoticePayload }
   | { kind: "shift_changed"; payload: ShiftChangedPayload }
   | { kind: "cleaning_finished"; payload: CleaningFinishedPayload }
   | { kind: "damage_reported"; payload: DamageReportedPayload }
   | { kind: "late_clock_in"; payload: LateClockInPayload };
+
+/** An invite shares the queue, but always goes by email. */
+export type NotificationMessage =
+  NoticeMessage | { kind: "invite"; payload: { inviteId: string } };

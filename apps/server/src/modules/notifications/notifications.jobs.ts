@@ -1,39 +1,22 @@
-import { addSeconds, MINUTE_SECONDS } from "@tidyshift/domain/rules/instants";
+import { addSeconds } from "@tidyshift/domain/rules/instants";
 import type { Dependencies } from "../../dependencies";
-import { withSystemContext } from "../../http/context";
-import { prepareNotificationEmail } from "./notification-email";
+import { EmailRefusedError, type Email } from "../../ports/mailer";
+import { getFailedState, getSentState } from "./delivery-state";
 import {
   claimDueNotifications,
   deleteNotification,
   updateNotification,
   type ClaimedNotification,
 } from "./notifications.repository";
+import { prepareDelivery } from "./prepare-delivery";
+import { deliverPushBatch, type PushDelivery } from "./push-delivery";
 
 const BATCH_SIZE = 20;
 const CLAIM_SECONDS = 45;
-const RETRY_DELAYS_SECONDS = [20, MINUTE_SECONDS, 15 * MINUTE_SECONDS];
 
-async function deliverNotification(
-  dependencies: Dependencies,
-  notification: ClaimedNotification,
-): Promise<void> {
-  const { database, clock, mailer } = dependencies;
-  const email = await withSystemContext(
-    dependencies,
-    notification.companyId,
-    (context) => prepareNotificationEmail(context, dependencies, notification),
-  );
-  if (email === undefined) {
-    await deleteNotification(database, notification.id);
-    return;
-  }
-
-  await mailer.send(email);
-  await updateNotification(database, notification.id, {
-    deliveryStatus: "sent",
-    sentAt: clock.now(),
-    nextAttemptAt: null,
-  });
+interface EmailDelivery {
+  notification: ClaimedNotification;
+  email: Email;
 }
 
 async function recordFailure(
@@ -45,13 +28,70 @@ async function recordFailure(
     { err: error, notificationId: id, attemptCount },
     "Notification delivery failed",
   );
-  const retryDelaySeconds = RETRY_DELAYS_SECONDS[attemptCount - 1];
-  await updateNotification(database, id, {
-    deliveryStatus: "failed",
-    nextAttemptAt:
-      retryDelaySeconds === undefined
-        ? null
-        : addSeconds(clock.now(), retryDelaySeconds),
+  const isRetryable = !(error instanceof EmailRefusedError);
+  await updateNotification(
+    database,
+    id,
+    getFailedState({ attemptCount, isRetryable }, clock.now()),
+  );
+}
+
+async function deliverEmail(
+  dependencies: Dependencies,
+  { notification, email }: EmailDelivery,
+): Promise<void> {
+  const { database, clock, mailer } = dependencies;
+  try {
+    await mailer.send(email);
+  } catch (error) {
+    await recordFailure(dependencies, notification, error);
+    return;
+  }
+  await updateNotification(
+    database,
+    notification.id,
+    getSentState(clock.now()),
+  );
+}
+
+async function deliverBatch(
+  dependencies: Dependencies,
+  notifications: ClaimedNotification[],
+): Promise<void> {
+  const pushDeliveries: PushDelivery[] = [];
+  const emailDeliveries: EmailDelivery[] = [];
+
+  // Preparing one at a time leaves the other database connections to requests.
+  for (const notification of notifications) {
+    try {
+      const delivery = await prepareDelivery(dependencies, notification);
+      if (delivery === undefined) {
+        await deleteNotification(dependencies.database, notification.id);
+      } else if (delivery.channel === "push") {
+        pushDeliveries.push({ notification, messages: delivery.messages });
+      } else {
+        emailDeliveries.push({ notification, email: delivery.email });
+      }
+    } catch (error) {
+      await recordFailure(dependencies, notification, error);
+    }
+  }
+
+  await Promise.all([
+    deliverPushBatch(dependencies, pushDeliveries),
+    ...emailDeliveries.map((delivery) => deliverEmail(dependencies, delivery)),
+  ]);
+}
+
+function claimBatch({
+  database,
+  clock,
+}: Dependencies): Promise<ClaimedNotification[]> {
+  const now = clock.now();
+  return claimDueNotifications(database, {
+    now,
+    claimedUntil: addSeconds(now, CLAIM_SECONDS),
+    limit: BATCH_SIZE,
   });
 }
 
@@ -59,20 +99,9 @@ async function recordFailure(
 export async function deliverDueNotifications(
   dependencies: Dependencies,
 ): Promise<void> {
-  let notifications: ClaimedNotification[];
-  do {
-    const now = dependencies.clock.now();
-    notifications = await claimDueNotifications(dependencies.database, {
-      now,
-      claimedUntil: addSeconds(now, CLAIM_SECONDS),
-      limit: BATCH_SIZE,
-    });
-    await Promise.all(
-      notifications.map((notification) =>
-        deliverNotification(dependencies, notification).catch(
-          (error: unknown) => recordFailure(dependencies, notification, error),
-        ),
-      ),
-    );
-  } while (notifications.length === BATCH_SIZE);
+  let notifications = await claimBatch(dependencies);
+  while (notifications.length > 0) {
+    await deliverBatch(dependencies, notifications);
+    notifications = await claimBatch(dependencies);
+  }
 }

@@ -1,7 +1,12 @@
 import type { Language } from "@tidyshift/domain/languages";
-import { sql, type Insertable, type Updateable } from "kysely";
+import {
+  sql,
+  type Insertable,
+  type SelectQueryBuilder,
+  type Updateable,
+} from "kysely";
 import type { Database, Transaction } from "../../db/database";
-import type { Notification } from "../../db/schema.generated";
+import type { DB, Notification } from "../../db/schema.generated";
 import type { NotificationMessage, Recipient } from "./notification-types";
 
 export interface ClaimedNotification {
@@ -9,8 +14,23 @@ export interface ClaimedNotification {
   companyId: string;
   /** Includes the attempt that is about to be made. */
   attemptCount: number;
+  isEmailFallback: boolean;
   recipient: Recipient;
   message: NotificationMessage;
+}
+
+export interface RecipientDetails extends Recipient {
+  email: string;
+  language: Language;
+  /** Null until the recipient has joined. */
+  userId: string | null;
+}
+
+export interface ClaimOptions {
+  now: Date;
+  /** Other processes skip the claimed rows until then, and take them over if this process dies. */
+  claimedUntil: Date;
+  limit: number;
 }
 
 export async function insertNotifications(
@@ -20,14 +40,9 @@ export async function insertNotifications(
   await transaction.insertInto("notification").values(notifications).execute();
 }
 
-/** Other processes skip the claimed rows until `claimedUntil`, and take them over if this process dies. */
 export function claimDueNotifications(
   database: Database,
-  {
-    now,
-    claimedUntil,
-    limit,
-  }: { now: Date; claimedUntil: Date; limit: number },
+  { now, claimedUntil, limit }: ClaimOptions,
 ): Promise<ClaimedNotification[]> {
   return database
     .with("due", (query) =>
@@ -48,6 +63,7 @@ export function claimDueNotifications(
       "notification.id",
       "companyId",
       "attemptCount",
+      "isEmailFallback",
       sql<Recipient>`jsonb_build_object('type', recipient_type, 'id', recipient_id)`.as(
         "recipient",
       ),
@@ -80,36 +96,59 @@ export async function deleteNotification(
     .execute();
 }
 
-/** Returns undefined if the recipient has lost access since the notification was queued. */
-export function findRecipientAddress(
+export function lockNotification(
   transaction: Transaction,
-  recipient: Recipient,
-): Promise<{ email: string; language: Language } | undefined> {
-  if (recipient.type === "member") {
-    return transaction
-      .selectFrom("member")
-      .select(["email", "language"])
-      .where("id", "=", recipient.id)
-      .where("deactivatedAt", "is", null)
-      .executeTakeFirst();
-  }
+  notificationId: string,
+): Promise<{ attemptCount: number; isPushConfirmed: boolean } | undefined> {
   return transaction
-    .selectFrom("client")
-    .select(["contactEmail as email", "language"])
-    .where("id", "=", recipient.id)
-    .where("portalEnabled", "=", true)
+    .selectFrom("notification")
+    .select(["attemptCount", "isPushConfirmed"])
+    .where("id", "=", notificationId)
+    .forNoKeyUpdate()
     .executeTakeFirst();
 }
 
+/** Returns undefined if the recipient has lost access since the notification was queued. */
+export async function findRecipientDetails(
+  transaction: Transaction,
+  companyId: string,
+  recipient: Recipient,
+): Promise<RecipientDetails | undefined> {
+  const query =
+    recipient.type === "member"
+      ? transaction
+          .selectFrom("member")
+          .select(["email", "language", "authUserId as userId"])
+          .where("companyId", "=", companyId)
+          .where("id", "=", recipient.id)
+          .where("deactivatedAt", "is", null)
+      : transaction
+          .selectFrom("client")
+          .select([
+            "contactEmail as email",
+            "language",
+            "portalUserId as userId",
+          ])
+          .where("companyId", "=", companyId)
+          .where("id", "=", recipient.id)
+          .where("portalEnabled", "=", true);
+  const row = await query.executeTakeFirst();
+  return row && { ...recipient, ...row };
+}
+
+export function selectManagerRecipients(
+  transaction: Transaction,
+): SelectQueryBuilder<DB, "member", Recipient> {
+  return transaction
+    .selectFrom("member")
+    .select([sql.lit<Recipient["type"]>("member").as("type"), "member.id"])
+    .where("member.role", "!=", "cleaner")
+    .where("member.deactivatedAt", "is", null);
+}
+
 /** The active owners and managers. */
-export async function listManagerRecipients(
+export function listManagerRecipients(
   transaction: Transaction,
 ): Promise<Recipient[]> {
-  const members = await transaction
-    .selectFrom("member")
-    .select("id")
-    .where("role", "!=", "cleaner")
-    .where("deactivatedAt", "is", null)
-    .execute();
-  return members.map(({ id }) => ({ type: "member", id }));
+  return selectManagerRecipients(transaction).execute();
 }
