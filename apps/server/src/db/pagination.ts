@@ -3,7 +3,11 @@ import {
   longTextSchema,
   timestampSchema,
 } from "@tidyshift/domain/schemas/fields";
-import type { Page, PageQuery } from "@tidyshift/domain/schemas/pagination";
+import type {
+  CountedPage,
+  Page,
+  PageQuery,
+} from "@tidyshift/domain/schemas/pagination";
 import { sql, type SelectQueryBuilder, type SqlBool } from "kysely";
 import { z } from "zod";
 import { createFieldError } from "../http/api-error";
@@ -88,9 +92,35 @@ export async function fetchPage<Tables, TableName extends keyof Tables, Row>(
   };
 }
 
+/** Counting reads every matching row, so use this only for tables that stay within thousands of rows per company. */
+export async function fetchCountedPage<
+  Tables,
+  TableName extends keyof Tables,
+  Row,
+>(
+  query: SelectQueryBuilder<Tables, TableName, Row>,
+  sortOrder: SortOrder<NoInfer<Row>>,
+  pageQuery: PageQuery,
+): Promise<CountedPage<Row>> {
+  const page = await fetchPage(query, sortOrder, pageQuery);
+  const { totalCount } = await query
+    .clearSelect()
+    .select(sql`count(*)::integer`.as("totalCount"))
+    .$castTo<{ totalCount: number }>()
+    .executeTakeFirstOrThrow();
+  return { ...page, totalCount };
+}
+
 export function mapPage<Row, Item>(
   page: Page<Row>,
   toItem: (row: Row) => Item,
 ): Page<Item> {
   return { items: page.items.map(toItem), nextCursor: page.nextCursor };
+}
+
+export function mapCountedPage<Row, Item>(
+  page: CountedPage<Row>,
+  toItem: (row: Row) => Item,
+): CountedPage<Item> {
+  return { ...mapPage(page, toItem), totalCount: page.totalCount };
 }

@@ -6,6 +6,7 @@ import {
   nameSchema,
   shortTextSchema,
 } from "./fields";
+import { inviteStateSchema } from "./invites";
 
 export const createClientSchema = z.object({
   id: idSchema,
@@ -17,6 +18,11 @@ export const createClientSchema = z.object({
 });
 export type CreateClientInput = z.infer<typeof createClientSchema>;
 
+export const updateClientSchema = createClientSchema
+  .omit({ id: true })
+  .partial();
+export type UpdateClientInput = z.infer<typeof updateClientSchema>;
+
 export const clientSchema = z
   .object({
     id: idSchema,
@@ -25,7 +31,10 @@ export const clientSchema = z
     contactPhone: z.string().nullable(),
     portalEnabled: z.boolean(),
     language: languageSchema,
+    /** Unarchived sites only. */
     siteCount: z.int(),
+    portalUserId: idSchema.nullable(),
+    ...inviteStateSchema.shape,
   })
   .meta({ id: "Client" });
 export type Client = z.infer<typeof clientSchema>;

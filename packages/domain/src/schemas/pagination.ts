@@ -34,3 +34,18 @@ export function createPageSchema<ItemSchema extends z.ZodType>(
     nextCursor: z.string().nullable(),
   });
 }
+
+export interface CountedPage<Item> extends Page<Item> {
+  /** The number of matching items on all pages. */
+  totalCount: number;
+}
+
+export function createCountedPageSchema<ItemSchema extends z.ZodType>(
+  itemSchema: ItemSchema,
+): z.ZodObject<{
+  items: z.ZodArray<ItemSchema>;
+  nextCursor: z.ZodNullable<z.ZodString>;
+  totalCount: z.ZodInt;
+}> {
+  return createPageSchema(itemSchema).extend({ totalCount: z.int() });
+}

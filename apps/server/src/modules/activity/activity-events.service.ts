@@ -5,15 +5,26 @@ import type {
   ChangedValue,
   FieldChange,
 } from "@tidyshift/domain/schemas/activity-details";
+import type {
+  ActivityEvent,
+  ActivityEventQuery,
+} from "@tidyshift/domain/schemas/activity-events";
 import {
   CHANGED_FIELD_KINDS,
   type ChangedField,
 } from "@tidyshift/domain/schemas/activity-fields";
+import type { Page } from "@tidyshift/domain/schemas/pagination";
 import type { Transaction } from "../../db/database";
+import { mapPage } from "../../db/pagination";
 import type { ActorType } from "../../db/schema.generated";
-import type { Actor, CompanyContext } from "../../http/context";
+import { MANAGING_ROLES, requireRole } from "../../http/authorization";
+import type { Actor, CompanyContext, RequestContext } from "../../http/context";
 import type { Recipient } from "../notifications/notification-types";
-import { insertActivityEvent } from "./activity-events.repository";
+import { toActivityEvent } from "./activity-events.mapper";
+import {
+  findActivityEventPage,
+  insertActivityEvent,
+} from "./activity-events.repository";
 
 interface NewActivityEvent {
   action: ActivityAction;
@@ -21,6 +32,14 @@ interface NewActivityEvent {
   details: ActivityDetails;
   /** A finance event is visible only with finance access. No other event may contain an amount. */
   isFinance?: boolean;
+}
+
+export async function listActivityEvents(
+  context: RequestContext,
+  query: ActivityEventQuery,
+): Promise<Page<ActivityEvent>> {
+  requireRole(context.actor, MANAGING_ROLES);
+  return mapPage(await findActivityEventPage(context, query), toActivityEvent);
 }
 
 function toActorColumns(actor: Actor | null): {

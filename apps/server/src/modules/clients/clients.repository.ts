@@ -1,4 +1,7 @@
-import type { Page, SearchQuery } from "@tidyshift/domain/schemas/pagination";
+import type {
+  CountedPage,
+  SearchQuery,
+} from "@tidyshift/domain/schemas/pagination";
 import {
   sql,
   type Insertable,
@@ -7,13 +10,15 @@ import {
   type Updateable,
 } from "kysely";
 import type { Transaction } from "../../db/database";
-import { fetchPage, sortByName } from "../../db/pagination";
+import { fetchCountedPage, sortByName } from "../../db/pagination";
 import type { Client, DB } from "../../db/schema.generated";
 import { matchSearchText } from "../../db/search";
+import { selectInvitedAt } from "../invites/invites.repository";
 
 export interface ClientRow extends Selectable<Client> {
   /** Unarchived sites only. */
   siteCount: number;
+  invitedAt: Date | null;
 }
 
 function selectClients(
@@ -27,6 +32,7 @@ function selectClients(
         "siteCount",
       ),
     )
+    .select(selectInvitedAt("client").as("invitedAt"))
     .where("client.deletedAt", "is", null);
 }
 
@@ -42,11 +48,25 @@ export function findClient(
 export function findClientPage(
   transaction: Transaction,
   query: SearchQuery,
-): Promise<Page<ClientRow>> {
+): Promise<CountedPage<ClientRow>> {
   const matchingClients = selectClients(transaction).where(
     matchSearchText(["client.sortName", "client.contactEmail"], query.search),
   );
-  return fetchPage(matchingClients, sortByName("client"), query);
+  return fetchCountedPage(matchingClients, sortByName("client"), query);
+}
+
+/** Returns the user who has joined as the contact of any client under `contactEmail`. */
+export async function findPortalUserId(
+  transaction: Transaction,
+  contactEmail: string,
+): Promise<string | null> {
+  const client = await transaction
+    .selectFrom("client")
+    .select("portalUserId")
+    .where("contactEmail", "=", contactEmail)
+    .where("portalUserId", "is not", null)
+    .executeTakeFirst();
+  return client?.portalUserId ?? null;
 }
 
 /**

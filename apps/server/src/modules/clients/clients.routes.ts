@@ -1,18 +1,27 @@
 import {
   clientSchema,
   createClientSchema,
+  updateClientSchema,
 } from "@tidyshift/domain/schemas/clients";
 import {
-  createPageSchema,
+  createCountedPageSchema,
   searchQuerySchema,
 } from "@tidyshift/domain/schemas/pagination";
 import {
   companyParamsSchema,
+  noContentSchema,
   recordParamsSchema,
   type RouteDependencies,
   type Router,
 } from "../../http/routing";
-import { createClient, getClient, listClients } from "./clients.service";
+import {
+  createClient,
+  deleteClient,
+  getClient,
+  inviteClientContact,
+  listClients,
+  updateClient,
+} from "./clients.service";
 
 export function registerClientRoutes(
   router: Router,
@@ -25,7 +34,7 @@ export function registerClientRoutes(
         summary: "List clients by name",
         params: companyParamsSchema,
         querystring: searchQuerySchema,
-        response: { 200: createPageSchema(clientSchema) },
+        response: { 200: createCountedPageSchema(clientSchema) },
       },
     },
     (request) =>
@@ -58,5 +67,53 @@ export function registerClientRoutes(
     },
     (request) =>
       withCompany(request, (context) => getClient(context, request.params.id)),
+  );
+
+  router.patch(
+    "/clients/:id",
+    {
+      schema: {
+        summary: "Change a client",
+        params: recordParamsSchema,
+        body: updateClientSchema,
+        response: { 200: clientSchema },
+      },
+    },
+    (request) =>
+      withCompany(request, (context) =>
+        updateClient(context, request.params.id, request.body),
+      ),
+  );
+
+  router.post(
+    "/clients/:id/invite",
+    {
+      schema: {
+        summary: "Send or resend the portal invite",
+        params: recordParamsSchema,
+        response: { 200: clientSchema },
+      },
+    },
+    (request) =>
+      withCompany(request, (context) =>
+        inviteClientContact(context, request.params.id),
+      ),
+  );
+
+  router.delete(
+    "/clients/:id",
+    {
+      schema: {
+        summary: "Delete a client that has no unarchived site",
+        params: recordParamsSchema,
+        response: { 204: noContentSchema },
+      },
+    },
+    async (request, reply) => {
+      await withCompany(request, (context) =>
+        deleteClient(context, request.params.id),
+      );
+      return reply.status(204).send();
+    },
   );
 }

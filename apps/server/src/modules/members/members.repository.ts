@@ -1,20 +1,22 @@
 import { toLocalDate } from "@tidyshift/domain/rules/calendar";
 import type { MemberQuery } from "@tidyshift/domain/schemas/members";
-import type { Page } from "@tidyshift/domain/schemas/pagination";
-import type {
-  Insertable,
-  Selectable,
-  SelectQueryBuilder,
-  Updateable,
+import type { CountedPage } from "@tidyshift/domain/schemas/pagination";
+import {
+  sql,
+  type Insertable,
+  type Selectable,
+  type SelectQueryBuilder,
+  type Updateable,
 } from "kysely";
 import { isAnyOf } from "../../db/conditions";
 import type { Transaction } from "../../db/database";
-import { fetchPage, sortByName } from "../../db/pagination";
+import { fetchCountedPage, sortByName } from "../../db/pagination";
 import type { DB, Member } from "../../db/schema.generated";
 import { matchSearchText } from "../../db/search";
 import type { CompanyContext } from "../../http/context";
 import { selectInvitedAt } from "../invites/invites.repository";
 import { selectRateOn } from "../rates/rates.repository";
+import { hasAssigneeEntry, isEndingAfter } from "../shifts/shift-conditions";
 
 export type MemberRow = Selectable<Member>;
 
@@ -62,7 +64,7 @@ export function findMemberDetails(
 export function findMemberPage(
   context: CompanyContext,
   query: MemberQuery,
-): Promise<Page<MemberDetailRow>> {
+): Promise<CountedPage<MemberDetailRow>> {
   let matchingMembers = selectMemberDetails(context).where(
     matchSearchText(["member.sortName", "member.email"], query.search),
   );
@@ -76,7 +78,24 @@ export function findMemberPage(
   if (query.role !== undefined) {
     matchingMembers = matchingMembers.where("member.role", "=", query.role);
   }
-  return fetchPage(matchingMembers, sortByName("member"), query);
+  return fetchCountedPage(matchingMembers, sortByName("member"), query);
+}
+
+/** Counts the shifts, other than canceled ones, that deactivation would take the member off. */
+export async function countFutureMemberShifts(
+  { transaction, now }: CompanyContext,
+  memberId: string,
+): Promise<number> {
+  const { shiftCount } = await transaction
+    .selectFrom("shiftAssignment")
+    .select(sql<number>`count(*)::integer`.as("shiftCount"))
+    .where("memberId", "=", memberId)
+    .where("unassignedAt", "is", null)
+    .where("isCanceled", "=", false)
+    .where(isEndingAfter("shiftAssignment", now))
+    .where((builder) => builder.not(hasAssigneeEntry()))
+    .executeTakeFirstOrThrow();
+  return shiftCount;
 }
 
 /** Active owners only. */

@@ -4,13 +4,18 @@ import {
   memberSchema,
   updateMemberSchema,
 } from "@tidyshift/domain/schemas/members";
-import { createPageSchema } from "@tidyshift/domain/schemas/pagination";
+import { createCountedPageSchema } from "@tidyshift/domain/schemas/pagination";
 import {
   companyParamsSchema,
   recordParamsSchema,
   type RouteDependencies,
   type Router,
 } from "../../http/routing";
+import {
+  deactivateMember,
+  inviteMember,
+  reactivateMember,
+} from "./member-access.service";
 import {
   createMember,
   getMember,
@@ -33,7 +38,7 @@ export function registerMemberRoutes(
         summary: "List members by name",
         params: companyParamsSchema,
         querystring: memberQuerySchema,
-        response: { 200: createPageSchema(memberSchema) },
+        response: { 200: createCountedPageSchema(memberSchema) },
       },
     },
     (request) =>
@@ -80,6 +85,51 @@ export function registerMemberRoutes(
     (request) =>
       withCompany(request, (context) =>
         updateMember(context, request.params.id, request.body),
+      ),
+  );
+
+  router.delete(
+    "/members/:id",
+    {
+      schema: {
+        summary: "Deactivate a member and take them off future shifts",
+        params: recordParamsSchema,
+        response: { 200: memberSchema },
+      },
+    },
+    (request) =>
+      withCompany(request, (context) =>
+        deactivateMember(context, request.params.id),
+      ),
+  );
+
+  router.post(
+    "/members/:id/reactivate",
+    {
+      schema: {
+        summary: "Reactivate a member",
+        params: recordParamsSchema,
+        response: { 200: memberSchema },
+      },
+    },
+    (request) =>
+      withCompany(request, (context) =>
+        reactivateMember(context, request.params.id),
+      ),
+  );
+
+  router.post(
+    "/members/:id/invite",
+    {
+      schema: {
+        summary: "Send or resend a member's invite",
+        params: recordParamsSchema,
+        response: { 200: memberSchema },
+      },
+    },
+    (request) =>
+      withCompany(request, (context) =>
+        inviteMember(context, request.params.id),
       ),
   );
 }

@@ -5,9 +5,9 @@ import type {
   MemberQuery,
   UpdateMemberInput,
 } from "@tidyshift/domain/schemas/members";
-import type { Page } from "@tidyshift/domain/schemas/pagination";
+import type { CountedPage } from "@tidyshift/domain/schemas/pagination";
 import { lockKey } from "../../db/locks";
-import { mapPage } from "../../db/pagination";
+import { mapCountedPage } from "../../db/pagination";
 import { requireRecord } from "../../http/api-error";
 import {
   MANAGING_ROLES,
@@ -30,6 +30,7 @@ import {
 } from "./member-permissions";
 import { toMember } from "./members.mapper";
 import {
+  countFutureMemberShifts,
   findMember,
   findMemberDetails,
   findMemberPage,
@@ -42,10 +43,10 @@ import { mergeProfile } from "./profile.service";
 export async function listMembers(
   context: RequestContext,
   query: MemberQuery,
-): Promise<Page<Member>> {
+): Promise<CountedPage<Member>> {
   requireRole(context.actor, MANAGING_ROLES);
   const page = await findMemberPage(context, query);
-  return mapPage(page, (row) => toMember(row, context));
+  return mapCountedPage(page, (row) => toMember(row, context));
 }
 
 export async function getMember(
@@ -58,6 +59,7 @@ export async function getMember(
   const row = await findMemberDetails(context, memberId);
   return {
     ...toMember(requireRecord(row, "member", memberId), context),
+    futureShiftCount: await countFutureMemberShifts(context, memberId),
     ...selectFinanceFields(actor, {
       costHistory: await listRates(transaction, "memberCost", memberId),
     }),

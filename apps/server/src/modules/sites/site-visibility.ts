@@ -3,20 +3,21 @@ import { sql, type Expression, type SqlBool } from "kysely";
 import type { RequestContext } from "../../http/context";
 import { selectAssignedSiteIds } from "../shifts/assignments.repository";
 
-const CLEANER_ACCESS_AFTER_SHIFT_SECONDS = DAY_SECONDS;
+export const CLEANER_ACCESS_AFTER_SHIFT_SECONDS = DAY_SECONDS;
 
-/**
- * Builds a condition on `site` that is true if the actor may read its instructions, photos and access notes.
- * A cleaner may only while they have an upcoming or recently ended shift there.
- */
-export function isSiteVisible({
-  transaction,
-  actor,
-  now,
-}: RequestContext): Expression<SqlBool> {
-  if (actor.role !== "cleaner") {
-    return sql.lit(actor.role !== "client");
-  }
+/** Builds a condition on `site` that is true if the member has an upcoming or recently ended shift there. */
+export function isSiteAssignedTo(
+  { transaction, now }: RequestContext,
+  memberId: string,
+): Expression<SqlBool> {
   const endingAfter = addSeconds(now, -CLEANER_ACCESS_AFTER_SHIFT_SECONDS);
-  return sql`site.id IN ${selectAssignedSiteIds(transaction, actor.memberId, endingAfter)}`;
+  return sql`site.id IN ${selectAssignedSiteIds(transaction, memberId, endingAfter)}`;
+}
+
+/** Builds a condition on `site` that is true if the actor may read its instructions, photos and access notes. */
+export function isSiteVisible(context: RequestContext): Expression<SqlBool> {
+  const { actor } = context;
+  return actor.role === "cleaner"
+    ? isSiteAssignedTo(context, actor.memberId)
+    : sql.lit(actor.role !== "client");
 }

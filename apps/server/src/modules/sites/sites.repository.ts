@@ -1,20 +1,22 @@
 import { toLocalDate } from "@tidyshift/domain/rules/calendar";
-import type { Page } from "@tidyshift/domain/schemas/pagination";
+import type { CountedPage } from "@tidyshift/domain/schemas/pagination";
 import type { SiteQuery } from "@tidyshift/domain/schemas/sites";
 import {
+  sql,
   type Insertable,
   type Selectable,
   type SelectQueryBuilder,
   type Updateable,
 } from "kysely";
 import type { Transaction } from "../../db/database";
-import { fetchPage, sortByName } from "../../db/pagination";
+import { fetchCountedPage, sortByName } from "../../db/pagination";
 import type { DB, Site } from "../../db/schema.generated";
 import { matchSearchText } from "../../db/search";
 import type { RequestContext } from "../../http/context";
 import { selectPhotoIds } from "../photos/photos.repository";
 import { selectRateOn } from "../rates/rates.repository";
-import { isSiteVisible } from "./site-visibility";
+import { isEndingAfter, isStarted } from "../shifts/shift-conditions";
+import { isSiteAssignedTo, isSiteVisible } from "./site-visibility";
 
 export interface SiteRow extends Selectable<Site> {
   clientName: string;
@@ -51,7 +53,7 @@ export function findVisibleSite(
 export function findVisibleSitePage(
   context: RequestContext,
   query: SiteQuery,
-): Promise<Page<SiteRow>> {
+): Promise<CountedPage<SiteRow>> {
   let matchingSites = selectVisibleSites(context).where(
     matchSearchText(
       ["site.sortName", "site.searchAddress", "client.sortName"],
@@ -64,7 +66,28 @@ export function findVisibleSitePage(
   if (query.clientId !== undefined) {
     matchingSites = matchingSites.where("site.clientId", "=", query.clientId);
   }
-  return fetchPage(matchingSites, sortByName("site"), query);
+  if (query.cleanerId !== undefined) {
+    matchingSites = matchingSites.where(
+      isSiteAssignedTo(context, query.cleanerId),
+    );
+  }
+  return fetchCountedPage(matchingSites, sortByName("site"), query);
+}
+
+/** Counts the shifts that archiving the site would cancel. */
+export async function countFutureSiteShifts(
+  { transaction, now }: RequestContext,
+  siteId: string,
+): Promise<number> {
+  const { shiftCount } = await transaction
+    .selectFrom("shift")
+    .select(sql<number>`count(*)::integer`.as("shiftCount"))
+    .where("siteId", "=", siteId)
+    .where("isCanceled", "=", false)
+    .where(isEndingAfter("shift", now))
+    .where((builder) => builder.not(isStarted()))
+    .executeTakeFirstOrThrow();
+  return shiftCount;
 }
 
 /** The lock is its own statement, so that the joined columns reflect the transaction that held it before. */

@@ -1,4 +1,4 @@
-import { createPageSchema } from "@tidyshift/domain/schemas/pagination";
+import { createCountedPageSchema } from "@tidyshift/domain/schemas/pagination";
 import {
   createSiteSchema,
   siteQuerySchema,
@@ -11,6 +11,7 @@ import {
   type RouteDependencies,
   type Router,
 } from "../../http/routing";
+import { archiveSite, restoreSite } from "./site-archive.service";
 import { createSite, getSite, listSites, updateSite } from "./sites.service";
 
 export function registerSiteRoutes(
@@ -24,7 +25,7 @@ export function registerSiteRoutes(
         summary: "List sites by name",
         params: companyParamsSchema,
         querystring: siteQuerySchema,
-        response: { 200: createPageSchema(siteSchema) },
+        response: { 200: createCountedPageSchema(siteSchema) },
       },
     },
     (request) =>
@@ -71,6 +72,36 @@ export function registerSiteRoutes(
     (request) =>
       withCompany(request, (context) =>
         updateSite(context, request.params.id, request.body),
+      ),
+  );
+
+  router.delete(
+    "/sites/:id",
+    {
+      schema: {
+        summary: "Archive a site and cancel its future shifts",
+        params: recordParamsSchema,
+        response: { 200: siteSchema },
+      },
+    },
+    (request) =>
+      withCompany(request, (context) =>
+        archiveSite(context, request.params.id),
+      ),
+  );
+
+  router.post(
+    "/sites/:id/restore",
+    {
+      schema: {
+        summary: "Restore an archived site",
+        params: recordParamsSchema,
+        response: { 200: siteSchema },
+      },
+    },
+    (request) =>
+      withCompany(request, (context) =>
+        restoreSite(context, request.params.id),
       ),
   );
 }

@@ -1,6 +1,6 @@
 import { DEFAULT_GEOFENCE_METERS } from "@tidyshift/domain/limits";
 import { MEMBER_ROLES } from "@tidyshift/domain/schemas/members";
-import type { Page } from "@tidyshift/domain/schemas/pagination";
+import type { CountedPage } from "@tidyshift/domain/schemas/pagination";
 import type {
   CreateSiteInput,
   Site,
@@ -8,7 +8,7 @@ import type {
   UpdateSiteInput,
 } from "@tidyshift/domain/schemas/sites";
 import { lockKey } from "../../db/locks";
-import { mapPage } from "../../db/pagination";
+import { mapCountedPage } from "../../db/pagination";
 import { requireRecord } from "../../http/api-error";
 import {
   MANAGING_ROLES,
@@ -25,9 +25,12 @@ import { replaceSitePhotos } from "../photos/photos.service";
 import { archiveSiteChecklist } from "../proof-of-service/checklists.repository";
 import { listRates } from "../rates/rates.repository";
 import { applyRateChange, readRateChange } from "../rates/rates.service";
+import { moveUnstartedShiftsToClient } from "../shifts/future-shifts.service";
+import { lockSchedule } from "../shifts/schedule-lock";
 import { listSiteChanges } from "./site-changes";
 import { toSite } from "./sites.mapper";
 import {
+  countFutureSiteShifts,
   findVisibleSite,
   findVisibleSitePage,
   insertSite,
@@ -38,17 +41,19 @@ import {
 export async function listSites(
   context: RequestContext,
   query: SiteQuery,
-): Promise<Page<Site>> {
+): Promise<CountedPage<Site>> {
   const { actor } = context;
   requireRole(actor, MEMBER_ROLES);
 
+  const cleanerId = actor.role === "cleaner" ? actor.memberId : query.cleanerId;
   // A cleaner still needs the instructions of a site that was archived during their shift.
-  const defaultArchived = actor.role === "cleaner" ? undefined : false;
+  const defaultArchived = cleanerId === undefined ? false : undefined;
   const page = await findVisibleSitePage(context, {
     ...query,
+    cleanerId,
     archived: query.archived ?? defaultArchived,
   });
-  return mapPage(page, (row) => toSite(row, actor));
+  return mapCountedPage(page, (row) => toSite(row, actor));
 }
 
 export async function getSite(
@@ -68,6 +73,7 @@ export async function getSite(
   }
   return {
     ...toSite(row, actor),
+    futureShiftCount: await countFutureSiteShifts(context, siteId),
     ...selectFinanceFields(actor, {
       priceHistory: await listRates(transaction, "sitePrice", siteId),
     }),
@@ -128,6 +134,9 @@ export async function updateSite(
   requireRole(actor, MANAGING_ROLES);
   const priceChange = readRateChange(context, "sitePrice", input);
 
+  if (input.clientId !== undefined) {
+    await lockSchedule(context);
+  }
   const site = requireRecord(
     await lockVisibleSite(context, siteId),
     "site",
@@ -136,6 +145,7 @@ export async function updateSite(
   const clientId = input.clientId ?? site.clientId;
   if (clientId !== site.clientId) {
     requireRecord(await lockClient(transaction, clientId), "client", clientId);
+    await moveUnstartedShiftsToClient(context, siteId, clientId);
   }
   if (input.checklist) {
     await archiveSiteChecklist(context, siteId, input.checklist);
