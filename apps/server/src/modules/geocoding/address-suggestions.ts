@@ -63,10 +63,14 @@ async function searchStreets(
   query: AddressQuery,
 ): Promise<Street[]> {
   const cities = await listCities(database, query);
+  // An empty search text has no trigrams, so it would scan the whole index.
+  const searches = cities
+    .map((city) => buildStreetSearch(query, city))
+    .filter(({ searchText }) => searchText !== "");
   const streets = await searchStreetsInCities(
     database,
     query,
-    cities.map((city) => buildStreetSearch(query, city)),
+    searches,
     MAX_SUGGESTION_COUNT,
   );
   if (streets.length > 0) {

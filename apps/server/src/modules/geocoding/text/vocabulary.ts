@@ -112,7 +112,7 @@ export const PARTICLES = createWordSet(
 /** Words that locate a floor, door or unit inside a building. One line per language. */
 export const UNIT_WORDS = createWordSet(
   "apartment apt flat floor fl suite ste unit room building bldg level ground first second third basement",
-  "og eg ug dg etage stock obergeschoss erdgeschoss dachgeschoss whg wohnung top tur tuer stiege aufgang eingang hinterhaus vorderhaus hh vh links rechts mitte li re",
+  "og eg ug dg etage stock obergeschoss erdgeschoss dachgeschoss whg wohnung raum zimmer top tur tuer stiege aufgang eingang hinterhaus vorderhaus hh vh links rechts mitte li re",
   "appartement appt app bat batiment escalier porte rdc gauche droite cedex",
   "piso planta puerta pta esc escalera bajo bajos atico entresuelo local oficina bloque portal izq izda izqda izquierda dcha dcho der derecha",
   "piano interno int scala sc terra palazzina",
