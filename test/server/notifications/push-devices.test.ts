@@ -89,3 +89,14 @@ test("refuses a token that is not an Expo push token", async ({ server }) => {
     code: "validation_failed",
   });
 });
+
+test("sends nothing to a client who lost portal access after it was queued", async ({
+  server,
+}) => {
+  const { owner, client, pushToken } = await queueFinishPush(server);
+
+  await owner.patch(`/clients/${client.id}`, { portalEnabled: false });
+
+  expect(await listPushMessages(server, pushToken)).toEqual([]);
+  expect(await listFinishEmails(server, client)).toEqual([]);
+});

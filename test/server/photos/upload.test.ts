@@ -121,12 +121,8 @@ test("refuses the id of another member's photo", async ({ server }) => {
 });
 
 test("accepts an upload from a deactivated member", async ({ server }) => {
-  const { cleaner } = await createStaffedCompany(server);
-  await server.database
-    .updateTable("member")
-    .set({ deactivatedAt: server.clock.now() })
-    .where("id", "=", cleaner.memberId)
-    .execute();
+  const { owner, cleaner } = await createStaffedCompany(server);
+  await owner.delete(`/members/${cleaner.memberId}`);
   const id = randomUUID();
 
   expect(await uploadTestPhoto(cleaner, { id })).toBe(id);

@@ -48,7 +48,7 @@ export interface DamageReportedPayload {
   reporterFirstName: string;
 }
 
-/** A notice goes by push or email and can be turned off. A new kind starts here; the type checker lists the rest. */
+/** A notice goes by push or email and can be turned off. To add a kind, see docs/notifications.md. */
 export type NoticeMessage =
   | { kind: "shift_assigned"; payload: ShiftNoticePayload }
   | { kind: "shift_changed"; payload: ShiftChangedPayload }

@@ -30,7 +30,7 @@ export function buildDamageReportedNotice(
           value: severity,
           chipTone: TONE_BY_SEVERITY[report.severity],
         },
-        { label: t("notice.date"), value: formatDate(occurredAt, "full") },
+        { label: t("notice.date"), value: formatDate(occurredAt, "medium") },
         { label: t("notice.time"), value: formatTime(occurredAt) },
         {
           label: t("damageReported.reporter"),

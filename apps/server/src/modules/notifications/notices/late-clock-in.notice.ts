@@ -22,7 +22,7 @@ export function buildLateClockInNotice(
       subheading: siteName,
       paragraphs: [t("lateClockIn.explanation")],
       facts: [
-        { label: t("notice.date"), value: formatDate(start, "full") },
+        { label: t("notice.date"), value: formatDate(start, "medium") },
         { label: t("lateClockIn.plannedStart"), value: time },
         { label: t("lateClockIn.assigned"), value: cleaners },
       ],

@@ -15,7 +15,7 @@ export function buildShiftNotice(
   const dateAndTime = `${formatDate(start, "short")} · ${timeRange}`;
   const facts = [
     { label: t("shiftNotice.site"), value: siteName },
-    { label: t("notice.date"), value: formatDate(start, "full") },
+    { label: t("notice.date"), value: formatDate(start, "medium") },
     { label: t("notice.time"), value: timeRange },
   ];
 
