@@ -1,5 +1,10 @@
 import { z } from "zod";
-import { idSchema, nameSchema, timestampSchema } from "./fields";
+import {
+  idSchema,
+  longTextSchema,
+  nameSchema,
+  timestampSchema,
+} from "./fields";
 import { deviceTimestampsSchema } from "./time-entries";
 
 /** An item is identified by its label, which stays valid when the site's checklist is reordered. */
@@ -20,6 +25,14 @@ export const proofOfServiceSchema = z.object({
   finishPhotoIds: z.array(idSchema),
 });
 export type ProofOfService = z.infer<typeof proofOfServiceSchema>;
+
+export const MAX_RATING_STARS = 5;
+
+export const rateVisitSchema = z.object({
+  stars: z.int().min(1).max(MAX_RATING_STARS),
+  comment: longTextSchema.optional(),
+});
+export type RateVisitInput = z.infer<typeof rateVisitSchema>;
 
 export const visitRatingSchema = z
   .object({ stars: z.int(), comment: z.string(), ratedAt: timestampSchema })

@@ -4,6 +4,7 @@ import type {
   ShiftRating,
 } from "@tidyshift/domain/schemas/proof-of-service";
 import { sql, type RawBuilder } from "kysely";
+import { selectPhotoIds } from "../photos/photos.repository";
 
 export interface ProofOfServiceRow {
   checklistLabels: string[];
@@ -41,7 +42,7 @@ export function selectProofOfService(): RawBuilder<ProofOfServiceRow> {
   return sql`json_build_object(
     'checklistLabels', ${selectChecklistLabels()},
     'doneLabels', ${selectDoneLabels()},
-    'finishPhotoIds', ARRAY(SELECT photo.id FROM photo WHERE photo.shift_id = shift.id ORDER BY photo.sort_index),
+    'finishPhotoIds', ${selectPhotoIds("shiftId", "shift.id")},
     'rating', (
       SELECT json_build_object('stars', stars, 'comment', comment, 'ratedAt', rated_at, 'acknowledgedAt', acknowledged_at)
       FROM visit_rating WHERE visit_rating.shift_id = shift.id

@@ -7,6 +7,7 @@ import {
   deleteExpiredSharedLinks,
   insertSharedLink,
   lockPortalContact,
+  type SharedLinkTarget,
 } from "./shared-links.repository";
 
 const TOKEN_BYTES = 32;
@@ -16,7 +17,7 @@ interface NewSharedLink {
   clientId: string;
   /** The address that the link is sent to. */
   contactEmail: string;
-  target: { shiftId: string } | { damageReportId: string };
+  target: SharedLinkTarget;
 }
 
 /** Only the token's hash is stored. If `contactEmail` has just lost portal access, the URL is already revoked. */

@@ -1,0 +1,3 @@
+-- The portal lists a client's or a site's visits by completion time.
+CREATE INDEX ON shift (client_id, completed_at, id) WHERE completed_at IS NOT NULL;
+CREATE INDEX ON shift (site_id, completed_at, id) WHERE completed_at IS NOT NULL;
