@@ -1,6 +1,12 @@
 import type { Dependencies } from "./dependencies";
 import { deleteExpiredCredentials } from "./modules/auth/auth.jobs";
 import { deliverDueNotifications } from "./modules/notifications/notifications.jobs";
+import { checkPushReceipts } from "./modules/notifications/push-receipts.jobs";
+import {
+  closeStaleEntries,
+  markMissedShifts,
+  queueLateNotifications,
+} from "./modules/shifts/shifts.jobs";
 
 interface ScheduledJob {
   run: (dependencies: Dependencies) => Promise<void>;
@@ -15,6 +21,10 @@ export const SCHEDULED_JOBS: ScheduledJob[] = [
     intervalSeconds: 3600,
     maxConcurrentRuns: 1,
   },
+  { run: queueLateNotifications, intervalSeconds: 15, maxConcurrentRuns: 1 },
+  { run: markMissedShifts, intervalSeconds: 15, maxConcurrentRuns: 1 },
+  { run: closeStaleEntries, intervalSeconds: 15, maxConcurrentRuns: 1 },
+  { run: checkPushReceipts, intervalSeconds: 60, maxConcurrentRuns: 1 },
   // Runs overlap, so that a slow recipient does not delay the notifications queued after it.
   { run: deliverDueNotifications, intervalSeconds: 1, maxConcurrentRuns: 10 },
 ];

@@ -12,6 +12,7 @@ import {
   timestampSchema,
 } from "./fields";
 import { pageQuerySchema } from "./pagination";
+import { proofOfServiceSchema, shiftRatingSchema } from "./proof-of-service";
 import { recurrenceInputSchema, recurrenceRuleSchema } from "./recurrence";
 import { siteSummarySchema } from "./sites";
 import { timeEntrySchema } from "./time-entries";
@@ -117,6 +118,9 @@ export const shiftSchema = z
     status: shiftStatusSchema,
     completedAt: timestampSchema.nullable(),
     finishNote: z.string().nullable(),
+    ...proofOfServiceSchema.shape,
+    /** The client's rating. Absent for a cleaner. */
+    rating: shiftRatingSchema.nullish(),
     /** Null unless a finish notice was queued. `sentAt` is null until it is delivered. */
     finishNotice: z.object({ sentAt: timestampSchema.nullable() }).nullable(),
     /** The caller's own time entries, oldest first. */

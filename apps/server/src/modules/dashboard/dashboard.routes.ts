@@ -1,4 +1,7 @@
-import { dashboardSchema } from "@tidyshift/domain/schemas/dashboard";
+import {
+  dashboardQuerySchema,
+  dashboardSchema,
+} from "@tidyshift/domain/schemas/dashboard";
 import {
   companyParamsSchema,
   type RouteDependencies,
@@ -16,9 +19,13 @@ export function registerDashboardRoutes(
       schema: {
         summary: "Get the overview of an owner or manager",
         params: companyParamsSchema,
+        querystring: dashboardQuerySchema,
         response: { 200: dashboardSchema },
       },
     },
-    (request) => withCompany(request, getDashboard),
+    (request) =>
+      withCompany(request, (context) =>
+        getDashboard(context, request.query.attentionLimit),
+      ),
   );
 }

@@ -93,6 +93,7 @@ function toShiftRecordset(
       is_individually_edited: shift.isIndividuallyEdited,
       start_at: shift.start,
       end_at: shift.end,
+      is_unassigned: shift.cleanerIds.length === 0,
       is_canceled: shift.isCanceled,
       cancel_cause: shift.cancelCause,
       status: deriveShiftState(shift, [], now).status,
@@ -108,8 +109,8 @@ export async function insertPlannedShifts(
   now: Date,
 ): Promise<void> {
   await sql`
-    INSERT INTO shift (id, site_id, client_id, recurrence_id, occurrence_date, start_at, end_at, status, created_at)
-    SELECT id, site_id, client_id, recurrence_id, occurrence_date, start_at, end_at, status, ${now}
+    INSERT INTO shift (id, site_id, client_id, recurrence_id, occurrence_date, start_at, end_at, is_unassigned, status, created_at)
+    SELECT id, site_id, client_id, recurrence_id, occurrence_date, start_at, end_at, is_unassigned, status, ${now}
     FROM ${toShiftRecordset(changes, now)}
   `.execute(transaction);
 }
@@ -127,6 +128,7 @@ export async function updatePlannedShifts(
       is_individually_edited = planned.is_individually_edited,
       start_at = planned.start_at,
       end_at = planned.end_at,
+      is_unassigned = planned.is_unassigned,
       is_canceled = planned.is_canceled,
       cancel_cause = planned.cancel_cause,
       status = planned.status,

@@ -1,5 +1,11 @@
 import type { RecurrenceRule } from "@tidyshift/domain/schemas/recurrence";
-import { sql, type Insertable, type RawBuilder, type Updateable } from "kysely";
+import {
+  sql,
+  type Insertable,
+  type NotNull,
+  type RawBuilder,
+  type Updateable,
+} from "kysely";
 import type { Transaction } from "../../db/database";
 import type { Recurrence } from "../../db/schema.generated";
 
@@ -13,6 +19,20 @@ export function selectRecurrenceRule(): RawBuilder<RecurrenceRule | null> {
     )
     FROM recurrence WHERE recurrence.id = shift.recurrence_id
   )`;
+}
+
+/** Returns undefined unless the shift exists and repeats. */
+export function findShiftRecurrence(
+  transaction: Transaction,
+  shiftId: string,
+): Promise<{ id: string; rule: RecurrenceRule } | undefined> {
+  return transaction
+    .selectFrom("shift")
+    .select(["recurrenceId as id", selectRecurrenceRule().as("rule")])
+    .where("shift.id", "=", shiftId)
+    .where("recurrenceId", "is not", null)
+    .$narrowType<{ id: NotNull; rule: NotNull }>()
+    .executeTakeFirst();
 }
 
 export async function insertRecurrences(

@@ -10,7 +10,8 @@ import {
   listPlannedShifts,
   type PlannedShiftFilter,
 } from "./planned-shifts.repository";
-import { findShift, lockShifts } from "./shifts.repository";
+import { findShiftRecurrence } from "./recurrences.repository";
+import { lockShifts } from "./shifts.repository";
 
 export interface Occurrence extends PlannedShift {
   occurrenceDate: string;
@@ -70,15 +71,13 @@ export async function lockShiftScope(
   addedMemberIds?: string[],
 ): Promise<{ shift: PlannedShift; series: Series | null }> {
   await lockSchedule(context);
-  const { recurrenceId, recurrence: rule } = requireRecord(
-    await findShift(context.transaction, shiftId),
-    "shift",
-    shiftId,
-  );
-  const isSeries = scope === "future" && recurrenceId !== null && rule !== null;
+  const recurrence =
+    scope === "future"
+      ? await findShiftRecurrence(context.transaction, shiftId)
+      : undefined;
   const shifts = await lockPlannedShifts(
     context,
-    isSeries ? { recurrenceId } : { shiftIds: [shiftId] },
+    recurrence ? { recurrenceId: recurrence.id } : { shiftIds: [shiftId] },
     addedMemberIds,
   );
   const shift = requireRecord(
@@ -86,7 +85,7 @@ export async function lockShiftScope(
     "shift",
     shiftId,
   );
-  if (!isSeries || !isOccurrence(shift)) {
+  if (!recurrence || !isOccurrence(shift)) {
     return { shift, series: null };
   }
   const occurrences = shifts
@@ -96,7 +95,7 @@ export async function lockShiftScope(
     );
   return {
     shift,
-    series: { id: recurrenceId, rule, chosen: shift, occurrences },
+    series: { ...recurrence, chosen: shift, occurrences },
   };
 }
 

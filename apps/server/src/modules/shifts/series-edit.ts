@@ -1,5 +1,9 @@
 import { randomUUID } from "node:crypto";
-import { toLocalDate } from "@tidyshift/domain/rules/calendar";
+import {
+  addDays,
+  toInstant,
+  toLocalDate,
+} from "@tidyshift/domain/rules/calendar";
 import {
   listOccurrenceDates,
   replaceWeekday,
@@ -35,7 +39,7 @@ interface SeriesEditRequest {
   series: Series;
   edit: SeriesEdit;
   timezone: string;
-  today: string;
+  now: Date;
   deactivatedMemberIds: string[];
 }
 
@@ -52,7 +56,7 @@ function planDates({
   series,
   edit,
   timezone,
-  today,
+  now,
 }: SeriesEditRequest): DatePlan {
   const { chosen } = series;
   const times = edit.interval && toSeriesTimes(edit.interval, timezone);
@@ -95,6 +99,11 @@ function planDates({
     };
   }
 
+  const today = toLocalDate(now, timezone);
+  const firstUpcomingDate =
+    toInstant(today, rule.startTime, timezone) >= now
+      ? today
+      : addDays(today, 1);
   // The length limit counts from today, so that a long-running series can be extended again.
   const isRunningToday =
     chosen.occurrenceDate < today && today <= rule.untilDate;
@@ -106,7 +115,7 @@ function planDates({
     rule,
     isDateChanged,
     requiredDates: listOccurrenceDates(rule).filter(
-      (date) => date > series.rule.untilDate && date >= today,
+      (date) => date > series.rule.untilDate && date >= firstUpcomingDate,
     ),
     isDateRemoved: (date) => date > rule.untilDate,
   };

@@ -1,4 +1,3 @@
-import { toLocalDate } from "@tidyshift/domain/rules/calendar";
 import type { RecurrenceRule } from "@tidyshift/domain/schemas/recurrence";
 import type { ChangedShift } from "@tidyshift/domain/schemas/shifts";
 import type { Transaction } from "../../db/database";
@@ -82,7 +81,7 @@ export async function updateSeries(
     series,
     edit,
     timezone: company.timezone,
-    today: toLocalDate(now, company.timezone),
+    now,
     deactivatedMemberIds: await listDeactivatedMemberIds(transaction, series),
   });
   const changes = await applyShiftChanges(context, [

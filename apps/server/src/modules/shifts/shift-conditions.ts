@@ -49,6 +49,10 @@ export function isListed(): RawBuilder<boolean> {
   return sql`(shift.cancel_cause IS DISTINCT FROM 'rule_change' OR ${isStarted()})`;
 }
 
+export function needsCleaner(): RawBuilder<boolean> {
+  return sql`(shift.is_unassigned AND NOT shift.is_canceled)`;
+}
+
 export function hasAssigneeEntry(): RawBuilder<boolean> {
   return sql`EXISTS (
     SELECT FROM time_entry
@@ -57,11 +61,15 @@ export function hasAssigneeEntry(): RawBuilder<boolean> {
   )`;
 }
 
-export function isAssigneeAbsent(): RawBuilder<boolean> {
-  return sql`EXISTS (
-    SELECT FROM absence
-    WHERE absence.member_id = shift_assignment.member_id
-      AND (shift_assignment.start_at AT TIME ZONE (SELECT timezone FROM company))::date
-        BETWEEN absence.from_date AND absence.to_date
+/** True if the row named `absence` covers the row named `shift_assignment`. */
+export function isCoveredByAbsence(): RawBuilder<boolean> {
+  return sql`(
+    absence.member_id = shift_assignment.member_id
+    AND (shift_assignment.start_at AT TIME ZONE (SELECT timezone FROM company))::date
+      BETWEEN absence.from_date AND absence.to_date
   )`;
+}
+
+export function isAssigneeAbsent(): RawBuilder<boolean> {
+  return sql`EXISTS (SELECT FROM absence WHERE ${isCoveredByAbsence()})`;
 }

@@ -1,12 +1,10 @@
-import {
-  getEarliestInstant,
-  sumCoveredSeconds,
-} from "@tidyshift/domain/rules/instants";
 import { deriveShiftState } from "@tidyshift/domain/rules/shift-status";
+import { summarizeVisit } from "@tidyshift/domain/rules/visit-summary";
 import type { ShiftStatus } from "@tidyshift/domain/schemas/shifts";
 import type { CompanyContext } from "../../http/context";
 import { findClient } from "../clients/clients.repository";
 import { queueNotifications } from "../notifications/notification-queue";
+import { listOptedInManagers } from "../notifications/preferences.repository";
 import {
   listAcceptedShiftEntries,
   type ShiftEntryRow,
@@ -34,29 +32,21 @@ async function queueFinishNotice(
   completedAt: Date,
 ): Promise<void> {
   const client = await findClient(context.transaction, shift.clientId);
-  if (!client?.portalEnabled) {
-    return;
+  const recipients = await listOptedInManagers(
+    context.transaction,
+    "cleaning_finished",
+  );
+  if (client?.portalEnabled) {
+    recipients.push({ type: "client", id: client.id });
   }
 
-  const intervals = entries.map(({ clockInAt, clockOutAt }) => ({
-    start: clockInAt,
-    end: clockOutAt ?? completedAt,
-  }));
-  const firstNamesByMemberId = new Map(
-    entries.map(({ memberId, firstName }) => [memberId, firstName]),
-  );
-  await queueNotifications(context, [{ type: "client", id: client.id }], {
+  await queueNotifications(context, recipients, {
     kind: "cleaning_finished",
     payload: {
       shiftId: shift.id,
       siteName: shift.site.name,
       siteAddress: shift.site.address,
-      arrivedAt: getEarliestInstant(
-        ...intervals.map(({ start }) => start),
-      ).toISOString(),
-      finishedAt: completedAt.toISOString(),
-      durationSeconds: sumCoveredSeconds(intervals),
-      cleanerFirstNames: [...firstNamesByMemberId.values()],
+      ...summarizeVisit(entries, completedAt),
     },
   });
 }

@@ -1,5 +1,9 @@
 import type { Shift } from "@tidyshift/domain/schemas/shifts";
 import type { MemberActor } from "../../http/context";
+import {
+  toProofOfService,
+  toShiftRating,
+} from "../proof-of-service/proof-of-service-columns";
 import { toTimeEntry } from "../time-entries/time-entries.mapper";
 import type { TimeEntryRow } from "../time-entries/time-entries.repository";
 import { toShiftCleaners } from "./shift-cleaners";
@@ -28,6 +32,9 @@ export function toShift(
     status: row.status,
     completedAt: row.completedAt?.toISOString() ?? null,
     finishNote: row.finishNote,
+    ...toProofOfService(row.proofOfService),
+    rating:
+      actor.role === "cleaner" ? undefined : toShiftRating(row.proofOfService),
     finishNotice: row.finishNotice,
     ownTimeEntries: ownTimeEntries
       .filter(({ shiftId }) => shiftId === row.id)

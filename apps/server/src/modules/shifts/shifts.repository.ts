@@ -4,6 +4,7 @@ import type { RecurrenceRule } from "@tidyshift/domain/schemas/recurrence";
 import type { SiteSummary } from "@tidyshift/domain/schemas/sites";
 import {
   sql,
+  type RawBuilder,
   type Selectable,
   type SelectQueryBuilder,
   type Updateable,
@@ -12,6 +13,11 @@ import { isAnyOf } from "../../db/conditions";
 import type { Transaction } from "../../db/database";
 import { fetchPage, sortByTime } from "../../db/pagination";
 import type { DB, Shift } from "../../db/schema.generated";
+import type { RequestContext } from "../../http/context";
+import {
+  selectProofOfService,
+  type ProofOfServiceRow,
+} from "../proof-of-service/proof-of-service-columns";
 import { selectSiteSummary } from "../sites/site-summary";
 import { selectRecurrenceRule } from "./recurrences.repository";
 import { selectShiftCleaners, type ShiftCleanerRow } from "./shift-cleaners";
@@ -29,6 +35,7 @@ export interface ShiftRow extends Selectable<Shift> {
 export interface ShiftDetailRow extends ShiftRow {
   cleaners: ShiftCleanerRow[];
   recurrence: RecurrenceRule | null;
+  proofOfService: ProofOfServiceRow;
   finishNotice: { sentAt: string | null } | null;
 }
 
@@ -42,17 +49,19 @@ interface ShiftFilter extends PageQuery {
 
 function selectShifts(
   transaction: Transaction,
+  viewer?: RequestContext,
 ): SelectQueryBuilder<DB, "shift", ShiftRow> {
   return transaction
     .selectFrom("shift")
     .selectAll("shift")
-    .select(selectSiteSummary("shift.siteId").as("site"));
+    .select(selectSiteSummary("shift.siteId", viewer).as("site"));
 }
 
-export function selectShiftDetails(
-  transaction: Transaction,
+function selectShiftDetails(
+  context: RequestContext,
 ): SelectQueryBuilder<DB, "shift", ShiftDetailRow> {
-  return selectShifts(transaction).select([
+  return selectShifts(context.transaction, context).select([
+    selectProofOfService().as("proofOfService"),
     selectShiftCleaners().as("cleaners"),
     selectRecurrenceRule().as("recurrence"),
     sql<ShiftDetailRow["finishNotice"]>`(
@@ -93,29 +102,46 @@ function selectRunningShiftIds(
     .union(openEntryShiftIds);
 }
 
+function matchShift(
+  transaction: Transaction,
+  shiftId: string,
+  memberId: string | undefined,
+): RawBuilder<boolean> {
+  return memberId === undefined
+    ? sql`shift.id = ${shiftId}`
+    : sql`(shift.id = ${shiftId} AND shift.id IN ${selectOwnShiftIds(transaction, memberId)})`;
+}
+
 /** With `memberId`, finds the shift only if it is that member's. */
 export function findShift(
   transaction: Transaction,
   shiftId: string,
   memberId?: string,
+): Promise<ShiftRow | undefined> {
+  return selectShifts(transaction)
+    .where(matchShift(transaction, shiftId, memberId))
+    .executeTakeFirst();
+}
+
+/** A cleaner finds only their own shifts. */
+export function findVisibleShift(
+  context: RequestContext,
+  shiftId: string,
 ): Promise<ShiftDetailRow | undefined> {
-  let query = selectShiftDetails(transaction).where("shift.id", "=", shiftId);
-  if (memberId !== undefined) {
-    query = query.where(
-      "shift.id",
-      "in",
-      selectOwnShiftIds(transaction, memberId),
-    );
-  }
-  return query.executeTakeFirst();
+  const { transaction, actor } = context;
+  const memberId = actor.role === "cleaner" ? actor.memberId : undefined;
+  return selectShiftDetails(context)
+    .where(matchShift(transaction, shiftId, memberId))
+    .executeTakeFirst();
 }
 
 export function findShiftPage(
-  transaction: Transaction,
+  context: RequestContext,
   filter: ShiftFilter,
 ): Promise<Page<ShiftDetailRow>> {
   const { startingIn, siteId, memberId, runningAt } = filter;
-  let query = selectShiftDetails(transaction).where(isListed());
+  const { transaction } = context;
+  let query = selectShiftDetails(context).where(isListed());
   if (siteId !== undefined) {
     query = query.where("shift.siteId", "=", siteId);
   }

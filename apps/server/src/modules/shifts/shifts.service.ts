@@ -8,12 +8,13 @@ import { requireRole } from "../../http/authorization";
 import type { RequestContext } from "../../http/context";
 import { listMemberEntriesOfShifts } from "../time-entries/time-entries.repository";
 import { toShift } from "./shifts.mapper";
-import { findShift, findShiftPage } from "./shifts.repository";
+import { findShiftPage, findVisibleShift } from "./shifts.repository";
 
 export async function listShifts(
-  { transaction, company, actor, now }: RequestContext,
+  context: RequestContext,
   query: ShiftQuery,
 ): Promise<Page<Shift>> {
+  const { transaction, company, actor, now } = context;
   requireRole(actor, MEMBER_ROLES);
 
   const startingIn = toInterval(query, company.timezone);
@@ -22,7 +23,7 @@ export async function listShifts(
     memberId === actor.memberId &&
     startingIn.start <= now &&
     now < startingIn.end;
-  const page = await findShiftPage(transaction, {
+  const page = await findShiftPage(context, {
     startingIn,
     siteId: query.siteId,
     memberId,
@@ -39,16 +40,13 @@ export async function listShifts(
 }
 
 export async function getShift(
-  { transaction, actor, now }: RequestContext,
+  context: RequestContext,
   shiftId: string,
 ): Promise<Shift> {
+  const { transaction, actor, now } = context;
   requireRole(actor, MEMBER_ROLES);
 
-  const shift = await findShift(
-    transaction,
-    shiftId,
-    actor.role === "cleaner" ? actor.memberId : undefined,
-  );
+  const shift = await findVisibleShift(context, shiftId);
   const ownTimeEntries = await listMemberEntriesOfShifts(
     transaction,
     actor.memberId,

@@ -1,0 +1,178 @@
+import {
+  getEnclosingRange,
+  listDates,
+  toInterval,
+  toLocalDate,
+  type DateRange,
+} from "@tidyshift/domain/rules/calendar";
+import {
+  getLatestInstant,
+  getSecondsBetween,
+  type Interval,
+} from "@tidyshift/domain/rules/instants";
+import type { Page } from "@tidyshift/domain/schemas/pagination";
+import type {
+  AvailabilityQuery,
+  CleanerSchedule,
+  MemberAvailability,
+  ScheduleBlock,
+  ScheduleQuery,
+  ScheduleSummary,
+  SiteSchedule,
+} from "@tidyshift/domain/schemas/schedule";
+import { mapPage } from "../../db/pagination";
+import { MANAGING_ROLES, requireRole } from "../../http/authorization";
+import type { RequestContext } from "../../http/context";
+import {
+  findActiveMemberPage,
+  findScheduleMemberPage,
+  findScheduleSitePage,
+} from "./schedule-rows.repository";
+import {
+  toScheduleBlock,
+  toScheduleMember,
+  toShiftReference,
+} from "./schedule.mapper";
+import {
+  countShiftsByDate,
+  findUnassignedBlockPage,
+  listMemberBlocks,
+  listSiteBlocks,
+  type BlockRow,
+} from "./schedule.repository";
+
+/** A shift counts wholly on its start date. */
+function sumPlannedSeconds(
+  blocks: BlockRow[],
+  { start, end }: Interval,
+): number {
+  const seconds = blocks
+    .filter(
+      ({ isCanceled, startAt }) =>
+        !isCanceled && startAt >= start && startAt < end,
+    )
+    .reduce(
+      (sum, { startAt, endAt }) => sum + getSecondsBetween(startAt, endAt),
+      0,
+    );
+  return Math.round(seconds);
+}
+
+function filterBlocksByMember(
+  blocks: BlockRow[],
+  memberId: string,
+): BlockRow[] {
+  return blocks.filter(({ cleaners }) =>
+    cleaners.some(({ id }) => id === memberId),
+  );
+}
+
+export async function listCleanerSchedules(
+  context: RequestContext,
+  query: ScheduleQuery,
+): Promise<Page<CleanerSchedule>> {
+  const { transaction, company, actor, now } = context;
+  requireRole(actor, MANAGING_ROLES);
+
+  const interval = toInterval(query, company.timezone);
+  const page = await findScheduleMemberPage(transaction, interval, query);
+  const memberIds = page.items.map(({ id }) => id);
+  const pageBlocks = await listMemberBlocks(context, memberIds, interval);
+  return mapPage(page, (member) => {
+    const blocks = filterBlocksByMember(pageBlocks, member.id);
+    return {
+      ...toScheduleMember(member),
+      active: member.deactivatedAt === null,
+      plannedSeconds: sumPlannedSeconds(blocks, interval),
+      blocks: blocks.map((block) => toScheduleBlock(block, now)),
+    };
+  });
+}
+
+export async function listSiteSchedules(
+  context: RequestContext,
+  query: ScheduleQuery,
+): Promise<Page<SiteSchedule>> {
+  const { transaction, company, actor, now } = context;
+  requireRole(actor, MANAGING_ROLES);
+
+  const interval = toInterval(query, company.timezone);
+  const page = await findScheduleSitePage(transaction, interval, query);
+  const siteIds = page.items.map(({ id }) => id);
+  const pageBlocks = await listSiteBlocks(context, siteIds, interval);
+  return mapPage(page, ({ id, name, archived }) => {
+    const blocks = pageBlocks.filter(({ siteId }) => siteId === id);
+    return {
+      id,
+      name,
+      archived,
+      plannedSeconds: sumPlannedSeconds(blocks, interval),
+      blocks: blocks.map((block) => toScheduleBlock(block, now)),
+    };
+  });
+}
+
+export async function listUnassignedShifts(
+  context: RequestContext,
+  query: ScheduleQuery,
+): Promise<Page<ScheduleBlock>> {
+  requireRole(context.actor, MANAGING_ROLES);
+
+  const interval = toInterval(query, context.company.timezone);
+  const page = await findUnassignedBlockPage(context, interval, query);
+  return mapPage(page, (block) => toScheduleBlock(block, context.now));
+}
+
+export async function getScheduleSummary(
+  context: RequestContext,
+  range: DateRange,
+): Promise<ScheduleSummary> {
+  requireRole(context.actor, MANAGING_ROLES);
+
+  const counts = await countShiftsByDate(
+    context,
+    toInterval(range, context.company.timezone),
+  );
+  return {
+    days: listDates(range).map(
+      (date) =>
+        counts.find((day) => day.date === date) ?? {
+          date,
+          shiftCount: 0,
+          unassignedCount: 0,
+        },
+    ),
+  };
+}
+
+export async function listMemberAvailability(
+  context: RequestContext,
+  query: AvailabilityQuery,
+): Promise<Page<MemberAvailability>> {
+  const { transaction, company, actor } = context;
+  requireRole(actor, MANAGING_ROLES);
+
+  const start = new Date(query.start);
+  const end = new Date(query.end);
+  const date = toLocalDate(start, company.timezone);
+  const week = toInterval(getEnclosingRange(date, "week"), company.timezone);
+  const page = await findActiveMemberPage(transaction, date, query);
+  const pageBlocks = await listMemberBlocks(
+    context,
+    page.items.map(({ id }) => id),
+    { start: week.start, end: getLatestInstant(week.end, end) },
+  );
+  const otherBlocks = pageBlocks.filter(
+    ({ id, isCanceled }) => id !== query.excludeShiftId && !isCanceled,
+  );
+  return mapPage(page, (member) => {
+    const blocks = filterBlocksByMember(otherBlocks, member.id);
+    return {
+      ...toScheduleMember(member),
+      weekPlannedSeconds: sumPlannedSeconds(blocks, week),
+      overlappingShifts: blocks
+        .filter(({ startAt, endAt }) => startAt < end && endAt > start)
+        .map(toShiftReference),
+    };
+  });
+}
