@@ -1,10 +1,8 @@
 import { createTestShift } from "./scenarios";
-import { toBerlinInstant } from "./times";
+import { buildTimes } from "./schedule";
 
 /** Gives the cleaner of a staffed company a shift from 06:00 to 08:00 on `localDate`. */
 export function createShiftOn(localDate, { owner, site, cleaner }) {
-  return createTestShift(owner, site, [cleaner], {
-    start: toBerlinInstant("06:00", localDate),
-    end: toBerlinInstant("08:00", localDate),
-  });
+  const times = buildTimes("06:00", "08:00", localDate);
+  return createTestShift(owner, site, [cleaner], times);
 }

@@ -1,5 +1,6 @@
 import { expect } from "vitest";
 import {
+  createCurrentShift,
   createStaffedCompany,
   createTestCompany,
   signIn,
@@ -55,6 +56,19 @@ test("names the client as the actor of a contact's event", async ({
     action: "client.joined",
     actorType: "client",
     actorName: client.name,
+  });
+});
+
+test("names no actor for a scheduled job's event", async ({ server }) => {
+  const { owner } = await createCurrentShift(server);
+  server.clock.setTime(toBerlinInstant("08:01"));
+
+  await server.runJobs();
+
+  expect(await getNewestEvent(owner)).toMatchObject({
+    action: "shift.missed",
+    actorType: "system",
+    actorName: null,
   });
 });
 

@@ -131,3 +131,20 @@ test("keeps a site that is archived during a shift in the cleaner's list", async
 
   expect((await cleaner.get("/sites")).items).toMatchObject([{ id: site.id }]);
 });
+
+test.for([
+  ["07:59:59", true],
+  ["08:00:00", false],
+])(
+  "at %s on the next day, a cleaner's shift has a thumbnail: %s",
+  async ([localTime, hasThumbnail], { server }) => {
+    const { owner, cleaner, site, shift } = await createCurrentShift(server);
+    const photoId = await uploadTestPhoto(owner);
+    await owner.patch(`/sites/${site.id}`, { photoIds: [photoId] });
+    server.clock.setTime(toBerlinInstant(localTime, "2027-01-12"));
+
+    const { site: siteSummary } = await cleaner.get(`/shifts/${shift.id}`);
+
+    expect(siteSummary.thumbnailPhotoId).toBe(hasThumbnail ? photoId : null);
+  },
+);
