@@ -38,6 +38,7 @@ test("sends one message after concurrent registrations of a token", async ({
   server,
 }) => {
   const { contact, pushToken } = await queueFinishPush(server);
+  // Refreshes the expired access token once, before the concurrent requests.
   await contact.get("/v1/me");
 
   await Promise.all(

@@ -1,6 +1,7 @@
 import { expect } from "vitest";
 import { createTestDamageReport } from "../../support/damage-reports";
 import { uploadTestPhoto } from "../../support/photos";
+import { addFinishPhoto } from "../../support/portal";
 import {
   completeShift,
   createStaffedCompany,
@@ -51,16 +52,6 @@ async function listReaderNames(users, photoId) {
 async function addSitePhoto(manager, site) {
   const photoId = await uploadTestPhoto(manager);
   await manager.patch(`/sites/${site.id}`, { photoIds: [photoId] });
-  return photoId;
-}
-
-async function addFinishPhoto(server, cleaner, shift) {
-  const photoId = await uploadTestPhoto(cleaner);
-  await server.database
-    .updateTable("photo")
-    .set({ shiftId: shift.id })
-    .where("id", "=", photoId)
-    .execute();
   return photoId;
 }
 
