@@ -5,7 +5,7 @@ import { findOrCreateUser } from "@tidyshift/server/modules/account/account.repo
 import { startSession } from "@tidyshift/server/modules/auth/sessions.service";
 import type { DevDependencies } from "./dev-dependencies";
 
-const LISTED_MESSAGE_COUNT = 30;
+const LISTED_ITEM_COUNT = 30;
 
 /** The routes behind the dev panel. */
 export function registerDevRoutes(
@@ -13,7 +13,11 @@ export function registerDevRoutes(
   { database, authKeys, clock, mailer }: DevDependencies,
 ): void {
   router.get("/dev/emails", { schema: { hide: true } }, () =>
-    mailer.sentEmails.slice(-LISTED_MESSAGE_COUNT).reverse(),
+    mailer.sentEmails.map((email, index) => ({ ...email, index })).slice(-LISTED_ITEM_COUNT).reverse(),
+  );
+
+  router.get("/dev/sites", { schema: { hide: true } }, () =>
+    database.selectFrom("site").select(["id", "name", "lat", "lng"]).where("lat", "is not", null).orderBy("createdAt", "desc").limit(LISTED_ITEM_COUNT).execute(),
   );
 
   router.post(

@@ -185,3 +185,8 @@ export function createFormatters(options: FormatterOptions): Formatters {
     formatList,
   };
 }
+
+/** For a date or name that starts a line: most of the languages write weekdays and months in lower case. */
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

@@ -17,7 +17,7 @@ async function generateCatalog(catalogName: string): Promise<void> {
     ...LANGUAGES.flatMap((language) =>
       sections.map(
         (section) =>
-          `import ${language}_${section} from "../messages/${catalogName}/${language}/${section}.json";`,
+          `import ${language}_${section} from "../messages/${catalogName}/${language}/${section}.json" with { type: "json" };`,
       ),
     ),
     "",

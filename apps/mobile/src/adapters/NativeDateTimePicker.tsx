@@ -1,0 +1,60 @@
+import SystemDateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+
+// The values are wall times of the company's zone. Showing them in UTC keeps the phone's zone out of them.
+const PICKER_TIMEZONE = "UTC";
+
+function toPickerDate({ mode, value }: DateTimePickerProps): Date {
+  return mode === "date" ? toInstant(value, "12:00", PICKER_TIMEZONE) : toInstant("2000-01-01", value, PICKER_TIMEZONE);
+}
+
+function confirmDate({ mode, onChange, onClose }: DateTimePickerProps, date: Date): void {
+  onClose();
+  onChange(mode === "date" ? toLocalDate(date, PICKER_TIMEZONE) : toLocalTime(date, PICKER_TIMEZONE));
+}
+
+function AndroidPicker(props: DateTimePickerProps): ReactNode {
+  const { getDeviceLocale } = usePorts();
+
+  // The declarative component reopens its dialog on every render, which discards the user's selection.
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode: props.mode,
+      value: toPickerDate(props),
+      timeZoneName: PICKER_TIMEZONE,
+      is24Hour: getDeviceLocale().uses24HourClock,
+      onValueChange: (_event, date) => confirmDate(props, date),
+      onDismiss: props.onClose,
+    }),
+  );
+  useEffect(() => { openDialog(); }, []);
+
+  return null;
+}
+
+function IosPicker(props: DateTimePickerProps): ReactNode {
+  const { t, i18n } = useTranslation();
+  const colors = useColors();
+  const [date, setDate] = useState(() => toPickerDate(props));
+  const isDateMode = props.mode === "date";
+  return (
+    <BottomSheet title={props.title} onClose={props.onClose} footer={<Button label={t("common.done")} onPress={() => confirmDate(props, date)} />}>
+      <SystemDateTimePicker
+        mode={props.mode}
+        display={isDateMode ? "inline" : "spinner"}
+        value={date}
+        timeZoneName={PICKER_TIMEZONE}
+        // A locale would override the phone's 12 or 24-hour setting, so only the calendar gets one.
+        locale={isDateMode ? i18n.language : undefined}
+        accentColor={colors.primary}
+        onValueChange={(_event, newDate) => setDate(newDate)}
+        style={styles.picker}
+      />
+    </BottomSheet>
+  );
+}
+
+export const NativeDateTimePicker = Platform.OS === "android" ? AndroidPicker : IosPicker;
+
+const styles = StyleSheet.create({
+  picker: { alignSelf: "center" },
+});

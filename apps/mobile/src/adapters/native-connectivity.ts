@@ -1,0 +1,6 @@
+import { addEventListener } from "@react-native-community/netinfo";
+
+export const nativeConnectivity: Connectivity = {
+  // An unknown state counts as online: a request that fails is retried, while one that is never made waits.
+  subscribe: (onChange) => addEventListener(({ isConnected }) => onChange(isConnected !== false)),
+};

@@ -1,0 +1,13 @@
+import { getCalendars, getLocales } from "expo-localization";
+
+export function getNativeDeviceLocale(): DeviceLocale {
+  const locales = getLocales();
+  const [calendar] = getCalendars();
+  return {
+    languageTags: locales.map(({ languageTag }) => languageTag),
+    country: locales[0].regionCode,
+    currency: locales[0].currencyCode,
+    timezone: calendar.timeZone,
+    uses24HourClock: calendar.uses24hourClock ?? true,
+  };
+}

@@ -1,0 +1,10 @@
+declare module "*.png" {
+  const assetId: number;
+  export default assetId;
+}
+
+declare namespace NodeJS {
+  interface ProcessEnv {
+    EXPO_PUBLIC_API_URL?: string;
+  }
+}

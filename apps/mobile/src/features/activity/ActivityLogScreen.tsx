@@ -1,0 +1,3 @@
+export function ActivityLogScreen(): ReactNode {
+  return <Screen><TabHeader title="ActivityLog" /></Screen>;
+}

@@ -1,0 +1,3 @@
+export function AnalyticsScreen(): ReactNode {
+  return <Screen><TabHeader title="Analytics" /></Screen>;
+}

@@ -1,0 +1,3 @@
+export function AttendanceScreen(): ReactNode {
+  return <Screen><TabHeader title="Attendance" /></Screen>;
+}

@@ -1,0 +1,3 @@
+export function TimeEntryDetailScreen(): ReactNode {
+  return <Screen><TabHeader title="TimeEntryDetail" /></Screen>;
+}

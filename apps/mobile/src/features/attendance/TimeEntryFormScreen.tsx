@@ -1,0 +1,3 @@
+export function TimeEntryFormScreen(): ReactNode {
+  return <Screen><TabHeader title="TimeEntryForm" /></Screen>;
+}

@@ -1,0 +1,3 @@
+export function ClientFormScreen(): ReactNode {
+  return <Screen><TabHeader title="ClientForm" /></Screen>;
+}

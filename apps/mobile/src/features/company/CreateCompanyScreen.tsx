@@ -1,0 +1,41 @@
+export function CreateCompanyScreen(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { signOut, setInviteCode } = useAuth();
+  const { form, submitForm } = useCreateCompanyForm();
+  const { isDirty, isSubmitting, dirtyFields } = form.formState;
+  const discardSheet = useDisclosure();
+  useHideSplashScreen();
+
+  return (
+    <Screen>
+      <NavBar onBack={isDirty ? discardSheet.open : signOut} />
+      <ScreenBody contentStyle={styles.body}>
+        <PageIntro title={t("company.createTitle")}>{t("company.createHint")}</PageIntro>
+        <FormTextField control={form.control} name="name" label={t("company.name")} {...inputKinds.name} autoComplete="organization" {...getNextFieldProps(form, "ownerName")} />
+        <FormTextField control={form.control} name="ownerName" label={t("company.ownerName")} {...inputKinds.name} autoComplete="name" enterKeyHint="done" />
+        <SectionHeader variant="label" title={t("company.region")} detail={dirtyFields.region ? undefined : t("company.fromPhone")} />
+        <Controller control={form.control} name="region" render={({ field }) => <RegionFields value={field.value} onChange={field.onChange} />} />
+        <Text variant="bodySmall" color="textSecondary">{t("company.changeLater")}</Text>
+        <View style={styles.plan}>
+          <Logo />
+          <View style={styles.planText}>
+            <Text variant="label">{t("company.planTitle")}</Text>
+            <Text variant="bodySmall" color="textSecondary">{t("company.planHint")}</Text>
+          </View>
+        </View>
+        <Button label={t("auth.haveInviteCode")} variant="text" size="small" onPress={() => setInviteCode("")} />
+      </ScreenBody>
+      <StickyFooter variant="plain">
+        <Button label={t("company.create")} isLoading={isSubmitting} onPress={submitForm} />
+      </StickyFooter>
+      {discardSheet.isOpen && <DiscardSheet onDiscard={signOut} onClose={discardSheet.close} />}
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  body: { paddingTop: 0, paddingBottom: 0 },
+  plan: { flexDirection: "row", alignItems: "center", gap: spacing.md, marginTop: "auto", padding: spacing.lg, borderRadius: radii.lg, backgroundColor: colors.primarySubtle },
+  planText: { flex: 1 },
+}));

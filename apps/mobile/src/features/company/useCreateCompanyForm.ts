@@ -1,0 +1,28 @@
+const formSchema = z.object({
+  name: createCompanySchema.shape.name,
+  ownerName: createCompanySchema.shape.ownerName.unwrap(),
+  region: createCompanySchema.pick({ currency: true, timezone: true, defaultLanguage: true }),
+});
+type FormValues = z.infer<typeof formSchema>;
+
+export function useCreateCompanyForm(): { form: UseFormReturn<FormValues>; submitForm: () => void } {
+  const { generateId, getDeviceLocale } = usePorts();
+  const { api } = useSession();
+  const { language } = useLanguage();
+  const queryClient = useQueryClient();
+  const [id] = useState(generateId);
+  const [{ currency, timezone, country }] = useState(getDeviceLocale);
+
+  const form = useZodForm(formSchema, {
+    name: "",
+    ownerName: "",
+    region: { currency: currency ?? DEFAULT_CURRENCY, timezone: timezoneSchema.safeParse(timezone).data ?? "UTC", defaultLanguage: language },
+  });
+  const submitForm = useFormSubmit(form, async ({ region, ...names }) => {
+    // A phone's region can also be an area such as "419", Latin America.
+    const deviceCountry = countrySchema.safeParse(country).data;
+    await readResponse(api.POST("/v1/companies", { body: { id, ...names, ...region, deviceCountry } }));
+    queryClient.setQueryData(ACCOUNT_QUERY_KEY, await readResponse(api.GET("/v1/me")));
+  });
+  return { form, submitForm };
+}

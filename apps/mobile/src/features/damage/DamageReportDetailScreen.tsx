@@ -1,0 +1,3 @@
+export function DamageReportDetailScreen(): ReactNode {
+  return <Screen><TabHeader title="DamageReportDetail" /></Screen>;
+}

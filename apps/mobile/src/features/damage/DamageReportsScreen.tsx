@@ -1,0 +1,3 @@
+export function DamageReportsScreen(): ReactNode {
+  return <Screen><TabHeader title="DamageReports" /></Screen>;
+}

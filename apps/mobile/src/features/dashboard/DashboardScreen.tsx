@@ -1,0 +1,3 @@
+export function DashboardScreen(): ReactNode {
+  return <Screen><TabHeader title="Dashboard" /></Screen>;
+}

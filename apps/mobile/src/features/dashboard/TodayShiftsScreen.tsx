@@ -1,0 +1,3 @@
+export function TodayShiftsScreen(): ReactNode {
+  return <Screen><TabHeader title="TodayShifts" /></Screen>;
+}

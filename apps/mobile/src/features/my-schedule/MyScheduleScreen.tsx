@@ -1,0 +1,3 @@
+export function MyScheduleScreen(): ReactNode {
+  return <Screen><TabHeader title="MySchedule" /></Screen>;
+}

@@ -1,0 +1,3 @@
+export function MyShiftScreen(): ReactNode {
+  return <Screen><TabHeader title="MyShift" /></Screen>;
+}

@@ -1,0 +1,3 @@
+export function ShiftFinishedScreen(): ReactNode {
+  return <Screen><TabHeader title="ShiftFinished" /></Screen>;
+}

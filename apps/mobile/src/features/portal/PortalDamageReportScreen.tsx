@@ -1,0 +1,3 @@
+export function PortalDamageReportScreen(): ReactNode {
+  return <Screen><TabHeader title="PortalDamageReport" /></Screen>;
+}

@@ -1,0 +1,3 @@
+export function PortalDamageReportsScreen(): ReactNode {
+  return <Screen><TabHeader title="PortalDamageReports" /></Screen>;
+}

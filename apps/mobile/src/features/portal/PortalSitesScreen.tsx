@@ -1,0 +1,3 @@
+export function PortalSitesScreen(): ReactNode {
+  return <Screen><TabHeader title="PortalSites" /></Screen>;
+}

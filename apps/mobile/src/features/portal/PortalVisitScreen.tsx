@@ -1,0 +1,3 @@
+export function PortalVisitScreen(): ReactNode {
+  return <Screen><TabHeader title="PortalVisit" /></Screen>;
+}

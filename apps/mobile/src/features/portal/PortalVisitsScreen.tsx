@@ -1,0 +1,3 @@
+export function PortalVisitsScreen(): ReactNode {
+  return <Screen><TabHeader title="PortalVisits" /></Screen>;
+}

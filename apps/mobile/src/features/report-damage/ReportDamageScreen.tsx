@@ -1,0 +1,3 @@
+export function ReportDamageScreen(): ReactNode {
+  return <Screen><TabHeader title="ReportDamage" /></Screen>;
+}

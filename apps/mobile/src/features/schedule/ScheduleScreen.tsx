@@ -1,0 +1,3 @@
+export function ScheduleScreen(): ReactNode {
+  return <Screen><TabHeader title="Schedule" /></Screen>;
+}

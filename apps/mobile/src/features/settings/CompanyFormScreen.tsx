@@ -1,0 +1,3 @@
+export function CompanyFormScreen(): ReactNode {
+  return <Screen><TabHeader title="CompanyForm" /></Screen>;
+}

@@ -1,0 +1,3 @@
+export function MoreScreen(): ReactNode {
+  return <Screen><TabHeader title="More" /></Screen>;
+}

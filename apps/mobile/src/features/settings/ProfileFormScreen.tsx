@@ -1,0 +1,3 @@
+export function ProfileFormScreen(): ReactNode {
+  return <Screen><TabHeader title="ProfileForm" /></Screen>;
+}

@@ -1,0 +1,3 @@
+export function SettingsScreen(): ReactNode {
+  return <Screen><TabHeader title="Settings" /></Screen>;
+}

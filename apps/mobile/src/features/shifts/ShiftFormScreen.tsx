@@ -1,0 +1,3 @@
+export function ShiftFormScreen(): ReactNode {
+  return <Screen><TabHeader title="ShiftForm" /></Screen>;
+}

@@ -1,0 +1,3 @@
+export function ShiftOverviewScreen(): ReactNode {
+  return <Screen><TabHeader title="ShiftOverview" /></Screen>;
+}

@@ -1,0 +1,19 @@
+/** Shown between signing in and the first answer about the user's companies. */
+export function AccountPendingScreen({ query }: { query: UseQueryResult<Account> }): ReactNode {
+  const { t } = useTranslation();
+  const { signOut } = useAuth();
+  useHideSplashScreen();
+
+  if (!query.isError && !query.isPaused) {
+    return <Screen><Skeleton><SkeletonBlock width={180} height={56} radius={radii.md} /><SkeletonList /></Skeleton></Screen>;
+  }
+  return (
+    <Screen>
+      <ScreenBody><EmptyState illustration="loadError" title={t("auth.unreachable")} message={t("auth.unreachableHint")} /></ScreenBody>
+      <StickyFooter variant="plain">
+        <Button label={t("common.retry")} icon={RefreshCwIcon} onPress={() => void query.refetch()} />
+        <Button label={t("common.signOut")} variant="text" onPress={signOut} />
+      </StickyFooter>
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+// Keeps the field's error and the Send code button above the keyboard.
+const KEYBOARD_CLEARANCE = 132;
+
+export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { setInviteCode } = useAuth();
+  const { requestCode } = useSignInRequests();
+  const form = useZodForm(requestCodeSchema, { email: "" });
+  const submitForm = useFormSubmit(
+    form,
+    async ({ email }) => {
+      await requestCode(email);
+      navigation.navigate("CodeEntry", { email });
+    },
+    { too_many_codes: "email" },
+  );
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <LightStatusBar />
+      <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE} bounces={false} keyboardShouldPersistTaps="handled" style={styles.scroll} contentContainerStyle={styles.content}>
+        <SignInHero />
+        <View style={[styles.form, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
+          <View style={styles.titles}>
+            <Text role="heading" variant="title2">{t("auth.signInTitle")}</Text>
+            <Text variant="bodySmall" color="textSecondary">{t("auth.signInHint")}</Text>
+          </View>
+          <FormTextField control={form.control} name="email" label={t("auth.emailLabel")} icon={MailIcon} {...inputKinds.email} autoComplete="email" enterKeyHint="send" onSubmitEditing={submitForm} />
+          <View style={styles.actions}>
+            <Button label={t("auth.sendCode")} isLoading={form.formState.isSubmitting} onPress={submitForm} />
+            <Button label={t("auth.haveInviteCode")} variant="text" onPress={() => setInviteCode("")} />
+          </View>
+        </View>
+      </KeyboardAwareScrollView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.brandSurface },
+  scroll: { backgroundColor: colors.background },
+  content: { flexGrow: 1 },
+  form: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.xxl },
+  titles: { gap: 2, paddingBottom: spacing.xs },
+  actions: { gap: spacing.xs },
+}));

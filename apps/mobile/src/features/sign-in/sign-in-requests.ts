@@ -1,0 +1,19 @@
+interface SignInRequests {
+  requestCode: (email: string) => Promise<void>;
+  signInWithCode: (input: CreateSessionInput) => Promise<void>;
+  signInWithInvite: (input: { inviteCode: string }) => Promise<void>;
+}
+
+export function useSignInRequests(): SignInRequests {
+  const { http } = usePorts();
+  const { signIn } = useAuth();
+  const { language } = useLanguage();
+  const api = useMemo(() => createApiClient(http), [http]);
+  return {
+    async requestCode(email) {
+      await readResponse(api.POST("/v1/auth/codes", { body: { email, language } }));
+    },
+    signInWithCode: async (body) => signIn(await readResponse(api.POST("/v1/auth/sessions", { body }))),
+    signInWithInvite: async (body) => signIn(await readResponse(api.POST("/v1/auth/invites/accept", { body }))),
+  };
+}

@@ -1,0 +1,3 @@
+export function SiteFormScreen(): ReactNode {
+  return <Screen><TabHeader title="SiteForm" /></Screen>;
+}

@@ -1,0 +1,3 @@
+export function SitesScreen(): ReactNode {
+  return <Screen><TabHeader title="Sites" /></Screen>;
+}

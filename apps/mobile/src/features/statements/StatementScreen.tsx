@@ -1,0 +1,3 @@
+export function StatementScreen(): ReactNode {
+  return <Screen><TabHeader title="Statement" /></Screen>;
+}

@@ -1,0 +1,3 @@
+export function OutboxScreen(): ReactNode {
+  return <Screen><TabHeader title="Outbox" /></Screen>;
+}

@@ -1,0 +1,3 @@
+export function MemberFormScreen(): ReactNode {
+  return <Screen><TabHeader title="MemberForm" /></Screen>;
+}

@@ -1,0 +1,3 @@
+export function TeamScreen(): ReactNode {
+  return <Screen><TabHeader title="Team" /></Screen>;
+}

@@ -1,0 +1,3 @@
+export function HoursScreen(): ReactNode {
+  return <Screen><TabHeader title="Hours" /></Screen>;
+}

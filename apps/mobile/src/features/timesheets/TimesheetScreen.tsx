@@ -1,0 +1,3 @@
+export function TimesheetScreen(): ReactNode {
+  return <Screen><TabHeader title="Timesheet" /></Screen>;
+}

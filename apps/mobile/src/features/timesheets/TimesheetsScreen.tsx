@@ -1,0 +1,3 @@
+export function TimesheetsScreen(): ReactNode {
+  return <Screen><TabHeader title="Timesheets" /></Screen>;
+}

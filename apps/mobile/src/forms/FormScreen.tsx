@@ -1,0 +1,48 @@
+import type { NavigationAction } from "@react-navigation/native";
+
+interface FormScreenProps {
+  title: string;
+  /** While true, leaving asks whether to discard the edits. */
+  isDirty: boolean;
+  /** The screen closes when this becomes true. */
+  isDone: boolean;
+  navBarAction?: ReactNode;
+  /** The submit button. */
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+export function FormScreen({ title, isDirty, isDone, navBarAction, footer, children }: FormScreenProps): ReactNode {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(isDirty && !isDone, ({ data }) => {
+    Keyboard.dismiss();
+    setBlockedAction(data.action);
+  });
+
+  useEffect(() => {
+    if (isDone) {
+      navigation.goBack();
+    }
+  }, [isDone, navigation]);
+
+  function discardEdits(action: NavigationAction): void {
+    setBlockedAction(null);
+    navigation.dispatch(action);
+  }
+
+  return (
+    <Screen>
+      <NavBar title={title} isModal action={navBarAction} onBack={() => navigation.goBack()} />
+      <ScreenBody>{children}</ScreenBody>
+      <StickyFooter>{footer}</StickyFooter>
+      {blockedAction && <DiscardSheet onDiscard={() => discardEdits(blockedAction)} onClose={() => setBlockedAction(null)} />}
+    </Screen>
+  );
+}
+
+export function DiscardSheet({ onDiscard, onClose }: { onDiscard: () => void; onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return <ConfirmSheet title={t("common.discardTitle")} message={t("common.discardMessage")} confirmLabel={t("common.discard")} cancelLabel={t("common.keepEditing")} isDestructive onConfirm={onDiscard} onClose={onClose} />;
+}

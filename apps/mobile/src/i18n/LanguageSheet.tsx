@@ -1,0 +1,12 @@
+const OPTIONS = LANGUAGES.map((language) => ({ value: language, label: LANGUAGE_NAMES[language] }));
+
+interface LanguageSheetProps {
+  value: Language | undefined;
+  onChange: (language: Language) => void;
+  onClose: () => void;
+}
+
+export function LanguageSheet(props: LanguageSheetProps): ReactNode {
+  const { t } = useTranslation();
+  return <OptionSheet title={t("common.language")} options={OPTIONS} {...props} />;
+}

@@ -1,0 +1,48 @@
+import { useIsRestoring } from "@tanstack/react-query";
+import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
+
+const NAVIGATORS_BY_ROLE = { owner: ManagerNavigator, manager: ManagerNavigator, cleaner: CleanerNavigator, client: ClientNavigator };
+
+export function SignedInApp({ session }: { session: Session }): ReactNode {
+  const { storage } = usePorts();
+  const [readCache] = useState(() => createReadCache(session, storage));
+  return (
+    <PersistQueryClientProvider client={readCache.queryClient} persistOptions={readCache.persistOptions}>
+      <AccountLoader />
+    </PersistQueryClientProvider>
+  );
+}
+
+function AccountLoader(): ReactNode {
+  const accountQuery = useAccountQuery();
+  if (useIsRestoring()) {
+    return null;
+  }
+  return accountQuery.data ? <CompanyApp account={accountQuery.data} /> : <AccountPendingScreen query={accountQuery} />;
+}
+
+function CompanyApp({ account }: { account: Account }): ReactNode {
+  const { storage } = usePorts();
+  const [selectedCompanyId, setSelectedCompanyId] = useState(() => storage.getItem(SELECTED_COMPANY_KEY));
+  useAccountSync(account);
+
+  const selection = useMemo(() => {
+    const membership = account.memberships.find(({ companyId }) => companyId === selectedCompanyId) ?? account.memberships[0];
+    function selectCompany(companyId: string): void {
+      setSelectedCompanyId(companyId);
+      storage.setItem(SELECTED_COMPANY_KEY, companyId);
+    }
+    return membership && { account, membership, selectCompany };
+  }, [account, selectedCompanyId, storage]);
+
+  if (selection === undefined) {
+    return <CreateCompanyScreen />;
+  }
+  const { companyId, company, role } = selection.membership;
+  const RoleNavigator = NAVIGATORS_BY_ROLE[role];
+  return (
+    <CompanySelectionContext value={selection}>
+      <FormattersProvider company={company}><RoleNavigator key={companyId} /></FormattersProvider>
+    </CompanySelectionContext>
+  );
+}

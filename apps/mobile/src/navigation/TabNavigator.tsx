@@ -1,0 +1,19 @@
+/** `children` are Tabs.Screen elements. `accessory` sits on top of the tab bar. */
+export function TabNavigator({ renderAccessory, children }: { renderAccessory?: (tabName: string | undefined) => ReactNode; children: ReactNode }): ReactNode {
+  const queryClient = useQueryClient();
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      // Tab screens stay mounted, so their queries would not refetch on return.
+      screenListeners={{ focus: () => void queryClient.refetchQueries({ type: "active", stale: true }, { cancelRefetch: false }) }}
+      tabBar={(props) => (
+        <View>
+          {renderAccessory?.(props.state.routeNames[props.state.index])}
+          <TabBar {...props} />
+        </View>
+      )}
+    >
+      {children}
+    </Tabs.Navigator>
+  );
+}

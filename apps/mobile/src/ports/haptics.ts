@@ -1,0 +1,5 @@
+export type HapticKind = "selection" | "success" | "warning" | "error";
+
+export interface Haptics {
+  play: (kind: HapticKind) => void;
+}

@@ -1,0 +1,18 @@
+const TEXT_VARIANTS = { 32: "captionStrong", 40: "label", 48: "headline", 64: "title2" } as const;
+
+/** The color depends only on the initials, so a person looks the same on every screen. */
+export function Avatar({ name, size = 40 }: { name: string; size?: keyof typeof TEXT_VARIANTS }): ReactNode {
+  const isDarkTheme = useIsDarkTheme();
+  const initials = getInitials(name);
+  const hash = Array.from(initials).reduce((sum, letter) => sum * 2 + letter.charCodeAt(0), 2);
+  const { light, dark } = avatarColors[hash % avatarColors.length] ?? avatarColors[0];
+  return (
+    <View aria-hidden style={[styles.avatar, { width: size, height: size, backgroundColor: isDarkTheme ? dark : light }]}>
+      <Text variant={TEXT_VARIANTS[size]} allowFontScaling={false} style={{ color: isDarkTheme ? light : dark }}>{initials}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatar: { alignItems: "center", justifyContent: "center", borderRadius: radii.full },
+});

@@ -1,0 +1,28 @@
+interface BannerProps {
+  tone: Extract<Tone, "neutral" | "success" | "warning" | "danger">;
+  icon: LucideIcon;
+  title: string;
+  message?: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export function Banner({ tone, icon, title, message, action }: BannerProps): ReactNode {
+  const colors = useColors();
+  const { fill, content } = tones[tone];
+  return (
+    <View role={tone === "danger" ? "alert" : undefined} aria-live="polite" style={[styles.banner, { backgroundColor: colors[fill] }]}>
+      <Icon icon={icon} color={content} />
+      <View style={styles.content}>
+        <Text variant="label" color={content}>{title}</Text>
+        {message !== undefined && <Text variant="bodySmall">{message}</Text>}
+        {action && <View style={styles.action}><TextLink {...action} color={content} icon={ArrowRightIcon} /></View>}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { flexDirection: "row", gap: spacing.md, padding: spacing.lg, borderRadius: radii.lg },
+  content: { flex: 1, gap: 2 },
+  action: { marginTop: spacing.md },
+});

@@ -1,0 +1,30 @@
+interface EmptyStateProps {
+  illustration: IllustrationName;
+  title: string;
+  message: string;
+  action?: { label: string; icon?: LucideIcon; onPress: () => void };
+}
+
+/** Centered in the free space of a ScreenBody, with its action at the bottom. */
+export function EmptyState({ illustration, title, message, action }: EmptyStateProps): ReactNode {
+  return (
+    <>
+      <View style={styles.content}>
+        <Illustration name={illustration} />
+        <Text role="heading" variant="title2" align="center" style={styles.title}>{title}</Text>
+        <Text color="textSecondary" align="center">{message}</Text>
+      </View>
+      {action && <Button {...action} />}
+    </>
+  );
+}
+
+export function NoSearchResults({ search }: { search: string }): ReactNode {
+  const { t } = useTranslation();
+  return <EmptyState illustration="noResults" title={t("common.noResultsTitle", { search })} message={t("common.noResultsMessage")} />;
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: "center", gap: spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  title: { marginTop: spacing.sm },
+});

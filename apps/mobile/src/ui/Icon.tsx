@@ -1,0 +1,16 @@
+interface IconProps {
+  icon: LucideIcon;
+  size?: number;
+  color?: ColorName;
+  strokeWidth?: number;
+  isFilled?: boolean;
+}
+
+export function Icon({ icon: Glyph, size = 20, color = "textSecondary", strokeWidth = 2, isFilled = false }: IconProps): ReactNode {
+  const colors = useColors();
+  return (
+    <View aria-hidden>
+      <Glyph size={size} color={colors[color]} strokeWidth={strokeWidth} fill={isFilled ? colors[color] : "none"} />
+    </View>
+  );
+}

@@ -1,0 +1,12 @@
+export function IconTile({ icon, tone = "success", size = 40 }: { icon: LucideIcon; tone?: Tone; size?: number }): ReactNode {
+  const colors = useColors();
+  return (
+    <View style={[styles.tile, { width: size, height: size, backgroundColor: colors[tones[tone].fill] }]}>
+      <Icon icon={icon} size={size / 2} color={tones[tone].content} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { alignItems: "center", justifyContent: "center", borderRadius: radii.md },
+});

@@ -1,0 +1,4 @@
+/** Makes the status bar's text light while the screen, whose top is a brand surface, is in front. */
+export function LightStatusBar(): ReactNode {
+  return useIsFocused() && <StatusBar style="light" />;
+}

@@ -1,0 +1,45 @@
+interface ListRowProps {
+  title: string;
+  /** A row with a subtitle has a bold title. */
+  subtitle?: string;
+  /** Secondary text at the right edge. */
+  value?: string;
+  icon?: LucideIcon;
+  iconColor?: ColorName;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** "link" opens something and shows a chevron. "action" and "danger" act at once. */
+  variant?: "link" | "action" | "danger";
+  onPress?: () => void;
+}
+
+export function ListRow({ title, subtitle, value, icon, iconColor, leading, trailing, variant = "link", onPress }: ListRowProps): ReactNode {
+  const isDanger = variant === "danger";
+  return (
+    <PressableRow onPress={onPress} style={subtitle !== undefined && styles.twoLineRow}>
+      {icon && <Icon icon={icon} color={isDanger ? "danger" : iconColor} />}
+      {leading}
+      <View style={styles.content}>
+        <View style={styles.titles}>
+          <Text variant={subtitle === undefined ? "body" : "headline"} color={isDanger ? "danger" : "textPrimary"}>{title}</Text>
+          {subtitle !== undefined && <Text variant="bodySmall" color="textSecondary">{subtitle}</Text>}
+        </View>
+        {value !== undefined && <Text color="textSecondary" numberOfLines={1}>{value}</Text>}
+      </View>
+      {trailing}
+      {onPress && variant === "link" && <Chevron />}
+    </PressableRow>
+  );
+}
+
+export function Chevron(): ReactNode {
+  return <View style={styles.chevron}><Icon icon={ChevronRightIcon} size={16} /></View>;
+}
+
+const styles = StyleSheet.create({
+  twoLineRow: { minHeight: 64 },
+  // A value that does not fit beside the title wraps below it.
+  content: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.md },
+  titles: { flexGrow: 1, flexShrink: 1 },
+  chevron: { marginLeft: -spacing.sm },
+});

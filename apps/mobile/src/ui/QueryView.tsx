@@ -1,0 +1,42 @@
+interface QueryState<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  errorUpdatedAt: number;
+  isPaused: boolean;
+  refetch: () => Promise<unknown>;
+}
+
+interface QueryViewProps<Data> {
+  query: QueryState<Data>;
+  /** Repeats the layout of the loaded screen. Defaults to a list. */
+  skeleton?: ReactNode;
+  errorTitle?: string;
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders the query's data, even if stale. Without data it fills the screen with the loading, offline or error state. */
+export function QueryView<Data>({ query, skeleton = <SkeletonList />, errorTitle, children }: QueryViewProps<Data>): ReactNode {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  // The server has withdrawn the record or the access, so the saved copy must not be shown.
+  const isWithdrawn = isAccessError(query.error);
+
+  if (query.data !== undefined && !isWithdrawn) {
+    return children(query.data);
+  }
+  if (query.isPaused) {
+    return <ScreenBody><EmptyState illustration="offline" title={t("common.offlineTitle")} message={t("common.offlineMessage")} /></ScreenBody>;
+  }
+  if (query.error === null) {
+    return <Skeleton>{skeleton}</Skeleton>;
+  }
+  return (
+    <>
+      <ScreenBody><EmptyState illustration={isWithdrawn ? "noResults" : "loadError"} title={errorTitle ?? t("common.loadErrorTitle")} message={describeError(t, query.error)} /></ScreenBody>
+      <StickyFooter variant="plain">
+        <Text variant="bodySmall" color="textSecondary" align="center">{t("common.lastTried", { time: formatTime(new Date(query.errorUpdatedAt)) })}</Text>
+        <Button label={t("common.retry")} icon={RefreshCwIcon} onPress={() => void query.refetch()} />
+      </StickyFooter>
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+// A StickyFooter rides on the keyboard, so a focused field and its error must clear both.
+const KEYBOARD_CLEARANCE = 128;
+
+interface ScreenBodyProps {
+  isRefreshable?: boolean;
+  contentStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** The scrolling part of a screen. It keeps the focused field above the keyboard. */
+export function ScreenBody({ isRefreshable = false, ...props }: ScreenBodyProps): ReactNode {
+  return isRefreshable ? <RefreshableBody {...props} /> : <ScrollingBody {...props} />;
+}
+
+function RefreshableBody(props: ScreenBodyProps): ReactNode {
+  return <ScrollingBody {...props} refreshControl={useRefreshControl()} />;
+}
+
+function ScrollingBody({ refreshControl, contentStyle, children }: ScreenBodyProps & { refreshControl?: RefreshControlElement }): ReactNode {
+  const paddingBottom = useBottomInset() + spacing.lg;
+  return (
+    <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE} keyboardShouldPersistTaps="handled" refreshControl={refreshControl} contentContainerStyle={[styles.content, { paddingBottom }, contentStyle]}>
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+});

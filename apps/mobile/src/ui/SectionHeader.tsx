@@ -1,0 +1,24 @@
+interface SectionHeaderProps {
+  title: string;
+  /** Secondary text at the right edge. */
+  detail?: string;
+  /** "label" heads a form field; "headline" heads a section of a screen. */
+  variant?: "headline" | "label";
+  children?: ReactNode;
+}
+
+export function SectionHeader({ title, detail, variant = "headline", children }: SectionHeaderProps): ReactNode {
+  return (
+    <View style={styles.header}>
+      <Text role="heading" variant={variant} style={styles.title}>{title}</Text>
+      {detail !== undefined && <Text variant="bodySmall" color="textSecondary" align="right">{detail}</Text>}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // With a parent's gap of 12, the margins give 16 above and 8 below.
+  header: { flexDirection: "row", alignItems: "center", gap: spacing.sm, marginTop: spacing.xs, marginBottom: -spacing.xs },
+  title: { flexGrow: 1 },
+});

@@ -1,0 +1,28 @@
+interface TabHeaderProps {
+  title: string;
+  /** Shown above the title. */
+  subtitle?: string;
+  action?: ReactNode;
+}
+
+/** The header of a tab's root screen. It also reports a lost connection. */
+export function TabHeader({ title, subtitle, action }: TabHeaderProps): ReactNode {
+  return (
+    <View style={styles.header}>
+      <View style={styles.row}>
+        <View style={styles.titles}>
+          {subtitle !== undefined && <Text variant="bodySmall" color="textSecondary" numberOfLines={1}>{subtitle}</Text>}
+          <Text role="heading" variant="title1">{title}</Text>
+        </View>
+        {action}
+      </View>
+      <ConnectionNotice />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.md, minHeight: 48 },
+  titles: { flexGrow: 1, flexShrink: 1 },
+});

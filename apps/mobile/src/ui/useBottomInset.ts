@@ -1,0 +1,6 @@
+/** The bottom safe area, or 0 on a tab screen, where the tab bar covers it. */
+export function useBottomInset(): number {
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  return isAboveTabBar ? 0 : insets.bottom;
+}

@@ -1,0 +1,18 @@
+export interface Disclosure {
+  isOpen: boolean;
+  open: () => void;
+  close: () => void;
+}
+
+/** The open state of a sheet or picker. Opening hides the keyboard, which would cover it. */
+export function useDisclosure(): Disclosure {
+  const [isOpen, setIsOpen] = useState(false);
+  return {
+    isOpen,
+    open() {
+      Keyboard.dismiss();
+      setIsOpen(true);
+    },
+    close: () => setIsOpen(false),
+  };
+}

@@ -1,0 +1,18 @@
+import type { RefreshControlProps } from "react-native";
+
+export type RefreshControlElement = ReactElement<RefreshControlProps>;
+
+/** Pull to refresh. It refetches every query in use, including the account, so a changed permission applies too. */
+export function useRefreshControl(): RefreshControlElement {
+  const colors = useColors();
+  const queryClient = useQueryClient();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshQueries(): Promise<void> {
+    setIsRefreshing(true);
+    await queryClient.invalidateQueries();
+    setIsRefreshing(false);
+  }
+
+  return <RefreshControl refreshing={isRefreshing} onRefresh={() => void refreshQueries()} tintColor={colors.primary} colors={[colors.primary]} progressBackgroundColor={colors.surface} />;
+}

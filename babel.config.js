@@ -1,0 +1,2 @@
+// Used by Jest. Metro applies the same preset by default.
+module.exports = { presets: ["babel-preset-expo"] };

@@ -1,0 +1,3 @@
+export function useObservableValue<Value>(observable: ObservableValue<Value>): Value {
+  return useSyncExternalStore(observable.subscribe, observable.get);
+}
