@@ -1,4 +1,15 @@
-const UNCOMPILED_PACKAGES = ["react-native", "@react-native", "expo", "@expo", "@react-navigation", "@formatjs", "@shopify", "standard-navigation", "sonner-native", "lucide-react-native"];
+const UNCOMPILED_PACKAGES = [
+  "react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "@react-navigation",
+  "@formatjs",
+  "@shopify",
+  "standard-navigation",
+  "sonner-native",
+  "lucide-react-native",
+];
 
 module.exports = {
   testTimeout: 120_000,

@@ -16,7 +16,10 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   workers: 2,
   reporter: "list",
-  globalSetup: ["./test/support/create-template-database.ts", "./test/support/browser/load-preview-bundle.ts"],
+  globalSetup: [
+    "./test/support/create-template-database.ts",
+    "./test/support/browser/load-preview-bundle.ts",
+  ],
   use: {
     baseURL: `http://localhost:${previewPort}`,
     viewport: { width: 390, height: 844 },
@@ -25,7 +28,10 @@ export default defineConfig({
     actionTimeout: 30_000,
     screenshot: "only-on-failure",
     contextOptions: { reducedMotion: "reduce" },
-    launchOptions: { executablePath: findChromium(), args: ["--disable-gpu", "--disable-quic"] },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ["--disable-gpu", "--disable-quic"],
+    },
   },
   projects: [
     { name: "browser", testDir: "test/browser" },
@@ -42,6 +48,13 @@ export default defineConfig({
     port: previewPort,
     timeout: 120_000,
     reuseExistingServer: process.env.PREVIEW_PORT !== undefined,
-    env: { CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_UNSTABLE_HEADLESS: "1", EXPO_NO_TYPESCRIPT_SETUP: "1", BROWSER: "none" },
+    env: {
+      CI: "1",
+      EXPO_OFFLINE: "1",
+      EXPO_NO_TELEMETRY: "1",
+      EXPO_UNSTABLE_HEADLESS: "1",
+      EXPO_NO_TYPESCRIPT_SETUP: "1",
+      BROWSER: "none",
+    },
   },
 });

@@ -19,7 +19,12 @@ const config: ExpoConfig = {
   userInterfaceStyle: "automatic",
   primaryColor: "#0A6B5B",
   icon: "./assets/icon.png",
-  locales: Object.fromEntries(LANGUAGES.map((language) => [language, `../../packages/locales/messages/native/${language}/permissions.json`])),
+  locales: Object.fromEntries(
+    LANGUAGES.map((language) => [
+      language,
+      `../../packages/locales/messages/native/${language}/permissions.json`,
+    ]),
+  ),
   extra: { eas: { projectId: environment.EXPO_PROJECT_ID } },
   ios: {
     bundleIdentifier: APPLICATION_ID,
@@ -29,23 +34,68 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
-    adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", monochromeImage: "./assets/adaptive-icon.png", backgroundColor: "#0A6B5B" },
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon.png",
+      monochromeImage: "./assets/adaptive-icon.png",
+      backgroundColor: "#0A6B5B",
+    },
     // The saved data includes sites' access notes.
     allowBackup: false,
     intentFilters: appLinkHost
-      ? [{ action: "VIEW", autoVerify: true, category: ["BROWSABLE", "DEFAULT"], data: { scheme: "https", host: appLinkHost, pathPrefix: "/invite/" } }]
+      ? [
+          {
+            action: "VIEW",
+            autoVerify: true,
+            category: ["BROWSABLE", "DEFAULT"],
+            data: {
+              scheme: "https",
+              host: appLinkHost,
+              pathPrefix: "/invite/",
+            },
+          },
+        ]
       : undefined,
-    blockedPermissions: ["android.permission.RECORD_AUDIO", "android.permission.SYSTEM_ALERT_WINDOW"],
+    blockedPermissions: [
+      "android.permission.RECORD_AUDIO",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+    ],
   },
   plugins: [
-    ["expo-splash-screen", { image: "./assets/logo-mark.png", imageWidth: 160, backgroundColor: "#07423A" }],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/logo-mark.png",
+        imageWidth: 160,
+        backgroundColor: "#07423A",
+      },
+    ],
     ["expo-localization", { supportedLocales: LANGUAGES }],
-    ["expo-location", { locationAlwaysPermission: false, locationAlwaysAndWhenInUsePermission: false, motionUsagePermission: false }],
-    ["expo-camera", { microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false }],
+    [
+      "expo-location",
+      {
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      "expo-camera",
+      {
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
     ["expo-secure-store", { faceIDPermission: false }],
-    ["expo-notifications", { icon: "./assets/logo-mark.png", color: "#0A6B5B" }],
+    [
+      "expo-notifications",
+      { icon: "./assets/logo-mark.png", color: "#0A6B5B" },
+    ],
     // Google Maps crashes without a key. With an invalid one it only leaves the map blank.
-    ["react-native-maps", { androidGoogleMapsApiKey: environment.GOOGLE_MAPS_API_KEY ?? "unset" }],
+    [
+      "react-native-maps",
+      { androidGoogleMapsApiKey: environment.GOOGLE_MAPS_API_KEY ?? "unset" },
+    ],
   ],
 };
 

@@ -1,16 +1,33 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { createTestDevice, createTestServer, launchApp, openApp, restartApp, waitForSavedText } from "../support/mobile/app";
+import {
+  createTestDevice,
+  createTestServer,
+  launchApp,
+  openApp,
+  restartApp,
+  waitForSavedText,
+} from "../support/mobile/app";
 import { pressButton } from "../support/mobile/interactions";
 import { createTestCompany } from "../support/scenarios";
 
 async function createOwnerDevice(options) {
   const server = await createTestServer();
   const { owner } = await createTestCompany(server);
-  return { server, owner, device: await createTestDevice(server, owner, options) };
+  return {
+    server,
+    owner,
+    device: await createTestDevice(server, owner, options),
+  };
 }
 
 function withUnreachableServer(device) {
-  return { ...device, http: { ...device.http, fetch: () => Promise.reject(new TypeError("Network request failed")) } };
+  return {
+    ...device,
+    http: {
+      ...device.http,
+      fetch: () => Promise.reject(new TypeError("Network request failed")),
+    },
+  };
 }
 
 function findOwnerTab() {
@@ -42,7 +59,9 @@ test("keeps the cached sign-in while the server is unreachable", async () => {
 
   restartApp(withUnreachableServer(device));
 
-  expect(await screen.findByText("Can't reach sign-in, retry")).toBeOnTheScreen();
+  expect(
+    await screen.findByText("Can't reach sign-in, retry"),
+  ).toBeOnTheScreen();
   expect(await findOwnerTab()).toBeOnTheScreen();
 });
 
@@ -51,7 +70,9 @@ test("offers a retry when the server is unreachable and nothing is cached", asyn
 
   launchApp(withUnreachableServer(device));
 
-  expect(await screen.findByText("Can't reach sign-in, retry")).toBeOnTheScreen();
+  expect(
+    await screen.findByText("Can't reach sign-in, retry"),
+  ).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Try again" })).toBeOnTheScreen();
 });
 
@@ -66,7 +87,9 @@ test("ignores tokens that outlived an uninstall", async () => {
 
 test("stays signed in after a keychain read fails once", async () => {
   const { device } = await createOwnerDevice();
-  jest.spyOn(device.secureStorage, "getItem").mockRejectedValueOnce(new Error("The keychain is locked"));
+  jest
+    .spyOn(device.secureStorage, "getItem")
+    .mockRejectedValueOnce(new Error("The keychain is locked"));
   launchApp(device);
 
   await pressButton("Try again");
@@ -80,5 +103,7 @@ test("tells the server the app's language", async () => {
 
   await openApp(server, owner, { deviceLocale: { languageTags: ["de-AT"] } });
 
-  await waitFor(async () => expect(await owner.get("/v1/me")).toMatchObject({ language: "de" }));
+  await waitFor(async () =>
+    expect(await owner.get("/v1/me")).toMatchObject({ language: "de" }),
+  );
 });

@@ -1,7 +1,18 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { readInviteCode, readSignInCode } from "../support/emails";
-import { createTestDevice, createTestServer, launchApp, openApp, restartApp, setAirplaneMode } from "../support/mobile/app";
-import { fillField, pressButton, pressControl } from "../support/mobile/interactions";
+import {
+  createTestDevice,
+  createTestServer,
+  launchApp,
+  openApp,
+  restartApp,
+  setAirplaneMode,
+} from "../support/mobile/app";
+import {
+  fillField,
+  pressButton,
+  pressControl,
+} from "../support/mobile/interactions";
 import { createTestCompany, createTestMember } from "../support/scenarios";
 
 const EMAIL = "marta@example.com";
@@ -22,7 +33,9 @@ test("keeps a malformed email and explains it", async () => {
 
   await requestCode("marta");
 
-  expect(await screen.findByText("Enter an email address like name@company.com.")).toBeOnTheScreen();
+  expect(
+    await screen.findByText("Enter an email address like name@company.com."),
+  ).toBeOnTheScreen();
   expect(screen.getByLabelText("Work email")).toHaveDisplayValue("marta");
 });
 
@@ -31,7 +44,9 @@ test("says that sign-in is unreachable when the server does not answer", async (
 
   await requestCode();
 
-  expect(await screen.findByText("Can't reach sign-in, retry")).toBeOnTheScreen();
+  expect(
+    await screen.findByText("Can't reach sign-in, retry"),
+  ).toBeOnTheScreen();
 });
 
 test("sends the code from the toast's retry once the server answers", async () => {
@@ -52,9 +67,14 @@ test("explains a wrong code", async () => {
   await requestCode();
   await screen.findByText("Check your email");
 
-  await fillField("6-digit code", readSignInCode(server, EMAIL) === "000000" ? "000001" : "000000");
+  await fillField(
+    "6-digit code",
+    readSignInCode(server, EMAIL) === "000000" ? "000001" : "000000",
+  );
 
-  expect(await screen.findByText("That code isn’t right. Check the newest email.")).toBeOnTheScreen();
+  expect(
+    await screen.findByText("That code isn’t right. Check the newest email."),
+  ).toBeOnTheScreen();
 });
 
 test("signs in with a pasted email subject", async () => {
@@ -81,9 +101,13 @@ test("sends a new code after the countdown", async () => {
 });
 
 test("starts in the first supported language of the phone", async () => {
-  await openApp(await createTestServer(), undefined, { deviceLocale: { languageTags: ["nl-NL", "sl-SI"] } });
+  await openApp(await createTestServer(), undefined, {
+    deviceLocale: { languageTags: ["nl-NL", "sl-SI"] },
+  });
 
-  expect(await screen.findByRole("button", { name: "Pošlji kodo" })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole("button", { name: "Pošlji kodo" }),
+  ).toBeOnTheScreen();
 });
 
 test("remembers the chosen language after a restart", async () => {
@@ -93,7 +117,9 @@ test("remembers the chosen language after a restart", async () => {
 
   restartApp(device);
 
-  expect(await screen.findByRole("button", { name: "Pošalji kod" })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole("button", { name: "Pošalji kod" }),
+  ).toBeOnTheScreen();
 });
 
 test("opens the cleaner's tabs with a typed invite code", async () => {
@@ -111,7 +137,9 @@ test("opens the cleaner's tabs with a typed invite code", async () => {
 test("opens the cleaner's tabs with the invite link that launched the app", async () => {
   const server = await createTestServer();
   const device = await createTestDevice(server);
-  device.links.incomingUrl.set(`tidyshift://invite/${await createInviteCode(server)}`);
+  device.links.incomingUrl.set(
+    `tidyshift://invite/${await createInviteCode(server)}`,
+  );
   launchApp(device);
 
   await pressButton("Accept invite");
@@ -122,9 +150,17 @@ test("opens the cleaner's tabs with the invite link that launched the app", asyn
 test("explains an invite code that is not valid", async () => {
   const device = await openApp(await createTestServer());
   await screen.findByText("Sign in or get started");
-  act(() => device.links.incomingUrl.set("https://app.example.com/invite/AAAA-AAAA-AAAA-AAAA"));
+  act(() =>
+    device.links.incomingUrl.set(
+      "https://app.example.com/invite/AAAA-AAAA-AAAA-AAAA",
+    ),
+  );
 
   await pressButton("Accept invite");
 
-  expect(await screen.findByText("This invite code is wrong, expired or already used.")).toBeOnTheScreen();
+  expect(
+    await screen.findByText(
+      "This invite code is wrong, expired or already used.",
+    ),
+  ).toBeOnTheScreen();
 });

@@ -34,7 +34,10 @@ test("invite", async ({ phone, t }) => {
   await phone.waitForText(t("auth.inviteHint"));
   await phone.capture("invite-typed");
 
-  await phone.setDeviceValue("links.incomingUrl", "tidyshift://invite/7K2M-9QX4-HT3B-W8ZD");
+  await phone.setDeviceValue(
+    "links.incomingUrl",
+    "tidyshift://invite/7K2M-9QX4-HT3B-W8ZD",
+  );
   await phone.waitForText(t("auth.inviteLinkHint"));
   await phone.capture("invite-link");
 });

@@ -8,3 +8,8 @@ declare namespace NodeJS {
     EXPO_PUBLIC_API_URL?: string;
   }
 }
+
+declare module "*.jpg" {
+  const assetId: number;
+  export default assetId;
+}

@@ -1,6 +1,9 @@
-import type { Context } from "react";
+import { useContext, type Context } from "react";
 
-export function useRequiredContext<Value>(context: Context<Value | null>, providerName: string): Value {
+export function useRequiredContext<Value>(
+  context: Context<Value | null>,
+  providerName: string,
+): Value {
   const value = useContext(context);
   if (value === null) {
     throw new Error(`This component must be rendered inside ${providerName}`);

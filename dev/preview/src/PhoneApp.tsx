@@ -1,3 +1,9 @@
+import { App } from "@tidyshift/mobile/src/App";
+import { useEffect, useState, type ReactNode } from "react";
+import { SafeAreaInsetsContext } from "react-native-safe-area-context";
+import { createPhoneControls } from "./phone-controls";
+import { useObservableValue } from "./useObservableValue";
+
 const SAFE_AREA_INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
 
 export const PHONE_READY_EVENT = "phoneready";

@@ -1,4 +1,12 @@
-import { QueryClientProvider } from "@tanstack/react-query";
+import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import { useEffect, useRef, useState, type ReactNode } from "react";
+import { DeviceSection } from "./panel/DeviceSection";
+import { EmailSection } from "./panel/EmailSection";
+import { LocationSection } from "./panel/LocationSection";
+import { UserSection } from "./panel/UserSection";
+import type { PhoneControls } from "./phone-controls";
+import { PHONE_READY_EVENT } from "./PhoneApp";
+import { getApiUrl } from "./preview-settings";
 
 export function PreviewPage(): ReactNode {
   const frameRef = useRef<HTMLIFrameElement>(null);
@@ -15,7 +23,12 @@ export function PreviewPage(): ReactNode {
 
   return (
     <div className="preview">
-      <iframe ref={frameRef} title="Phone" className="phone" src={`/?phone&api=${encodeURIComponent(getApiUrl())}`} />
+      <iframe
+        ref={frameRef}
+        title="Phone"
+        className="phone"
+        src={`/?phone&api=${encodeURIComponent(getApiUrl())}`}
+      />
       <aside className="panel">
         <h1>Tidyshift dev panel</h1>
         {phone && (

@@ -1,3 +1,21 @@
+import { focusManager } from "@tanstack/react-query";
+import type { Tokens } from "@tidyshift/domain/schemas/auth";
+import { DEMO_ADDRESSES } from "@tidyshift/fakes/demo-addresses";
+import {
+  createFakeDevice,
+  type FakeDevice,
+} from "@tidyshift/fakes/mobile/fake-device";
+import {
+  createObservableValue,
+  type ObservableValue,
+} from "@tidyshift/fakes/mobile/observable-value";
+import { offsetPosition } from "@tidyshift/fakes/positions";
+import {
+  removeTokens,
+  saveTokens,
+} from "@tidyshift/mobile/src/auth/token-storage";
+import { getApiUrl } from "./preview-settings";
+
 /** What the dev panel and the browser tests can do to the phone, as `window.phone` of its frame. */
 export interface PhoneControls {
   device: FakeDevice;
@@ -25,8 +43,16 @@ function createBrowserDevice(): FakeDevice {
       removeItem: (key) => localStorage.removeItem(key),
     },
     deviceLocale: { languageTags: [...navigator.languages] },
+    loadSamplePhoto: createDrawingLoader(),
   });
-  device.location.position.set(offsetPosition(DEMO_ADDRESSES.lumen, { northMeters: -36, eastMeters: -48 }));
+  device.documents.sharedFile.subscribe((file) => {
+    if (file) {
+      downloadFile(file);
+    }
+  });
+  device.location.position.set(
+    offsetPosition(DEMO_ADDRESSES.lumen, { northMeters: -36, eastMeters: -48 }),
+  );
   return device;
 }
 

@@ -3,26 +3,37 @@ import { requestCodeSchema } from "@tidyshift/domain/schemas/auth";
 import type { Router } from "@tidyshift/server/http/routing";
 import { findOrCreateUser } from "@tidyshift/server/modules/account/account.repository";
 import { startSession } from "@tidyshift/server/modules/auth/sessions.service";
+import { z } from "zod";
 import type { DevDependencies } from "./dev-dependencies";
 
 const LISTED_ITEM_COUNT = 30;
+const DEV_ROUTE_SCHEMA = { hide: true, response: { 200: z.unknown() } };
 
 /** The routes behind the dev panel. */
 export function registerDevRoutes(
   router: Router,
   { database, authKeys, clock, mailer }: DevDependencies,
 ): void {
-  router.get("/dev/emails", { schema: { hide: true } }, () =>
-    mailer.sentEmails.map((email, index) => ({ ...email, index })).slice(-LISTED_ITEM_COUNT).reverse(),
+  router.get("/dev/emails", { schema: DEV_ROUTE_SCHEMA }, () =>
+    mailer.sentEmails
+      .map((email, index) => ({ ...email, index }))
+      .slice(-LISTED_ITEM_COUNT)
+      .reverse(),
   );
 
-  router.get("/dev/sites", { schema: { hide: true } }, () =>
-    database.selectFrom("site").select(["id", "name", "lat", "lng"]).where("lat", "is not", null).orderBy("createdAt", "desc").limit(LISTED_ITEM_COUNT).execute(),
+  router.get("/dev/sites", { schema: DEV_ROUTE_SCHEMA }, () =>
+    database
+      .selectFrom("site")
+      .select(["id", "name", "lat", "lng"])
+      .where("lat", "is not", null)
+      .orderBy("createdAt", "desc")
+      .limit(LISTED_ITEM_COUNT)
+      .execute(),
   );
 
   router.post(
     "/dev/sessions",
-    { schema: { hide: true, body: requestCodeSchema } },
+    { schema: { ...DEV_ROUTE_SCHEMA, body: requestCodeSchema } },
     (request) =>
       database.transaction().execute(async (transaction) => {
         const now = clock.now();

@@ -11,4 +11,7 @@ const dependencies = await createDevDependencies(getDevDatabaseUrl(), {
   photoStore: createDirectoryPhotoStore(devSettings.photoDirectory),
 });
 await migrateDatabase(dependencies.database);
-await startServer(await createDevApp(dependencies), dependencies, { host: devSettings.host ?? "localhost", port: devSettings.serverPort });
+await startServer(await createDevApp(dependencies), dependencies, {
+  host: devSettings.host ?? "localhost",
+  port: devSettings.serverPort,
+});

@@ -3,7 +3,11 @@ import { rm } from "node:fs/promises";
 import { ConfigError } from "@tidyshift/server/config";
 import { openDatabase } from "@tidyshift/server/db/open-database";
 import { createLogger } from "@tidyshift/server/logger";
-import { createDatabaseIfMissing, dropDatabase, getDevDatabaseUrl } from "./database-admin";
+import {
+  createDatabaseIfMissing,
+  dropDatabase,
+  getDevDatabaseUrl,
+} from "./database-admin";
 import { devSettings } from "./dev-settings";
 
 async function main(): Promise<void> {

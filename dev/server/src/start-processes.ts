@@ -21,8 +21,16 @@ console.log(`
 
 const { result } = concurrently(
   [
-    { name: "server", command: "tsx watch --clear-screen=false dev/server/src/main.ts" },
-    { name: "preview", cwd: "dev/preview", command: `expo start --web --localhost --port ${previewPort}`, env: expoEnvironment },
+    {
+      name: "server",
+      command: "tsx watch --clear-screen=false dev/server/src/main.ts",
+    },
+    {
+      name: "preview",
+      cwd: "dev/preview",
+      command: `expo start --web --localhost --port ${previewPort}`,
+      env: expoEnvironment,
+    },
     {
       name: "phone",
       cwd: "apps/mobile",
@@ -34,4 +42,6 @@ const { result } = concurrently(
 );
 
 // concurrently has already printed which process failed.
-result.catch(() => { process.exitCode = 1; });
+result.catch(() => {
+  process.exitCode = 1;
+});

@@ -1,5 +1,8 @@
 import { test as baseTest, expect } from "@playwright/test";
-import { copyDatabase, dropDatabase } from "@tidyshift/dev-server/database-admin";
+import {
+  copyDatabase,
+  dropDatabase,
+} from "@tidyshift/dev-server/database-admin";
 import { offsetPosition } from "@tidyshift/fakes/positions";
 import { appMessages } from "@tidyshift/locales/app-messages.generated";
 import { createI18n } from "@tidyshift/locales/translator";
@@ -15,7 +18,13 @@ function createPhone(page, server, testInfo) {
 
   /** Sets a value of the fake device, such as "isOnline" or "location.access". */
   async function setDeviceValue(path, value) {
-    await page.evaluate(([keys, newValue]) => keys.reduce((parent, key) => parent[key], window.phone.device).set(newValue), [path.split("."), value]);
+    await page.evaluate(
+      ([keys, newValue]) =>
+        keys
+          .reduce((parent, key) => parent[key], window.phone.device)
+          .set(newValue),
+      [path.split("."), value],
+    );
   }
 
   return {
@@ -25,11 +34,20 @@ function createPhone(page, server, testInfo) {
       await page.clock.setSystemTime(server.clock.now());
       await page.goto(`/?phone&api=${server.url}`);
       await page.waitForFunction(() => window.phone);
-      const position = offsetPosition(SITE_COORDINATES, { northMeters: -36, eastMeters: -48 });
-      for (const [path, value] of Object.entries({ "location.position": position, ...deviceValues })) {
+      const position = offsetPosition(SITE_COORDINATES, {
+        northMeters: -36,
+        eastMeters: -48,
+      });
+      for (const [path, value] of Object.entries({
+        "location.position": position,
+        ...deviceValues,
+      })) {
         await setDeviceValue(path, value);
       }
-      await page.evaluate((tokens) => window.phone.switchUser(tokens), user ? await createSessionTokens(server, user.email) : null);
+      await page.evaluate(
+        (tokens) => window.phone.switchUser(tokens),
+        user ? await createSessionTokens(server, user.email) : null,
+      );
     },
     async setTime(instant) {
       server.clock.setTime(instant);
@@ -37,15 +55,32 @@ function createPhone(page, server, testInfo) {
       await page.evaluate(() => window.phone.resumeApp());
     },
     /** Presses the frontmost control whose name contains `name`. */
-    press: (name, role = "button") => page.getByRole(role, { name }).last().click(),
-    fill: (label, text) => page.getByLabel(label, { exact: true }).last().fill(text),
-    waitForText: (text) => expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible(),
+    press: (name, role = "button") =>
+      page.getByRole(role, { name }).last().click(),
+    fill: (label, text) =>
+      page.getByLabel(label, { exact: true }).last().fill(text),
+    waitForText: (text) =>
+      expect(
+        page.getByText(text).filter({ visible: true }).first(),
+      ).toBeVisible(),
     /** Writes screenshots/<variant>/<name>.png once the requests have finished, unless `isLoading`. */
     async capture(name, { isLoading = false } = {}) {
       await expect.poll(() => isLoading || pendingRequestCount <= 0).toBe(true);
-      await page.evaluate(() => Promise.allSettled([...document.images].map((image) => image.decode())));
-      await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve, { timeout: 500 }))));
-      await page.screenshot({ path: `screenshots/${testInfo.project.name.replace("screenshots-", "")}/${name}.png`, animations: "disabled" });
+      await page.evaluate(() =>
+        Promise.allSettled([...document.images].map((image) => image.decode())),
+      );
+      await page.evaluate(
+        () =>
+          new Promise((resolve) =>
+            requestAnimationFrame(() =>
+              requestIdleCallback(resolve, { timeout: 500 }),
+            ),
+          ),
+      );
+      await page.screenshot({
+        path: `screenshots/${testInfo.project.name.replace("screenshots-", "")}/${name}.png`,
+        animations: "disabled",
+      });
     },
   };
 }
@@ -71,6 +106,8 @@ export const test = baseTest.extend({
     await use(page);
     expect(pageErrors).toEqual([]);
   },
-  phone: ({ page, server }, use, testInfo) => use(createPhone(page, server, testInfo)),
-  t: ({ locale }, use) => use(createI18n("app", appMessages, locale.slice(0, 2)).t),
+  phone: ({ page, server }, use, testInfo) =>
+    use(createPhone(page, server, testInfo)),
+  t: ({ locale }, use) =>
+    use(createI18n("app", appMessages, locale.slice(0, 2)).t),
 });

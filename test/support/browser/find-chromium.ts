@@ -4,10 +4,15 @@ import { delimiter, join } from "node:path";
 const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
 export function findChromium() {
-  const candidates = process.env.PATH.split(delimiter).flatMap((directory) => EXECUTABLE_NAMES.map((name) => join(directory, name)));
-  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
+  const candidates = process.env.PATH.split(delimiter).flatMap((directory) =>
+    EXECUTABLE_NAMES.map((name) => join(directory, name)),
+  );
+  const executablePath =
+    process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (executablePath === undefined) {
-    throw new Error("Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.");
+    throw new Error(
+      "Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.",
+    );
   }
   return executablePath;
 }

@@ -26,8 +26,14 @@ export async function createTestServer(overrideDependencies) {
 
 /** A fake phone 60 m from the test site, on the server's clock. It is signed in as `user`, if given. */
 export async function createTestDevice(server, user, options) {
-  const device = createFakeDevice({ http: { apiUrl: server.url, fetch: server.fetch }, clock: server.clock, ...options });
-  device.location.position.set(offsetPosition(SITE_COORDINATES, { northMeters: 60 }));
+  const device = createFakeDevice({
+    http: { apiUrl: server.url, fetch: server.fetch },
+    clock: server.clock,
+    ...options,
+  });
+  device.location.position.set(
+    offsetPosition(SITE_COORDINATES, { northMeters: 60 }),
+  );
   if (user) {
     await saveTokens(device, await createSessionTokens(server, user.email));
   }
@@ -35,7 +41,11 @@ export async function createTestDevice(server, user, options) {
 }
 
 export function launchApp(device) {
-  render(<SafeAreaInsetsContext value={SAFE_AREA_INSETS}><App ports={device} /></SafeAreaInsetsContext>);
+  render(
+    <SafeAreaInsetsContext value={SAFE_AREA_INSETS}>
+      <App ports={device} />
+    </SafeAreaInsetsContext>,
+  );
 }
 
 /** Launches the whole app on a new fake phone and returns the phone. */
@@ -63,5 +73,7 @@ export function setAirplaneMode(device, isEnabled) {
 
 /** The read cache is saved up to a second after a response. */
 export async function waitForSavedText(device, text) {
-  await waitFor(() => expect([...device.storage.items.values()].join()).toContain(text));
+  await waitFor(() =>
+    expect([...device.storage.items.values()].join()).toContain(text),
+  );
 }

@@ -1,18 +1,20 @@
 const ReactNativeEnvironment = require("@react-native/jest-preset/jest/react-native-env");
-const { register } = require("tsx/esm/api");
 
-register();
+const typeScriptLoader = import("tsx/esm/api").then((tsx) => tsx.register());
 
 /** Runs the real server outside Jest's sandbox, where React Native has replaced Node's globals. */
 module.exports = class ServerEnvironment extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
+    await typeScriptLoader;
 
     // The query cache's garbage-collection timers would otherwise keep the process alive for a day.
-    this.global.setTimeout = (...parameters) => setTimeout(...parameters).unref();
+    this.global.setTimeout = (...parameters) =>
+      setTimeout(...parameters).unref();
 
     this.global.startTestServer = async (overrideDependencies) => {
-      const { createTemporaryDatabase } = await import("@tidyshift/dev-server/database-admin");
+      const { createTemporaryDatabase } =
+        await import("@tidyshift/dev-server/database-admin");
       const { startTestServer } = await import("../test-server.ts");
       this.databaseUrl ??= await createTemporaryDatabase();
       return startTestServer(this.databaseUrl, overrideDependencies);
@@ -21,7 +23,8 @@ module.exports = class ServerEnvironment extends ReactNativeEnvironment {
 
   async teardown() {
     if (this.databaseUrl) {
-      const { dropDatabase } = await import("@tidyshift/dev-server/database-admin");
+      const { dropDatabase } =
+        await import("@tidyshift/dev-server/database-admin");
       await dropDatabase(this.databaseUrl);
     }
     await super.teardown();

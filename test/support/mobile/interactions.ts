@@ -22,5 +22,7 @@ export async function pickDateOrTime(name, value) {
 }
 
 export async function refreshScreen() {
-  await act(async () => screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh());
+  await act(async () =>
+    screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh(),
+  );
 }

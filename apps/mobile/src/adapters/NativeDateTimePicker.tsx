@@ -1,15 +1,39 @@
-import SystemDateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import SystemDateTimePicker, {
+  DateTimePickerAndroid,
+} from "@react-native-community/datetimepicker";
+import {
+  toInstant,
+  toLocalDate,
+  toLocalTime,
+} from "@tidyshift/domain/rules/calendar";
+import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Platform, StyleSheet } from "react-native";
+import type { DateTimePickerProps } from "../ports/date-time-picker";
+import { usePorts } from "../ports/ports";
+import { BottomSheet } from "../ui/BottomSheet";
+import { Button } from "../ui/Button";
+import { useColors } from "../ui/theme";
 
 // The values are wall times of the company's zone. Showing them in UTC keeps the phone's zone out of them.
 const PICKER_TIMEZONE = "UTC";
 
 function toPickerDate({ mode, value }: DateTimePickerProps): Date {
-  return mode === "date" ? toInstant(value, "12:00", PICKER_TIMEZONE) : toInstant("2000-01-01", value, PICKER_TIMEZONE);
+  return mode === "date"
+    ? toInstant(value, "12:00", PICKER_TIMEZONE)
+    : toInstant("2000-01-01", value, PICKER_TIMEZONE);
 }
 
-function confirmDate({ mode, onChange, onClose }: DateTimePickerProps, date: Date): void {
+function confirmDate(
+  { mode, onChange, onClose }: DateTimePickerProps,
+  date: Date,
+): void {
   onClose();
-  onChange(mode === "date" ? toLocalDate(date, PICKER_TIMEZONE) : toLocalTime(date, PICKER_TIMEZONE));
+  onChange(
+    mode === "date"
+      ? toLocalDate(date, PICKER_TIMEZONE)
+      : toLocalTime(date, PICKER_TIMEZONE),
+  );
 }
 
 function AndroidPicker(props: DateTimePickerProps): ReactNode {
@@ -26,7 +50,9 @@ function AndroidPicker(props: DateTimePickerProps): ReactNode {
       onDismiss: props.onClose,
     }),
   );
-  useEffect(() => { openDialog(); }, []);
+  useEffect(() => {
+    openDialog();
+  }, []);
 
   return null;
 }
@@ -37,7 +63,16 @@ function IosPicker(props: DateTimePickerProps): ReactNode {
   const [date, setDate] = useState(() => toPickerDate(props));
   const isDateMode = props.mode === "date";
   return (
-    <BottomSheet title={props.title} onClose={props.onClose} footer={<Button label={t("common.done")} onPress={() => confirmDate(props, date)} />}>
+    <BottomSheet
+      title={props.title}
+      onClose={props.onClose}
+      footer={
+        <Button
+          label={t("common.done")}
+          onPress={() => confirmDate(props, date)}
+        />
+      }
+    >
       <SystemDateTimePicker
         mode={props.mode}
         display={isDateMode ? "inline" : "spinner"}
@@ -53,7 +88,8 @@ function IosPicker(props: DateTimePickerProps): ReactNode {
   );
 }
 
-export const NativeDateTimePicker = Platform.OS === "android" ? AndroidPicker : IosPicker;
+export const NativeDateTimePicker =
+  Platform.OS === "android" ? AndroidPicker : IosPicker;
 
 const styles = StyleSheet.create({
   picker: { alignSelf: "center" },

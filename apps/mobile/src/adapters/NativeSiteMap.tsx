@@ -1,4 +1,31 @@
-import MapView, { Circle, Marker, Polyline, type LatLng, type Region } from "react-native-maps";
+import {
+  EARTH_RADIUS_METERS,
+  toRadians,
+} from "@tidyshift/domain/rules/geofence";
+import type { Coordinates } from "@tidyshift/domain/schemas/fields";
+import { useEffect, useRef, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import MapView, {
+  Circle,
+  Marker,
+  Polyline,
+  type LatLng,
+  type Region,
+} from "react-native-maps";
+import type { SiteMapProps } from "../ports/site-map";
+import {
+  getMapViewport,
+  getMidpoint,
+  type MapViewport,
+} from "../ui/map/map-viewport";
+import {
+  DistanceLabel,
+  MAP_PIN_SIZE,
+  PositionDot,
+  SitePin,
+} from "../ui/map/MapMarkers";
+import { useColors, useIsDarkTheme } from "../ui/theme";
 
 const METERS_PER_DEGREE = toRadians(EARTH_RADIUS_METERS);
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
@@ -9,28 +36,48 @@ function toLatLng({ lat, lng }: Coordinates): LatLng {
 
 function toRegion({ center, radiusMeters }: MapViewport): Region {
   const latitudeDelta = Math.min(90, (2 * radiusMeters) / METERS_PER_DEGREE);
-  return { ...toLatLng(center), latitudeDelta, longitudeDelta: Math.min(180, latitudeDelta / Math.cos(toRadians(center.lat))) };
+  return {
+    ...toLatLng(center),
+    latitudeDelta,
+    longitudeDelta: Math.min(
+      180,
+      latitudeDelta / Math.cos(toRadians(center.lat)),
+    ),
+  };
 }
 
 export function NativeSiteMap(props: SiteMapProps): ReactNode {
-  const { pin, geofenceMeters, position, distanceLabel, onMovePin, insets } = props;
+  const { pin, geofenceMeters, position, distanceLabel, onMovePin, insets } =
+    props;
   const { t } = useTranslation();
   const colors = useColors();
   const isDarkTheme = useIsDarkTheme();
   const mapRef = useRef<MapView>(null);
   const [isMapReady, setIsMapReady] = useState(false);
   const viewport = getMapViewport(props);
-  const { center: { lat, lng }, radiusMeters } = viewport;
+  const {
+    center: { lat, lng },
+    radiusMeters,
+  } = viewport;
   const isInteractive = onMovePin !== undefined;
 
   useEffect(() => {
     if (isMapReady) {
-      mapRef.current?.animateToRegion(toRegion({ center: { lat, lng }, radiusMeters }));
+      mapRef.current?.animateToRegion(
+        toRegion({ center: { lat, lng }, radiusMeters }),
+      );
     }
   }, [isMapReady, lat, lng, radiusMeters]);
 
-  function movePin({ nativeEvent }: { nativeEvent: { coordinate: LatLng } }): void {
-    onMovePin?.({ lat: nativeEvent.coordinate.latitude, lng: nativeEvent.coordinate.longitude });
+  function movePin({
+    nativeEvent,
+  }: {
+    nativeEvent: { coordinate: LatLng };
+  }): void {
+    onMovePin?.({
+      lat: nativeEvent.coordinate.latitude,
+      lng: nativeEvent.coordinate.longitude,
+    });
   }
 
   return (
@@ -40,7 +87,9 @@ export function NativeSiteMap(props: SiteMapProps): ReactNode {
       style={StyleSheet.absoluteFill}
       initialRegion={toRegion(viewport)}
       // Google Maps throws if its padding is set before it is ready.
-      mapPadding={isMapReady && insets ? { ...insets, left: 0, right: 0 } : undefined}
+      mapPadding={
+        isMapReady && insets ? { ...insets, left: 0, right: 0 } : undefined
+      }
       userInterfaceStyle={isDarkTheme ? "dark" : "light"}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
@@ -52,17 +101,46 @@ export function NativeSiteMap(props: SiteMapProps): ReactNode {
       onPress={movePin}
       onPoiClick={movePin}
     >
-      {pin && <Circle center={toLatLng(pin)} radius={geofenceMeters} fillColor={colors.geofenceFill} strokeColor={colors.primary} strokeWidth={1.5} />}
+      {pin && (
+        <Circle
+          center={toLatLng(pin)}
+          radius={geofenceMeters}
+          fillColor={colors.geofenceFill}
+          strokeColor={colors.primary}
+          strokeWidth={1.5}
+        />
+      )}
       {pin && position && distanceLabel !== undefined && (
         <>
-          <Polyline coordinates={[toLatLng(position), toLatLng(pin)]} strokeColor={colors.textPrimary} strokeWidth={2} lineDashPattern={[2, 6]} />
-          <Marker coordinate={toLatLng(getMidpoint(position, pin))} anchor={CENTER_ANCHOR}><DistanceLabel text={distanceLabel} /></Marker>
+          <Polyline
+            coordinates={[toLatLng(position), toLatLng(pin)]}
+            strokeColor={colors.textPrimary}
+            strokeWidth={2}
+            lineDashPattern={[2, 6]}
+          />
+          <Marker
+            coordinate={toLatLng(getMidpoint(position, pin))}
+            anchor={CENTER_ANCHOR}
+          >
+            <DistanceLabel text={distanceLabel} />
+          </Marker>
         </>
       )}
-      {position && <Marker coordinate={toLatLng(position)} anchor={CENTER_ANCHOR}><PositionDot /></Marker>}
+      {position && (
+        <Marker coordinate={toLatLng(position)} anchor={CENTER_ANCHOR}>
+          <PositionDot />
+        </Marker>
+      )}
       {pin && (
         // Google Maps anchors a marker at its bottom; Apple Maps centers it unless it is offset.
-        <Marker coordinate={toLatLng(pin)} centerOffset={{ x: 0, y: -MAP_PIN_SIZE.height / 2 }} draggable={isInteractive} onDragEnd={movePin}><SitePin /></Marker>
+        <Marker
+          coordinate={toLatLng(pin)}
+          centerOffset={{ x: 0, y: -MAP_PIN_SIZE.height / 2 }}
+          draggable={isInteractive}
+          onDragEnd={movePin}
+        >
+          <SitePin />
+        </Marker>
       )}
     </MapView>
   );

@@ -1,4 +1,5 @@
 import { getCalendars, getLocales } from "expo-localization";
+import type { DeviceLocale } from "../ports/device-locale";
 
 export function getNativeDeviceLocale(): DeviceLocale {
   const locales = getLocales();

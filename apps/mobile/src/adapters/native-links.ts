@@ -1,4 +1,5 @@
 import * as Linking from "expo-linking";
+import type { Links } from "../ports/links";
 
 export const nativeLinks: Links = {
   subscribe(onLink) {
@@ -6,7 +7,9 @@ export const nativeLinks: Links = {
     if (launchUrl) {
       onLink(launchUrl);
     }
-    const subscription = Linking.addEventListener("url", ({ url }) => onLink(url));
+    const subscription = Linking.addEventListener("url", ({ url }) =>
+      onLink(url),
+    );
     return () => subscription.remove();
   },
   async openUrl(url) {

@@ -1,8 +1,20 @@
 import { randomUUID } from "expo-crypto";
+import type { Ports } from "../ports/ports";
+import { nativeConnectivity } from "./native-connectivity";
+import { getNativeDeviceLocale } from "./native-device-locale";
+import { nativeHaptics } from "./native-haptics";
+import { nativeLinks } from "./native-links";
+import { nativeLocation } from "./native-location";
+import { nativeSecureStorage, nativeStorage } from "./native-storage";
+import { NativeDateTimePicker } from "./NativeDateTimePicker";
+import { NativeSiteMap } from "./NativeSiteMap";
 
 export function createNativePorts(apiUrl: string): Ports {
   return {
-    http: { apiUrl: apiUrl.replace(/\/+$/, ""), fetch: (url, init) => fetch(url, init) },
+    http: {
+      apiUrl: apiUrl.replace(/\/+$/, ""),
+      fetch: (url, init) => fetch(url, init),
+    },
     clock: { now: () => new Date() },
     generateId: randomUUID,
     storage: nativeStorage,
@@ -12,6 +24,11 @@ export function createNativePorts(apiUrl: string): Ports {
     links: nativeLinks,
     haptics: nativeHaptics,
     location: nativeLocation,
+    camera: nativeCamera,
+    photoLibrary: nativePhotoLibrary,
+    queuedPhotos: createNativePhotoDirectory("document", "queued-photos"),
+    cachedPhotos: createNativePhotoDirectory("cache", "photos"),
+    documents: nativeDocuments,
     SiteMap: NativeSiteMap,
     DateTimePicker: NativeDateTimePicker,
   };

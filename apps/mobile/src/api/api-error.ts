@@ -1,3 +1,10 @@
+import {
+  errorResponseSchema,
+  isErrorCode,
+  type ErrorCode,
+} from "@tidyshift/domain/schemas/errors";
+import type { TFunction } from "i18next";
+
 /** The server answered with an error. */
 export class ApiError extends Error {
   readonly status: number;
@@ -17,18 +24,31 @@ export class ApiError extends Error {
 /** No answer arrived. The server may or may not have processed the request. */
 export class NetworkError extends Error {}
 
-export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): error is ApiError {
+export function hasErrorCode(
+  error: unknown,
+  ...codes: ErrorCode[]
+): error is ApiError {
   return error instanceof ApiError && codes.some((code) => code === error.code);
 }
 
 /** True if the user may not, or may no longer, see what was requested. */
 export function isAccessError(error: unknown): boolean {
-  return hasErrorCode(error, "forbidden", "finance_access_required", "not_found");
+  return hasErrorCode(
+    error,
+    "forbidden",
+    "finance_access_required",
+    "not_found",
+  );
 }
 
 /** True if the API itself refused the request, so that sending it again cannot help. */
 export function isPermanentRejection(error: unknown): error is ApiError {
-  return error instanceof ApiError && error.code !== "service_unavailable" && error.status < 500 && ![401, 408, 429].includes(error.status);
+  return (
+    error instanceof ApiError &&
+    error.code !== "service_unavailable" &&
+    error.status < 500 &&
+    ![401, 408, 429].includes(error.status)
+  );
 }
 
 export function describeErrorCode(t: TFunction, code: string): string {
@@ -39,5 +59,8 @@ export function describeError(t: TFunction, error: unknown): string {
   if (error instanceof NetworkError) {
     return t("errors.network");
   }
-  return describeErrorCode(t, error instanceof ApiError ? error.code : "internal_error");
+  return describeErrorCode(
+    t,
+    error instanceof ApiError ? error.code : "internal_error",
+  );
 }

@@ -1,7 +1,14 @@
+import { focusManager, onlineManager } from "@tanstack/react-query";
+import { useSyncExternalStore } from "react";
+import { AppState } from "react-native";
+import type { Connectivity } from "../ports/http";
+
 /** Tells TanStack Query when the phone is online and the app is in the foreground. Returns a function that stops. */
 export function connectDeviceState(connectivity: Connectivity): () => void {
   onlineManager.setEventListener(connectivity.subscribe);
-  const subscription = AppState.addEventListener("change", (state) => focusManager.setFocused(state !== "background"));
+  const subscription = AppState.addEventListener("change", (state) =>
+    focusManager.setFocused(state !== "background"),
+  );
   return () => subscription.remove();
 }
 
@@ -14,7 +21,9 @@ function subscribeToFocus(onChange: () => void): () => void {
 }
 
 export function useIsOnline(): boolean {
-  return useSyncExternalStore(subscribeToConnectivity, () => onlineManager.isOnline());
+  return useSyncExternalStore(subscribeToConnectivity, () =>
+    onlineManager.isOnline(),
+  );
 }
 
 export function useIsInForeground(): boolean {

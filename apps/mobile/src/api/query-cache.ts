@@ -1,5 +1,15 @@
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import { persistQueryClientSave, type PersistedClient, type PersistQueryClientOptions } from "@tanstack/react-query-persist-client";
+import { MutationCache, QueryCache, QueryClient } from "@tanstack/react-query";
+import {
+  persistQueryClientSave,
+  type PersistedClient,
+  type PersistQueryClientOptions,
+} from "@tanstack/react-query-persist-client";
+import { DAY_SECONDS } from "@tidyshift/domain/rules/instants";
+import { ACCOUNT_QUERY_KEY } from "../auth/account-query";
+import type { Session } from "../auth/session";
+import type { KeyValueStorage } from "../ports/storage";
+import { isAccessError, isPermanentRejection } from "./api-error";
 
 /** Increment this when a release needs response fields that an earlier release did not save. */
 const CACHE_FORMAT_VERSION = "1";
@@ -27,10 +37,24 @@ export function getReadCacheKey(userId: string): string {
 
 function serializeRecentQueries(client: PersistedClient): string {
   const queries = [...client.clientState.queries]
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
-    .filter(({ meta }, index) => index < MAX_SAVED_QUERY_COUNT || meta?.persistence === "always")
+    .sort(
+      (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
+    )
+    .filter(
+      ({ meta }, index) =>
+        index < MAX_SAVED_QUERY_COUNT || meta?.persistence === "always",
+    )
     // A query whose last refetch failed still has its data. Its error does not survive JSON.
-    .map((query) => ({ ...query, state: { ...query.state, status: "success", error: null, fetchFailureReason: null, isInvalidated: true } }));
+    .map((query) => ({
+      ...query,
+      state: {
+        ...query.state,
+        status: "success",
+        error: null,
+        fetchFailureReason: null,
+        isInvalidated: true,
+      },
+    }));
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
@@ -38,15 +62,26 @@ function createQueryClient(): QueryClient {
   // A refusal may mean that the user's role or membership has changed.
   function handleError(error: Error): void {
     if (isAccessError(error)) {
-      void queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY }, { cancelRefetch: false });
+      void queryClient.invalidateQueries(
+        { queryKey: ACCOUNT_QUERY_KEY },
+        { cancelRefetch: false },
+      );
     }
   }
 
   const queryClient = new QueryClient({
-    queryCache: new QueryCache({ onError: (error, { queryKey }) => queryKey !== ACCOUNT_QUERY_KEY && handleError(error) }),
+    queryCache: new QueryCache({
+      onError: (error, { queryKey }) =>
+        queryKey !== ACCOUNT_QUERY_KEY && handleError(error),
+    }),
     mutationCache: new MutationCache({ onError: handleError }),
     defaultOptions: {
-      queries: { staleTime: STALE_MILLISECONDS, gcTime: DAY_SECONDS * 1000, retry: (failureCount, error) => failureCount < 1 && !isPermanentRejection(error) },
+      queries: {
+        staleTime: STALE_MILLISECONDS,
+        gcTime: DAY_SECONDS * 1000,
+        retry: (failureCount, error) =>
+          failureCount < 1 && !isPermanentRejection(error),
+      },
       // These writes need the server's answer, so offline they fail at once instead of waiting.
       mutations: { networkMode: "always" },
     },
@@ -55,12 +90,22 @@ function createQueryClient(): QueryClient {
 }
 
 /** One user's server data, saved on the phone so that screens open at once and offline. */
-export function createReadCache(session: Session, storage: KeyValueStorage): ReadCache {
-  function createPersistOptions(throttleTime: number): ReadCache["persistOptions"] {
+export function createReadCache(
+  session: Session,
+  storage: KeyValueStorage,
+): ReadCache {
+  function createPersistOptions(
+    throttleTime: number,
+  ): ReadCache["persistOptions"] {
     return {
       buster: CACHE_FORMAT_VERSION,
       maxAge: Infinity,
-      dehydrateOptions: { shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !isAccessError(state.error) && meta?.persistence !== "never" },
+      dehydrateOptions: {
+        shouldDehydrateQuery: ({ state, meta }) =>
+          state.data !== undefined &&
+          !isAccessError(state.error) &&
+          meta?.persistence !== "never",
+      },
       persister: createAsyncStoragePersister({
         key: getReadCacheKey(session.userId),
         serialize: serializeRecentQueries,
@@ -82,6 +127,7 @@ export function createReadCache(session: Session, storage: KeyValueStorage): Rea
   return {
     queryClient,
     persistOptions: createPersistOptions(SAVE_INTERVAL_MILLISECONDS),
-    saveNow: () => persistQueryClientSave({ queryClient, ...createPersistOptions(0) }),
+    saveNow: () =>
+      persistQueryClientSave({ queryClient, ...createPersistOptions(0) }),
   };
 }

@@ -1,3 +1,9 @@
+import { useTranslation } from "react-i18next";
+import { toast } from "sonner-native";
+import { useAuth } from "../auth/auth-context";
+import { usePorts } from "../ports/ports";
+import { describeError, isPermanentRejection, NetworkError } from "./api-error";
+
 const RETRY_TOAST_MILLISECONDS = 8000;
 
 /** Returns a function that shows `error` in a toast. It offers `retry` unless the server refused for good. */
@@ -8,14 +14,25 @@ export function useErrorToast(): (error: unknown, retry?: () => void) => void {
 
   return (error, retry) => {
     haptics.play("error");
-    const message = session === null && error instanceof NetworkError ? t("auth.unreachable") : describeError(t, error);
+    // The keyboard would cover the toast.
+    Keyboard.dismiss();
+    const message =
+      session === null && error instanceof NetworkError
+        ? t("auth.unreachable")
+        : describeError(t, error);
     if (retry === undefined || isPermanentRejection(error)) {
       toast.error(message);
       return;
     }
     const toastId = toast.error(message, {
       duration: RETRY_TOAST_MILLISECONDS,
-      action: { label: t("common.retry"), onClick() { toast.dismiss(toastId); retry(); } },
+      action: {
+        label: t("common.retry"),
+        onClick() {
+          toast.dismiss(toastId);
+          retry();
+        },
+      },
     });
   };
 }

@@ -1,13 +1,29 @@
+import { normalizeInviteCode } from "@tidyshift/domain/rules/invite-code";
+import type { Tokens } from "@tidyshift/domain/schemas/auth";
+import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { toast } from "sonner-native";
+import { getReadCacheKey } from "../api/query-cache";
+import { usePorts } from "../ports/ports";
+import { CrashScreen } from "../ui/ErrorBoundary";
+import { AuthContext } from "./auth-context";
+import { SELECTED_COMPANY_KEY } from "./membership-context";
+import { createSession, type Session } from "./session";
+import { loadTokens, removeTokens, saveTokens } from "./token-storage";
+
 export function AuthProvider({ children }: { children: ReactNode }): ReactNode {
   const ports = usePorts();
   const { i18n } = useTranslation();
   const [session, setSession] = useState<Session | null>(null);
-  const [restoreStatus, setRestoreStatus] = useState<"pending" | "done" | "failed">("pending");
+  const [restoreStatus, setRestoreStatus] = useState<
+    "pending" | "done" | "failed"
+  >("pending");
   const [inviteCode, setInviteCode] = useState<string | null>(null);
 
   function removeUserData({ userId }: Session): void {
     ports.storage.removeItem(getReadCacheKey(userId));
     ports.storage.removeItem(SELECTED_COMPANY_KEY);
+    ports.cachedPhotos.removeAll();
   }
 
   function closeSession(endedSession: Session): void {
@@ -17,10 +33,12 @@ export function AuthProvider({ children }: { children: ReactNode }): ReactNode {
   }
 
   function openSession(tokens: Tokens): void {
-    setSession(createSession(ports, tokens, (expiredSession) => {
-      closeSession(expiredSession);
-      toast.info(i18n.t("errors.invalid_refresh_token"));
-    }));
+    setSession(
+      createSession(ports, tokens, (expiredSession) => {
+        closeSession(expiredSession);
+        toast.info(i18n.t("errors.invalid_refresh_token"));
+      }),
+    );
   }
 
   async function signIn(tokens: Tokens): Promise<void> {
@@ -50,21 +68,32 @@ export function AuthProvider({ children }: { children: ReactNode }): ReactNode {
 
   useEffect(() => {
     if (restoreStatus === "pending") {
-      loadTokens(ports).then((tokens) => finishRestore(tokens)).catch(() => setRestoreStatus("failed"));
+      loadTokens(ports)
+        .then((tokens) => finishRestore(tokens))
+        .catch(() => setRestoreStatus("failed"));
     }
   }, [ports, restoreStatus]);
 
   useEffect(
-    () => ports.links.subscribe((url) => {
-      if (url.includes("/invite/")) {
-        setInviteCode(normalizeInviteCode(url));
-      }
-    }),
+    () =>
+      ports.links.subscribe((url) => {
+        if (url.includes("/invite/")) {
+          setInviteCode(normalizeInviteCode(url));
+        }
+      }),
     [ports],
   );
 
   if (restoreStatus === "failed") {
     return <CrashScreen onRetry={() => setRestoreStatus("pending")} />;
   }
-  return restoreStatus === "done" && <AuthContext value={{ session, signIn, signOut, inviteCode, setInviteCode }}>{children}</AuthContext>;
+  return (
+    restoreStatus === "done" && (
+      <AuthContext
+        value={{ session, signIn, signOut, inviteCode, setInviteCode }}
+      >
+        {children}
+      </AuthContext>
+    )
+  );
 }

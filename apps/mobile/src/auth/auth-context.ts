@@ -1,3 +1,8 @@
+import type { Tokens } from "@tidyshift/domain/schemas/auth";
+import { createContext } from "react";
+import { useRequiredContext } from "../useRequiredContext";
+import type { Session } from "./session";
+
 export interface Auth {
   /** Null while nobody is signed in. */
   session: Session | null;

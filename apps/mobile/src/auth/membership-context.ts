@@ -1,3 +1,7 @@
+import type { Account, Membership } from "@tidyshift/domain/schemas/account";
+import { createContext } from "react";
+import { useRequiredContext } from "../useRequiredContext";
+
 export const SELECTED_COMPANY_KEY = "selectedCompanyId";
 
 export interface CompanySelection {
@@ -6,7 +10,9 @@ export interface CompanySelection {
   selectCompany: (companyId: string) => void;
 }
 
-export const CompanySelectionContext = createContext<CompanySelection | null>(null);
+export const CompanySelectionContext = createContext<CompanySelection | null>(
+  null,
+);
 
 export function useCompanySelection(): CompanySelection {
   return useRequiredContext(CompanySelectionContext, "SignedInApp");

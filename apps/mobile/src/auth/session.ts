@@ -1,9 +1,24 @@
+import type { Tokens } from "@tidyshift/domain/schemas/auth";
+import { z } from "zod";
+import {
+  createApiClient,
+  readResponse,
+  type ApiClient,
+} from "../api/api-client";
+import { hasErrorCode, NetworkError } from "../api/api-error";
+import type { Fetch } from "../ports/http";
+import type { Ports } from "../ports/ports";
+import { saveTokens, type TokenStoragePorts } from "./token-storage";
+
 /** One sign-in of one user. Requests made through it are never sent as anyone else. */
 export interface Session {
   userId: string;
   /** Distinguishes two sign-ins of the same user. */
   sessionId: string;
+  apiUrl: string;
   api: ApiClient;
+  /** Like `api`, with a timeout that suits photos and exports. */
+  transferApi: ApiClient;
   /** Adds the access token, and refreshes it when it has expired. */
   fetch: Fetch;
   isActive: () => boolean;
@@ -12,13 +27,24 @@ export interface Session {
 }
 
 function readClaims(accessToken: string): { sub: string; sid: string } {
-  const base64Payload = (accessToken.split(".")[1] ?? "").replace(/-/g, "+").replace(/_/g, "/");
-  const paddedPayload = base64Payload.padEnd(Math.ceil(base64Payload.length / 4) * 4, "=");
-  return z.object({ sub: z.string(), sid: z.string() }).parse(JSON.parse(atob(paddedPayload)));
+  const base64Payload = (accessToken.split(".")[1] ?? "")
+    .replace(/-/g, "+")
+    .replace(/_/g, "/");
+  const paddedPayload = base64Payload.padEnd(
+    Math.ceil(base64Payload.length / 4) * 4,
+    "=",
+  );
+  return z
+    .object({ sub: z.string(), sid: z.string() })
+    .parse(JSON.parse(atob(paddedPayload)));
 }
 
 /** Calls `onExpired` only when the server rejects the refresh token, never because it is unreachable. */
-export function createSession(ports: TokenStoragePorts & Pick<Ports, "http">, initialTokens: Tokens, onExpired: (session: Session) => void): Session {
+export function createSession(
+  ports: TokenStoragePorts & Pick<Ports, "http">,
+  initialTokens: Tokens,
+  onExpired: (session: Session) => void,
+): Session {
   const { http } = ports;
   const anonymousApi = createApiClient(http);
   let tokens = initialTokens;
@@ -27,7 +53,11 @@ export function createSession(ports: TokenStoragePorts & Pick<Ports, "http">, in
 
   async function refreshTokens(): Promise<void> {
     try {
-      const newTokens = await readResponse(anonymousApi.POST("/v1/auth/refresh", { body: { refreshToken: tokens.refreshToken } }));
+      const newTokens = await readResponse(
+        anonymousApi.POST("/v1/auth/refresh", {
+          body: { refreshToken: tokens.refreshToken },
+        }),
+      );
       // Saving comes before use: once the new token is used, the server no longer accepts the saved one.
       if (isActive) {
         await saveTokens(ports, newTokens);
@@ -48,7 +78,13 @@ export function createSession(ports: TokenStoragePorts & Pick<Ports, "http">, in
     if (!isActive) {
       return Promise.reject(new NetworkError("The session has ended"));
     }
-    return http.fetch(url, { ...init, headers: { ...init?.headers, authorization: `Bearer ${tokens.accessToken}` } });
+    return http.fetch(url, {
+      ...init,
+      headers: {
+        ...init?.headers,
+        authorization: `Bearer ${tokens.accessToken}`,
+      },
+    });
   };
 
   const fetchWithRefresh: Fetch = async (url, init) => {
@@ -64,17 +100,23 @@ export function createSession(ports: TokenStoragePorts & Pick<Ports, "http">, in
     return sendWithToken(url, init);
   };
 
+  const authorizedHttp = { apiUrl: http.apiUrl, fetch: fetchWithRefresh };
   const claims = readClaims(initialTokens.accessToken);
   const session: Session = {
     userId: claims.sub,
     sessionId: claims.sid,
-    api: createApiClient({ apiUrl: http.apiUrl, fetch: fetchWithRefresh }),
-    fetch: fetchWithRefresh,
+    ...authorizedHttp,
+    api: createApiClient(authorizedHttp),
+    transferApi: createApiClient(authorizedHttp, TRANSFER_TIMEOUT_MILLISECONDS),
     isActive: () => isActive,
     end() {
       isActive = false;
       // Signing out works offline too; the unused session then expires on the server.
-      anonymousApi.POST("/v1/auth/sign-out", { body: { refreshToken: tokens.refreshToken } }).catch(() => undefined);
+      anonymousApi
+        .POST("/v1/auth/sign-out", {
+          body: { refreshToken: tokens.refreshToken },
+        })
+        .catch(() => undefined);
     },
   };
   return session;

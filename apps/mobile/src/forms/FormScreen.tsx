@@ -1,4 +1,16 @@
-import type { NavigationAction } from "@react-navigation/native";
+import {
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from "@react-navigation/native";
+import { useEffect, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+import { ConfirmSheet } from "../ui/ConfirmSheet";
+import { NavBar } from "../ui/NavBar";
+import { Screen } from "../ui/Screen";
+import { ScreenBody } from "../ui/ScreenBody";
+import { StickyFooter } from "../ui/StickyFooter";
 
 interface FormScreenProps {
   title: string;
@@ -12,9 +24,18 @@ interface FormScreenProps {
   children: ReactNode;
 }
 
-export function FormScreen({ title, isDirty, isDone, navBarAction, footer, children }: FormScreenProps): ReactNode {
+export function FormScreen({
+  title,
+  isDirty,
+  isDone,
+  navBarAction,
+  footer,
+  children,
+}: FormScreenProps): ReactNode {
   const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
+    null,
+  );
 
   usePreventRemove(isDirty && !isDone, ({ data }) => {
     Keyboard.dismiss();
@@ -34,15 +55,41 @@ export function FormScreen({ title, isDirty, isDone, navBarAction, footer, child
 
   return (
     <Screen>
-      <NavBar title={title} isModal action={navBarAction} onBack={() => navigation.goBack()} />
+      <NavBar
+        title={title}
+        isModal
+        action={navBarAction}
+        onBack={() => navigation.goBack()}
+      />
       <ScreenBody>{children}</ScreenBody>
       <StickyFooter>{footer}</StickyFooter>
-      {blockedAction && <DiscardSheet onDiscard={() => discardEdits(blockedAction)} onClose={() => setBlockedAction(null)} />}
+      {blockedAction && (
+        <DiscardSheet
+          onDiscard={() => discardEdits(blockedAction)}
+          onClose={() => setBlockedAction(null)}
+        />
+      )}
     </Screen>
   );
 }
 
-export function DiscardSheet({ onDiscard, onClose }: { onDiscard: () => void; onClose: () => void }): ReactNode {
+export function DiscardSheet({
+  onDiscard,
+  onClose,
+}: {
+  onDiscard: () => void;
+  onClose: () => void;
+}): ReactNode {
   const { t } = useTranslation();
-  return <ConfirmSheet title={t("common.discardTitle")} message={t("common.discardMessage")} confirmLabel={t("common.discard")} cancelLabel={t("common.keepEditing")} isDestructive onConfirm={onDiscard} onClose={onClose} />;
+  return (
+    <ConfirmSheet
+      title={t("common.discardTitle")}
+      message={t("common.discardMessage")}
+      confirmLabel={t("common.discard")}
+      cancelLabel={t("common.keepEditing")}
+      isDestructive
+      onConfirm={onDiscard}
+      onClose={onClose}
+    />
+  );
 }

@@ -1,8 +1,28 @@
-const fieldIssuesSchema = z.object({ issues: z.array(z.object({ field: z.string(), rule: z.string().optional() })) });
+import { isErrorCode, type ErrorCode } from "@tidyshift/domain/schemas/errors";
+import { isValidationRule } from "@tidyshift/domain/schemas/validation-rules";
+import type { TFunction } from "i18next";
+import { useRef } from "react";
+import type { FieldPath, FieldValues, UseFormReturn } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { toast } from "sonner-native";
+import { z } from "zod";
+import { ApiError, describeError } from "../api/api-error";
+import { useErrorToast } from "../api/useErrorToast";
+import { usePorts } from "../ports/ports";
 
-type FieldsByErrorCode<Values extends FieldValues> = Partial<Record<ErrorCode, FieldPath<Values>>>;
+const fieldIssuesSchema = z.object({
+  issues: z.array(z.object({ field: z.string(), rule: z.string().optional() })),
+});
 
-function listFieldErrors<Values extends FieldValues>(t: TFunction, error: unknown, fieldsByErrorCode: FieldsByErrorCode<Values>): { field: string; message: string }[] {
+type FieldsByErrorCode<Values extends FieldValues> = Partial<
+  Record<ErrorCode, FieldPath<Values>>
+>;
+
+function listFieldErrors<Values extends FieldValues>(
+  t: TFunction,
+  error: unknown,
+  fieldsByErrorCode: FieldsByErrorCode<Values>,
+): { field: string; message: string }[] {
   if (!(error instanceof ApiError) || !isErrorCode(error.code)) {
     return [];
   }
@@ -11,7 +31,12 @@ function listFieldErrors<Values extends FieldValues>(t: TFunction, error: unknow
     return [{ field, message: describeError(t, error) }];
   }
   const issues = fieldIssuesSchema.safeParse(error.details).data?.issues ?? [];
-  return issues.map((issue) => ({ field: issue.field, message: t(`validation.${isValidationRule(issue.rule) ? issue.rule : "invalid"}`) }));
+  return issues.map((issue) => ({
+    field: issue.field,
+    message: t(
+      `validation.${isValidationRule(issue.rule) ? issue.rule : "invalid"}`,
+    ),
+  }));
 }
 
 /**
@@ -29,14 +54,20 @@ export function useFormSubmit<Values extends FieldValues, Output>(
   const isSavingRef = useRef(false);
 
   function showFailure(error: unknown): void {
-    const fieldErrors = listFieldErrors(t, error, fieldsByErrorCode).filter(({ field }) => field in form.getValues());
+    const fieldErrors = listFieldErrors(t, error, fieldsByErrorCode).filter(
+      ({ field }) => field in form.getValues(),
+    );
     if (fieldErrors.length === 0) {
       showErrorToast(error, submitForm);
       return;
     }
     haptics.play("error");
     for (const { field, message } of fieldErrors) {
-      form.setError(field as FieldPath<Values>, { message }, { shouldFocus: true });
+      form.setError(
+        field as FieldPath<Values>,
+        { message },
+        { shouldFocus: true },
+      );
     }
   }
 
@@ -50,7 +81,9 @@ export function useFormSubmit<Values extends FieldValues, Output>(
     void form
       .handleSubmit(save, () => haptics.play("error"))()
       .catch(showFailure)
-      .finally(() => { isSavingRef.current = false; });
+      .finally(() => {
+        isSavingRef.current = false;
+      });
   }
 
   return submitForm;

@@ -1,6 +1,15 @@
 import "./plural-rules";
 
-import { DEFAULT_LANGUAGE } from "@tidyshift/domain/languages";
+import {
+  DEFAULT_LANGUAGE,
+  isLanguage,
+  type Language,
+} from "@tidyshift/domain/languages";
+import { appMessages } from "@tidyshift/locales/app-messages.generated";
+import { createI18n } from "@tidyshift/locales/translator";
+import { useTranslation } from "react-i18next";
+import type { DeviceLocale } from "../ports/device-locale";
+import { usePorts, type Ports } from "../ports/ports";
 
 const LANGUAGE_STORAGE_KEY = "language";
 
@@ -9,17 +18,35 @@ function getLanguageCode(languageTag: string): string | undefined {
 }
 
 /** The user's choice comes first, then the phone's preferences. */
-export function createAppI18n({ storage, getDeviceLocale }: Ports): ReturnType<typeof createI18n> {
-  const candidates = [storage.getItem(LANGUAGE_STORAGE_KEY), ...getDeviceLocale().languageTags.map(getLanguageCode)];
-  return createI18n("app", appMessages, candidates.find(isLanguage) ?? DEFAULT_LANGUAGE);
+export function createAppI18n({
+  storage,
+  getDeviceLocale,
+}: Ports): ReturnType<typeof createI18n> {
+  const candidates = [
+    storage.getItem(LANGUAGE_STORAGE_KEY),
+    ...getDeviceLocale().languageTags.map(getLanguageCode),
+  ];
+  return createI18n(
+    "app",
+    appMessages,
+    candidates.find(isLanguage) ?? DEFAULT_LANGUAGE,
+  );
 }
 
 /** Returns the phone's regional variant of `language`, such as "de-AT". */
-export function findRegionalLocale(language: Language, { languageTags }: DeviceLocale): string | undefined {
-  return languageTags.find((languageTag) => getLanguageCode(languageTag) === language);
+export function findRegionalLocale(
+  language: Language,
+  { languageTags }: DeviceLocale,
+): string | undefined {
+  return languageTags.find(
+    (languageTag) => getLanguageCode(languageTag) === language,
+  );
 }
 
-export function useLanguage(): { language: Language; setLanguage: (language: Language) => void } {
+export function useLanguage(): {
+  language: Language;
+  setLanguage: (language: Language) => void;
+} {
   const { i18n } = useTranslation();
   const { storage } = usePorts();
   return {

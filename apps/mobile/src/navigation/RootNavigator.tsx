@@ -1,3 +1,12 @@
+import type { ReactNode } from "react";
+import { useAuth } from "../auth/auth-context";
+import { AcceptInviteScreen } from "../features/sign-in/AcceptInviteScreen";
+import { CodeEntryScreen } from "../features/sign-in/CodeEntryScreen";
+import { SignInScreen } from "../features/sign-in/SignInScreen";
+import { ModalLayer } from "../ui/ModalLayer";
+import { SignedInApp } from "./SignedInApp";
+import { Stack, StackNavigator } from "./StackNavigator";
+
 export function RootNavigator(): ReactNode {
   const { session, inviteCode, setInviteCode } = useAuth();
 
@@ -7,10 +16,18 @@ export function RootNavigator(): ReactNode {
 
   return (
     <>
-      {session ? <SignedInApp key={session.sessionId} session={session} /> : <SignInNavigator />}
+      {session ? (
+        <SignedInApp key={session.sessionId} session={session} />
+      ) : (
+        <SignInNavigator />
+      )}
       {inviteCode !== null && (
         <ModalLayer animationType="slide" onRequestClose={closeInvite}>
-          <AcceptInviteScreen key={inviteCode} linkedCode={inviteCode} onClose={closeInvite} />
+          <AcceptInviteScreen
+            key={inviteCode}
+            linkedCode={inviteCode}
+            onClose={closeInvite}
+          />
         </ModalLayer>
       )}
     </>

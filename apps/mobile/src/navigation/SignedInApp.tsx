@@ -1,13 +1,38 @@
 import { useIsRestoring } from "@tanstack/react-query";
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
+import type { Account } from "@tidyshift/domain/schemas/account";
+import { useMemo, useState, type ReactNode } from "react";
+import { createReadCache } from "../api/query-cache";
+import { useAccountQuery } from "../auth/account-query";
+import {
+  CompanySelectionContext,
+  SELECTED_COMPANY_KEY,
+} from "../auth/membership-context";
+import type { Session } from "../auth/session";
+import { useAccountSync } from "../auth/useAccountSync";
+import { CreateCompanyScreen } from "../features/company/CreateCompanyScreen";
+import { AccountPendingScreen } from "../features/sign-in/AccountPendingScreen";
+import { FormattersProvider } from "../i18n/FormattersProvider";
+import { usePorts } from "../ports/ports";
+import { CleanerNavigator } from "./CleanerNavigator";
+import { ClientNavigator } from "./ClientNavigator";
+import { ManagerNavigator } from "./ManagerNavigator";
 
-const NAVIGATORS_BY_ROLE = { owner: ManagerNavigator, manager: ManagerNavigator, cleaner: CleanerNavigator, client: ClientNavigator };
+const NAVIGATORS_BY_ROLE = {
+  owner: ManagerNavigator,
+  manager: ManagerNavigator,
+  cleaner: CleanerNavigator,
+  client: ClientNavigator,
+};
 
 export function SignedInApp({ session }: { session: Session }): ReactNode {
   const { storage } = usePorts();
   const [readCache] = useState(() => createReadCache(session, storage));
   return (
-    <PersistQueryClientProvider client={readCache.queryClient} persistOptions={readCache.persistOptions}>
+    <PersistQueryClientProvider
+      client={readCache.queryClient}
+      persistOptions={readCache.persistOptions}
+    >
       <AccountLoader />
     </PersistQueryClientProvider>
   );
@@ -18,16 +43,25 @@ function AccountLoader(): ReactNode {
   if (useIsRestoring()) {
     return null;
   }
-  return accountQuery.data ? <CompanyApp account={accountQuery.data} /> : <AccountPendingScreen query={accountQuery} />;
+  return accountQuery.data ? (
+    <CompanyApp account={accountQuery.data} />
+  ) : (
+    <AccountPendingScreen query={accountQuery} />
+  );
 }
 
 function CompanyApp({ account }: { account: Account }): ReactNode {
   const { storage } = usePorts();
-  const [selectedCompanyId, setSelectedCompanyId] = useState(() => storage.getItem(SELECTED_COMPANY_KEY));
+  const [selectedCompanyId, setSelectedCompanyId] = useState(() =>
+    storage.getItem(SELECTED_COMPANY_KEY),
+  );
   useAccountSync(account);
 
   const selection = useMemo(() => {
-    const membership = account.memberships.find(({ companyId }) => companyId === selectedCompanyId) ?? account.memberships[0];
+    const membership =
+      account.memberships.find(
+        ({ companyId }) => companyId === selectedCompanyId,
+      ) ?? account.memberships[0];
     function selectCompany(companyId: string): void {
       setSelectedCompanyId(companyId);
       storage.setItem(SELECTED_COMPANY_KEY, companyId);
@@ -42,7 +76,9 @@ function CompanyApp({ account }: { account: Account }): ReactNode {
   const RoleNavigator = NAVIGATORS_BY_ROLE[role];
   return (
     <CompanySelectionContext value={selection}>
-      <FormattersProvider company={company}><RoleNavigator key={companyId} /></FormattersProvider>
+      <FormattersProvider company={company}>
+        <RoleNavigator key={companyId} />
+      </FormattersProvider>
     </CompanySelectionContext>
   );
 }

@@ -1,19 +1,47 @@
-import { DarkTheme, DefaultTheme } from "@react-navigation/native";
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+} from "@react-navigation/native";
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from "@react-navigation/native-stack";
+import type { ReactNode } from "react";
+import { useColors, useIsDarkTheme } from "../ui/theme";
+import { useHideSplashScreen } from "../ui/useHideSplashScreen";
+import type { StackRoutes, TabRoutes } from "./routes";
 
 export const Stack = createNativeStackNavigator<StackRoutes>();
 export const Tabs = createBottomTabNavigator<TabRoutes>();
 
 // A form slides up like a modal but stays in the stack: iOS cannot present a sheet while it dismisses a native modal.
-export const FORM_SCREEN_OPTIONS: NativeStackNavigationOptions = { animation: "slide_from_bottom", animationDuration: 280, gestureEnabled: false };
+export const FORM_SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  animation: "slide_from_bottom",
+  animationDuration: 280,
+  gestureEnabled: false,
+};
 
 /** `children` are Stack.Screen elements. Each screen draws its own header. */
-export function StackNavigator({ children }: { children: ReactNode }): ReactNode {
+export function StackNavigator({
+  children,
+}: {
+  children: ReactNode;
+}): ReactNode {
   const { background, primary } = useColors();
   const baseTheme = useIsDarkTheme() ? DarkTheme : DefaultTheme;
   useHideSplashScreen();
   return (
-    <NavigationContainer theme={{ ...baseTheme, colors: { ...baseTheme.colors, background, primary } }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>{children}</Stack.Navigator>
+    <NavigationContainer
+      theme={{
+        ...baseTheme,
+        colors: { ...baseTheme.colors, background, primary },
+      }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {children}
+      </Stack.Navigator>
     </NavigationContainer>
   );
 }

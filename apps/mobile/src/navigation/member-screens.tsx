@@ -1,9 +1,27 @@
+import { TimeEntryDetailScreen } from "../features/attendance/TimeEntryDetailScreen";
+import { MyShiftScreen } from "../features/my-shift/MyShiftScreen";
+import { ShiftFinishedScreen } from "../features/my-shift/ShiftFinishedScreen";
+import { ReportDamageScreen } from "../features/report-damage/ReportDamageScreen";
+import { ProfileFormScreen } from "../features/settings/ProfileFormScreen";
+import { OutboxScreen } from "../features/sync/OutboxScreen";
+import { FORM_SCREEN_OPTIONS, Stack } from "./StackNavigator";
+
 /** The screens of anyone who works shifts, which owners and managers may do too. */
-export const memberScreens = (<Stack.Group>
-<Stack.Screen name="MyShift" component={MyShiftScreen} />
-<Stack.Screen name="ShiftFinished" component={ShiftFinishedScreen} />
-<Stack.Screen name="ReportDamage" component={ReportDamageScreen} options={FORM_SCREEN_OPTIONS} />
-<Stack.Screen name="Outbox" component={OutboxScreen} />
-<Stack.Screen name="TimeEntryDetail" component={TimeEntryDetailScreen} />
-<Stack.Screen name="ProfileForm" component={ProfileFormScreen} options={FORM_SCREEN_OPTIONS} />
-</Stack.Group>);
+export const memberScreens = (
+  <Stack.Group>
+    <Stack.Screen name="MyShift" component={MyShiftScreen} />
+    <Stack.Screen name="ShiftFinished" component={ShiftFinishedScreen} />
+    <Stack.Screen
+      name="ReportDamage"
+      component={ReportDamageScreen}
+      options={FORM_SCREEN_OPTIONS}
+    />
+    <Stack.Screen name="Outbox" component={OutboxScreen} />
+    <Stack.Screen name="TimeEntryDetail" component={TimeEntryDetailScreen} />
+    <Stack.Screen
+      name="ProfileForm"
+      component={ProfileFormScreen}
+      options={FORM_SCREEN_OPTIONS}
+    />
+  </Stack.Group>
+);

@@ -1,3 +1,12 @@
+import {
+  useNavigation,
+  type NavigatorScreenParams,
+} from "@react-navigation/native";
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from "@react-navigation/native-stack";
+
 // React Navigation requires types with an implicit index signature, which an interface lacks.
 type Routes<Params> = { [Name in keyof Params]: Params[Name] };
 
@@ -32,7 +41,15 @@ export type StackRoutes = Routes<{
 
   TodayShifts: undefined;
   ShiftOverview: { shiftId: string };
-  ShiftForm: { shiftId?: string; date?: string; startTime?: string; siteId?: string; cleanerId?: string } | undefined;
+  ShiftForm:
+    | {
+        shiftId?: string;
+        date?: string;
+        startTime?: string;
+        siteId?: string;
+        cleanerId?: string;
+      }
+    | undefined;
 
   Attendance: { needsReview?: boolean; memberId?: string } | undefined;
   TimeEntryDetail: { timeEntryId: string };
@@ -55,7 +72,8 @@ export type StackRoutes = Routes<{
   PortalDamageReport: { damageReportId: string };
 }>;
 
-export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+export type ScreenProps<Name extends keyof StackRoutes> =
+  NativeStackScreenProps<StackRoutes, Name>;
 
 /** The role's stack, also from a screen inside its tabs. */
 export function useStackNavigation(): NativeStackNavigationProp<StackRoutes> {

@@ -1,4 +1,7 @@
-export type Fetch = (url: string, init?: Omit<RequestInit, "headers"> & { headers?: Record<string, string> }) => Promise<Response>;
+export type Fetch = (
+  url: string,
+  init?: Omit<RequestInit, "headers"> & { headers?: Record<string, string> },
+) => Promise<Response>;
 
 export interface Http {
   /** The server's address, without a trailing slash. */

@@ -1,5 +1,13 @@
+import type { Position } from "@tidyshift/domain/schemas/fields";
+
 /** "denied" can be asked for again; "blocked" can be changed only in the system settings. */
-export type LocationAccess = "granted" | "undetermined" | "denied" | "blocked" | "approximate" | "services_off";
+export type LocationAccess =
+  | "granted"
+  | "undetermined"
+  | "denied"
+  | "blocked"
+  | "approximate"
+  | "services_off";
 
 export interface LocationFix {
   position: Position;

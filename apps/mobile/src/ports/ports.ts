@@ -1,3 +1,14 @@
+import { createContext, type ComponentType } from "react";
+import { useRequiredContext } from "../useRequiredContext";
+import type { DateTimePickerProps } from "./date-time-picker";
+import type { DeviceLocale } from "./device-locale";
+import type { Haptics } from "./haptics";
+import type { Connectivity, Http } from "./http";
+import type { Links } from "./links";
+import type { LocationProvider } from "./location";
+import type { SiteMapProps } from "./site-map";
+import type { KeyValueStorage, SecureStorage } from "./storage";
+
 /** Everything that an entry point hands to the app. */
 export interface Ports {
   http: Http;
@@ -10,6 +21,13 @@ export interface Ports {
   links: Links;
   haptics: Haptics;
   location: LocationProvider;
+  camera: Camera;
+  photoLibrary: PhotoLibrary;
+  /** Photos that the server does not have yet. They are never deleted by the system. */
+  queuedPhotos: PhotoDirectory;
+  /** Copies of photos, which can be deleted at any time. */
+  cachedPhotos: PhotoDirectory;
+  documents: Documents;
   SiteMap: ComponentType<SiteMapProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

@@ -1,3 +1,5 @@
+import type { Coordinates } from "@tidyshift/domain/schemas/fields";
+
 /** The map fills its parent. */
 export interface SiteMapProps {
   /** Null until the site's pin is placed. */

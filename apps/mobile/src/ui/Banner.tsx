@@ -1,3 +1,13 @@
+import type { LucideIcon } from "lucide-react-native";
+import ArrowRightIcon from "lucide-react-native/icons/arrow-right";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+import { TextLink } from "./TextLink";
+import { useColors } from "./theme";
+import { radii, spacing, tones, type Tone } from "./tokens";
+
 interface BannerProps {
   tone: Extract<Tone, "neutral" | "success" | "warning" | "danger">;
   icon: LucideIcon;
@@ -6,23 +16,44 @@ interface BannerProps {
   action?: { label: string; onPress: () => void };
 }
 
-export function Banner({ tone, icon, title, message, action }: BannerProps): ReactNode {
+export function Banner({
+  tone,
+  icon,
+  title,
+  message,
+  action,
+}: BannerProps): ReactNode {
   const colors = useColors();
   const { fill, content } = tones[tone];
   return (
-    <View role={tone === "danger" ? "alert" : undefined} aria-live="polite" style={[styles.banner, { backgroundColor: colors[fill] }]}>
+    <View
+      role={tone === "danger" ? "alert" : undefined}
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: colors[fill] }]}
+    >
       <Icon icon={icon} color={content} />
       <View style={styles.content}>
-        <Text variant="label" color={content}>{title}</Text>
+        <Text variant="label" color={content}>
+          {title}
+        </Text>
         {message !== undefined && <Text variant="bodySmall">{message}</Text>}
-        {action && <View style={styles.action}><TextLink {...action} color={content} icon={ArrowRightIcon} /></View>}
+        {action && (
+          <View style={styles.action}>
+            <TextLink {...action} color={content} icon={ArrowRightIcon} />
+          </View>
+        )}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: "row", gap: spacing.md, padding: spacing.lg, borderRadius: radii.lg },
+  banner: {
+    flexDirection: "row",
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radii.lg,
+  },
   content: { flex: 1, gap: 2 },
   action: { marginTop: spacing.md },
 });

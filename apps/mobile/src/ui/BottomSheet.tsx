@@ -1,3 +1,22 @@
+import XIcon from "lucide-react-native/icons/x";
+import { useEffect, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, ScrollView, useWindowDimensions, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { IconButton } from "./IconButton";
+import { ModalLayer } from "./ModalLayer";
+import { timings } from "./motion";
+import { Text } from "./Text";
+import { createThemedStyles } from "./theme";
+import { radii, spacing } from "./tokens";
+
 const DISMISS_DRAG_DISTANCE = 80;
 
 interface BottomSheetProps {
@@ -11,14 +30,24 @@ interface BottomSheetProps {
 }
 
 /** Open while it is mounted. To show a sheet on top of another, render it among that one's children. */
-export function BottomSheet({ title, onClose, size = "content", footer, children }: BottomSheetProps): ReactNode {
+export function BottomSheet({
+  title,
+  onClose,
+  size = "content",
+  footer,
+  children,
+}: BottomSheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const offset = useSharedValue(windowHeight);
-  const sheetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
-  const scrimStyle = useAnimatedStyle(() => ({ opacity: 1 - offset.get() / windowHeight }));
+  const sheetStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: offset.get() }],
+  }));
+  const scrimStyle = useAnimatedStyle(() => ({
+    opacity: 1 - offset.get() / windowHeight,
+  }));
 
   useEffect(() => offset.set(withTiming(0, timings.sheetEnter)), [offset]);
 
@@ -31,25 +60,62 @@ export function BottomSheet({ title, onClose, size = "content", footer, children
     .runOnJS(true)
     .activeOffsetY(spacing.sm)
     .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
-    .onEnd(({ translationY }) => (translationY > DISMISS_DRAG_DISTANCE ? dismissSheet() : offset.set(withTiming(0, timings.sheetEnter))));
+    .onEnd(({ translationY }) =>
+      translationY > DISMISS_DRAG_DISTANCE
+        ? dismissSheet()
+        : offset.set(withTiming(0, timings.sheetEnter)),
+    );
 
   return (
     <ModalLayer onRequestClose={dismissSheet}>
       <Animated.View style={[styles.scrim, scrimStyle]}>
-        <Pressable aria-hidden accessible={false} style={styles.fill} onPress={dismissSheet} />
+        <Pressable
+          aria-hidden
+          accessible={false}
+          style={styles.fill}
+          onPress={dismissSheet}
+        />
       </Animated.View>
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={[styles.container, { paddingTop: insets.top + spacing.sm }]}>
-        <Animated.View style={[styles.sheet, size === "full" && styles.fill, { paddingBottom: Math.max(insets.bottom, spacing.md) }, sheetStyle]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.container, { paddingTop: insets.top + spacing.sm }]}
+      >
+        <Animated.View
+          style={[
+            styles.sheet,
+            size === "full" && styles.fill,
+            { paddingBottom: Math.max(insets.bottom, spacing.md) },
+            sheetStyle,
+          ]}
+        >
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false}>
               <View style={styles.handle} />
               <View style={styles.header}>
-                <Text role="heading" variant="title2" style={styles.fill}>{title}</Text>
-                <IconButton icon={XIcon} label={t("common.close")} variant="muted" onPress={dismissSheet} />
+                <Text role="heading" variant="title2" style={styles.fill}>
+                  {title}
+                </Text>
+                <IconButton
+                  icon={XIcon}
+                  label={t("common.close")}
+                  variant="muted"
+                  onPress={dismissSheet}
+                />
               </View>
             </View>
           </GestureDetector>
-          {size === "full" ? <View style={styles.fill}>{children}</View> : <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} contentContainerStyle={styles.content}>{children}</ScrollView>}
+          {size === "full" ? (
+            <View style={styles.fill}>{children}</View>
+          ) : (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          )}
           {footer !== undefined && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
@@ -61,9 +127,36 @@ const useStyles = createThemedStyles((colors) => ({
   fill: { flex: 1 },
   scrim: { position: "absolute", inset: 0, backgroundColor: colors.scrim },
   container: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
-  sheet: { flexShrink: 1, borderTopLeftRadius: radii.xxl, borderTopRightRadius: radii.xxl, backgroundColor: colors.surface },
-  handle: { alignSelf: "center", width: 36, height: 4, marginTop: spacing.sm, borderRadius: radii.full, backgroundColor: colors.borderStrong, opacity: 0.5 },
-  header: { flexDirection: "row", alignItems: "center", gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
-  footer: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.xxl,
+    borderTopRightRadius: radii.xxl,
+    backgroundColor: colors.surface,
+  },
+  handle: {
+    alignSelf: "center",
+    width: 36,
+    height: 4,
+    marginTop: spacing.sm,
+    borderRadius: radii.full,
+    backgroundColor: colors.borderStrong,
+    opacity: 0.5,
+  },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.xs,
+  },
+  footer: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+  },
 }));

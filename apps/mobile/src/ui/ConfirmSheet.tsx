@@ -1,3 +1,9 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { BottomSheet } from "./BottomSheet";
+import { Button } from "./Button";
+import { Text } from "./Text";
+
 interface ConfirmSheetProps {
   title: string;
   message: string;
@@ -9,7 +15,16 @@ interface ConfirmSheetProps {
   onClose: () => void;
 }
 
-export function ConfirmSheet({ title, message, confirmLabel, cancelLabel, isDestructive = false, isLoading, onConfirm, onClose }: ConfirmSheetProps): ReactNode {
+export function ConfirmSheet({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive = false,
+  isLoading,
+  onConfirm,
+  onClose,
+}: ConfirmSheetProps): ReactNode {
   const { t } = useTranslation();
   return (
     <BottomSheet
@@ -17,8 +32,17 @@ export function ConfirmSheet({ title, message, confirmLabel, cancelLabel, isDest
       onClose={onClose}
       footer={
         <>
-          <Button label={confirmLabel} variant={isDestructive ? "danger" : "primary"} isLoading={isLoading} onPress={onConfirm} />
-          <Button label={cancelLabel ?? t("common.cancel")} variant="text" onPress={onClose} />
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? "danger" : "primary"}
+            isLoading={isLoading}
+            onPress={onConfirm}
+          />
+          <Button
+            label={cancelLabel ?? t("common.cancel")}
+            variant="text"
+            onPress={onClose}
+          />
         </>
       }
     >

@@ -1,3 +1,12 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { FieldError } from "./FieldError";
+import { Chevron } from "./ListRow";
+import { PressableRow } from "./PressableRow";
+import { Text } from "./Text";
+import { MIN_TOUCH_SIZE, spacing } from "./tokens";
+
 const LABEL_COLUMN_WIDTH = 96;
 
 interface FieldRowProps {
@@ -8,26 +17,52 @@ interface FieldRowProps {
 }
 
 /** A labelled row of a form's ListGroup. With `onPress` it opens a picker and shows a chevron. */
-export function FieldRow({ label, error, onPress, children }: FieldRowProps): ReactNode {
+export function FieldRow({
+  label,
+  error,
+  onPress,
+  children,
+}: FieldRowProps): ReactNode {
   const { fontScale } = useWindowDimensions();
   return (
     <View>
       <PressableRow onPress={onPress} style={styles.row}>
-        <Text variant="bodySmall" color={error === undefined ? "textSecondary" : "danger"} style={[styles.label, { minWidth: LABEL_COLUMN_WIDTH * Math.min(fontScale, 1.3) }]}>{label}</Text>
+        <Text
+          variant="bodySmall"
+          color={error === undefined ? "textSecondary" : "danger"}
+          style={[
+            styles.label,
+            { minWidth: LABEL_COLUMN_WIDTH * Math.min(fontScale, 1.3) },
+          ]}
+        >
+          {label}
+        </Text>
         <View style={styles.value}>{children}</View>
         {onPress && <Chevron />}
       </PressableRow>
-      {error !== undefined && <View style={styles.error}><FieldError message={error} /></View>}
+      {error !== undefined && (
+        <View style={styles.error}>
+          <FieldError message={error} />
+        </View>
+      )}
     </View>
   );
 }
 
 /** A FieldRow that shows text. While `value` is undefined it shows a prompt to choose one. */
-export function ValueRow({ value, ...props }: Omit<FieldRowProps, "children"> & { value: string | undefined }): ReactNode {
+export function ValueRow({
+  value,
+  ...props
+}: Omit<FieldRowProps, "children"> & { value: string | undefined }): ReactNode {
   const { t } = useTranslation();
   return (
     <FieldRow {...props}>
-      <Text color={value === undefined ? "textSecondary" : "textPrimary"} style={styles.valueText}>{value ?? t("common.choose")}</Text>
+      <Text
+        color={value === undefined ? "textSecondary" : "textPrimary"}
+        style={styles.valueText}
+      >
+        {value ?? t("common.choose")}
+      </Text>
     </FieldRow>
   );
 }

@@ -1,9 +1,28 @@
+import type { LucideIcon } from "lucide-react-native";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+import { spacing, type ColorName } from "./tokens";
+
 /** A line of secondary text that starts with a small icon. */
-export function IconText({ icon, color = "textSecondary", children }: { icon: LucideIcon; color?: ColorName; children: ReactNode }): ReactNode {
+export function IconText({
+  icon,
+  color = "textSecondary",
+  children,
+}: {
+  icon: LucideIcon;
+  color?: ColorName;
+  children: ReactNode;
+}): ReactNode {
   return (
     <View style={styles.line}>
-      <View style={styles.icon}><Icon icon={icon} size={16} color={color} /></View>
-      <Text variant="bodySmall" color={color}>{children}</Text>
+      <View style={styles.icon}>
+        <Icon icon={icon} size={16} color={color} />
+      </View>
+      <Text variant="bodySmall" color={color}>
+        {children}
+      </Text>
     </View>
   );
 }

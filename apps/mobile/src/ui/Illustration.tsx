@@ -1,3 +1,6 @@
+import { Image } from "expo-image";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import cameraDenied from "../../assets/illustrations/camera-denied.png";
 import emptyDamage from "../../assets/illustrations/empty-damage.png";
 import emptySchedule from "../../assets/illustrations/empty-schedule.png";
@@ -10,12 +13,25 @@ import offline from "../../assets/illustrations/offline.png";
 import shiftFinished from "../../assets/illustrations/shift-finished.png";
 
 // Each PNG is an export of the SVG file beside it, at 3.5 times its size.
-const SOURCES = { cameraDenied, emptyDamage, emptySchedule, emptySites, emptyTeam, loadError, locationDenied, noResults, offline, shiftFinished };
+const SOURCES = {
+  cameraDenied,
+  emptyDamage,
+  emptySchedule,
+  emptySites,
+  emptyTeam,
+  loadError,
+  locationDenied,
+  noResults,
+  offline,
+  shiftFinished,
+};
 
 export type IllustrationName = keyof typeof SOURCES;
 
 export function Illustration({ name }: { name: IllustrationName }): ReactNode {
-  return <Image source={SOURCES[name]} accessible={false} style={styles.image} />;
+  return (
+    <Image source={SOURCES[name]} accessible={false} style={styles.image} />
+  );
 }
 
 const styles = StyleSheet.create({

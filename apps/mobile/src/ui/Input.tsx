@@ -1,10 +1,20 @@
+import type { ReactNode, Ref } from "react";
+import { TextInput, type TextInputProps } from "react-native";
+import { createThemedStyles, useColors } from "./theme";
+import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, spacing, typography } from "./tokens";
+
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
 /** The keyboard and autofill settings of each kind of field. */
 export const inputKinds = {
-  email: { inputMode: "email", autoCapitalize: "none", autoCorrect: false, autoComplete: "off" },
+  email: {
+    inputMode: "email",
+    autoCapitalize: "none",
+    autoCorrect: false,
+    autoComplete: "off",
+  },
   phone: { inputMode: "tel", autoComplete: "off" },
   name: { autoCapitalize: "words", autoCorrect: false, autoComplete: "off" },
   amount: { inputMode: "decimal", autoComplete: "off" },
@@ -14,11 +24,34 @@ export const inputKinds = {
 export function Input({ style, ...props }: InputProps): ReactNode {
   const colors = useColors();
   const styles = useStyles();
-  return <TextInput placeholderTextColor={colors.textSecondary} cursorColor={colors.primary} maxFontSizeMultiplier={MAX_FONT_SCALE} style={[styles.input, props.multiline && styles.multiline, style]} {...props} />;
+  return (
+    <TextInput
+      placeholderTextColor={colors.textSecondary}
+      cursorColor={colors.primary}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[styles.input, props.multiline && styles.multiline, style]}
+      {...props}
+    />
+  );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   // A lineHeight would misplace the text of a single-line input on iOS.
-  input: { flexGrow: 1, flexShrink: 1, minWidth: 0, minHeight: MIN_TOUCH_SIZE, padding: 0, fontFamily: typography.body.fontFamily, fontSize: typography.body.fontSize, color: colors.textPrimary },
-  multiline: { minHeight: 96, maxHeight: 200, paddingVertical: spacing.md, lineHeight: typography.body.lineHeight, textAlignVertical: "top" },
+  input: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    padding: 0,
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.body.fontSize,
+    color: colors.textPrimary,
+  },
+  multiline: {
+    minHeight: 96,
+    maxHeight: 200,
+    paddingVertical: spacing.md,
+    lineHeight: typography.body.lineHeight,
+    textAlignVertical: "top",
+  },
 }));

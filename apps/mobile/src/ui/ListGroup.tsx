@@ -1,15 +1,38 @@
+import { Children, Fragment, isValidElement, type ReactNode } from "react";
+import { View } from "react-native";
+import { createThemedStyles } from "./theme";
+import { radii } from "./tokens";
+
 /** Where a separator starts, by what precedes the text of the rows. */
-export const separatorInsets = { text: 16, icon: 48, badge: 56, avatar: 68, thumbnail: 76 };
+export const separatorInsets = {
+  text: 16,
+  icon: 48,
+  badge: 56,
+  avatar: 68,
+  thumbnail: 76,
+};
 
 export type SeparatorInset = keyof typeof separatorInsets;
 
-export function Separator({ inset = "text" }: { inset?: SeparatorInset }): ReactNode {
+export function Separator({
+  inset = "text",
+}: {
+  inset?: SeparatorInset;
+}): ReactNode {
   const styles = useStyles();
-  return <View style={[styles.separator, { marginLeft: separatorInsets[inset] }]} />;
+  return (
+    <View style={[styles.separator, { marginLeft: separatorInsets[inset] }]} />
+  );
 }
 
 /** A rounded surface with a separator between its children. */
-export function ListGroup({ inset, children }: { inset?: SeparatorInset; children: ReactNode }): ReactNode {
+export function ListGroup({
+  inset,
+  children,
+}: {
+  inset?: SeparatorInset;
+  children: ReactNode;
+}): ReactNode {
   const styles = useStyles();
   const rows = Children.toArray(children).filter(isValidElement);
   return (
@@ -32,10 +55,21 @@ interface ListGroupCellProps {
 }
 
 /** One row of a group in a virtualized list, where the rows have no common parent. */
-export function ListGroupCell({ isFirst, isLast, inset, children }: ListGroupCellProps): ReactNode {
+export function ListGroupCell({
+  isFirst,
+  isLast,
+  inset,
+  children,
+}: ListGroupCellProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.group, !isFirst && styles.squareTop, !isLast && styles.squareBottom]}>
+    <View
+      style={[
+        styles.group,
+        !isFirst && styles.squareTop,
+        !isLast && styles.squareBottom,
+      ]}
+    >
       {!isFirst && <Separator inset={inset} />}
       {children}
     </View>
@@ -43,7 +77,11 @@ export function ListGroupCell({ isFirst, isLast, inset, children }: ListGroupCel
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  group: { borderRadius: radii.lg, backgroundColor: colors.surface, overflow: "hidden" },
+  group: {
+    borderRadius: radii.lg,
+    backgroundColor: colors.surface,
+    overflow: "hidden",
+  },
   squareTop: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
   squareBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   separator: { height: 1, backgroundColor: colors.border },

@@ -1,3 +1,12 @@
+import type { LucideIcon } from "lucide-react-native";
+import ChevronRightIcon from "lucide-react-native/icons/chevron-right";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Icon } from "./Icon";
+import { PressableRow } from "./PressableRow";
+import { Text } from "./Text";
+import { spacing, type ColorName } from "./tokens";
+
 interface ListRowProps {
   title: string;
   /** A row with a subtitle has a bold title. */
@@ -13,18 +22,44 @@ interface ListRowProps {
   onPress?: () => void;
 }
 
-export function ListRow({ title, subtitle, value, icon, iconColor, leading, trailing, variant = "link", onPress }: ListRowProps): ReactNode {
+export function ListRow({
+  title,
+  subtitle,
+  value,
+  icon,
+  iconColor,
+  leading,
+  trailing,
+  variant = "link",
+  onPress,
+}: ListRowProps): ReactNode {
   const isDanger = variant === "danger";
   return (
-    <PressableRow onPress={onPress} style={subtitle !== undefined && styles.twoLineRow}>
+    <PressableRow
+      onPress={onPress}
+      style={subtitle !== undefined && styles.twoLineRow}
+    >
       {icon && <Icon icon={icon} color={isDanger ? "danger" : iconColor} />}
       {leading}
       <View style={styles.content}>
         <View style={styles.titles}>
-          <Text variant={subtitle === undefined ? "body" : "headline"} color={isDanger ? "danger" : "textPrimary"}>{title}</Text>
-          {subtitle !== undefined && <Text variant="bodySmall" color="textSecondary">{subtitle}</Text>}
+          <Text
+            variant={subtitle === undefined ? "body" : "headline"}
+            color={isDanger ? "danger" : "textPrimary"}
+          >
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text variant="bodySmall" color="textSecondary">
+              {subtitle}
+            </Text>
+          )}
         </View>
-        {value !== undefined && <Text color="textSecondary" numberOfLines={1}>{value}</Text>}
+        {value !== undefined && (
+          <Text color="textSecondary" numberOfLines={1}>
+            {value}
+          </Text>
+        )}
       </View>
       {trailing}
       {onPress && variant === "link" && <Chevron />}
@@ -33,13 +68,23 @@ export function ListRow({ title, subtitle, value, icon, iconColor, leading, trai
 }
 
 export function Chevron(): ReactNode {
-  return <View style={styles.chevron}><Icon icon={ChevronRightIcon} size={16} /></View>;
+  return (
+    <View style={styles.chevron}>
+      <Icon icon={ChevronRightIcon} size={16} />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
   twoLineRow: { minHeight: 64 },
   // A value that does not fit beside the title wraps below it.
-  content: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.md },
+  content: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.md,
+  },
   titles: { flexGrow: 1, flexShrink: 1 },
   chevron: { marginLeft: -spacing.sm },
 });

@@ -1,3 +1,21 @@
+import { FlashList } from "@shopify/flash-list";
+import RefreshCwIcon from "lucide-react-native/icons/refresh-cw";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+import type { ListQuery } from "../api/company-queries";
+import { Button } from "./Button";
+import { NoSearchResults } from "./EmptyState";
+import { FAB_CLEARANCE } from "./Fab";
+import { ListGroupCell, type SeparatorInset } from "./ListGroup";
+import { QueryView } from "./QueryView";
+import { ScreenBody } from "./ScreenBody";
+import { SectionHeader } from "./SectionHeader";
+import { useColors } from "./theme";
+import { spacing } from "./tokens";
+import { useBottomInset } from "./useBottomInset";
+import { useRefreshControl } from "./useRefreshControl";
+
 export interface ListSection {
   title: string;
   detail?: string;
@@ -19,30 +37,77 @@ interface PagedListProps<Item> {
 }
 
 /** A virtualized list of a paged query, with its loading, error, offline, empty and no-results states. */
-export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>): ReactNode {
-  return <QueryView query={props.query}>{({ items }) => <LoadedList {...props} items={items} />}</QueryView>;
+export function PagedList<Item extends { id: string }>(
+  props: PagedListProps<Item>,
+): ReactNode {
+  return (
+    <QueryView query={props.query}>
+      {({ items }) => <LoadedList {...props} items={items} />}
+    </QueryView>
+  );
 }
 
-function LoadedList<Item extends { id: string }>({ query, items, renderRow, getSection, inset, header, empty, search = "", hasFab = false, isInSheet = false }: PagedListProps<Item> & { items: Item[] }): ReactNode {
+function LoadedList<Item extends { id: string }>({
+  query,
+  items,
+  renderRow,
+  getSection,
+  inset,
+  header,
+  empty,
+  search = "",
+  hasFab = false,
+  isInSheet = false,
+}: PagedListProps<Item> & { items: Item[] }): ReactNode {
   const refreshControl = useRefreshControl();
-  const paddingBottom = useBottomInset() + (hasFab ? FAB_CLEARANCE : spacing.lg);
+  const paddingBottom =
+    useBottomInset() + (hasFab ? FAB_CLEARANCE : spacing.lg);
 
   function isSameSection(item: Item, neighbor: Item | undefined): boolean {
-    return neighbor !== undefined && getSection?.(item).title === getSection?.(neighbor).title;
+    return (
+      neighbor !== undefined &&
+      getSection?.(item).title === getSection?.(neighbor).title
+    );
   }
 
-  function renderItem({ item, index }: { item: Item; index: number }): ReactElement {
+  function renderItem({
+    item,
+    index,
+  }: {
+    item: Item;
+    index: number;
+  }): ReactElement {
     const isFirst = !isSameSection(item, items[index - 1]);
     return (
       <View>
-        {isFirst && getSection && <View style={[styles.sectionHeader, index > 0 && styles.laterSectionHeader]}><SectionHeader {...getSection(item)} /></View>}
-        <ListGroupCell isFirst={isFirst} isLast={!isSameSection(item, items[index + 1])} inset={inset}>{renderRow(item)}</ListGroupCell>
+        {isFirst && getSection && (
+          <View
+            style={[
+              styles.sectionHeader,
+              index > 0 && styles.laterSectionHeader,
+            ]}
+          >
+            <SectionHeader {...getSection(item)} />
+          </View>
+        )}
+        <ListGroupCell
+          isFirst={isFirst}
+          isLast={!isSameSection(item, items[index + 1])}
+          inset={inset}
+        >
+          {renderRow(item)}
+        </ListGroupCell>
       </View>
     );
   }
 
   if (items.length === 0) {
-    return <ScreenBody isRefreshable={!isInSheet}>{header}{search === "" ? empty : <NoSearchResults search={search} />}</ScreenBody>;
+    return (
+      <ScreenBody isRefreshable={!isInSheet}>
+        {header}
+        {search === "" ? empty : <NoSearchResults search={search} />}
+      </ScreenBody>
+    );
   }
   return (
     <FlashList
@@ -58,7 +123,11 @@ function LoadedList<Item extends { id: string }>({ query, items, renderRow, getS
       refreshControl={isInSheet ? undefined : refreshControl}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={{ paddingTop: spacing.sm, paddingHorizontal: isInSheet ? 0 : spacing.lg, paddingBottom }}
+      contentContainerStyle={{
+        paddingTop: spacing.sm,
+        paddingHorizontal: isInSheet ? 0 : spacing.lg,
+        paddingBottom,
+      }}
     />
   );
 }
@@ -69,13 +138,26 @@ export function loadNextPage(query: ListQuery<unknown>): void {
   }
 }
 
-export function NextPageStatus({ query }: { query: ListQuery<unknown> }): ReactNode {
+export function NextPageStatus({
+  query,
+}: {
+  query: ListQuery<unknown>;
+}): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   if (query.isFetchingNextPage) {
     return <ActivityIndicator color={colors.primary} style={styles.footer} />;
   }
-  return query.isFetchNextPageError && <Button label={t("common.loadMore")} variant="text" icon={RefreshCwIcon} onPress={() => loadNextPage(query)} />;
+  return (
+    query.isFetchNextPageError && (
+      <Button
+        label={t("common.loadMore")}
+        variant="text"
+        icon={RefreshCwIcon}
+        onPress={() => loadNextPage(query)}
+      />
+    )
+  );
 }
 
 const styles = StyleSheet.create({

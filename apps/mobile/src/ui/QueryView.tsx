@@ -1,3 +1,15 @@
+import RefreshCwIcon from "lucide-react-native/icons/refresh-cw";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { describeError, isAccessError } from "../api/api-error";
+import { useFormatters } from "../i18n/FormattersProvider";
+import { Button } from "./Button";
+import { EmptyState } from "./EmptyState";
+import { ScreenBody } from "./ScreenBody";
+import { Skeleton, SkeletonList } from "./Skeleton";
+import { StickyFooter } from "./StickyFooter";
+import { Text } from "./Text";
+
 interface QueryState<Data> {
   data: Data | undefined;
   error: Error | null;
@@ -15,7 +27,12 @@ interface QueryViewProps<Data> {
 }
 
 /** Renders the query's data, even if stale. Without data it fills the screen with the loading, offline or error state. */
-export function QueryView<Data>({ query, skeleton = <SkeletonList />, errorTitle, children }: QueryViewProps<Data>): ReactNode {
+export function QueryView<Data>({
+  query,
+  skeleton = <SkeletonList />,
+  errorTitle,
+  children,
+}: QueryViewProps<Data>): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   // The server has withdrawn the record or the access, so the saved copy must not be shown.
@@ -25,17 +42,39 @@ export function QueryView<Data>({ query, skeleton = <SkeletonList />, errorTitle
     return children(query.data);
   }
   if (query.isPaused) {
-    return <ScreenBody><EmptyState illustration="offline" title={t("common.offlineTitle")} message={t("common.offlineMessage")} /></ScreenBody>;
+    return (
+      <ScreenBody>
+        <EmptyState
+          illustration="offline"
+          title={t("common.offlineTitle")}
+          message={t("common.offlineMessage")}
+        />
+      </ScreenBody>
+    );
   }
   if (query.error === null) {
     return <Skeleton>{skeleton}</Skeleton>;
   }
   return (
     <>
-      <ScreenBody><EmptyState illustration={isWithdrawn ? "noResults" : "loadError"} title={errorTitle ?? t("common.loadErrorTitle")} message={describeError(t, query.error)} /></ScreenBody>
+      <ScreenBody>
+        <EmptyState
+          illustration={isWithdrawn ? "noResults" : "loadError"}
+          title={errorTitle ?? t("common.loadErrorTitle")}
+          message={describeError(t, query.error)}
+        />
+      </ScreenBody>
       <StickyFooter variant="plain">
-        <Text variant="bodySmall" color="textSecondary" align="center">{t("common.lastTried", { time: formatTime(new Date(query.errorUpdatedAt)) })}</Text>
-        <Button label={t("common.retry")} icon={RefreshCwIcon} onPress={() => void query.refetch()} />
+        <Text variant="bodySmall" color="textSecondary" align="center">
+          {t("common.lastTried", {
+            time: formatTime(new Date(query.errorUpdatedAt)),
+          })}
+        </Text>
+        <Button
+          label={t("common.retry")}
+          icon={RefreshCwIcon}
+          onPress={() => void query.refetch()}
+        />
       </StickyFooter>
     </>
   );

@@ -1,3 +1,13 @@
+import type { ReactNode } from "react";
+import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { spacing } from "./tokens";
+import { useBottomInset } from "./useBottomInset";
+import {
+  useRefreshControl,
+  type RefreshControlElement,
+} from "./useRefreshControl";
+
 // A StickyFooter rides on the keyboard, so a focused field and its error must clear both.
 const KEYBOARD_CLEARANCE = 128;
 
@@ -8,23 +18,44 @@ interface ScreenBodyProps {
 }
 
 /** The scrolling part of a screen. It keeps the focused field above the keyboard. */
-export function ScreenBody({ isRefreshable = false, ...props }: ScreenBodyProps): ReactNode {
-  return isRefreshable ? <RefreshableBody {...props} /> : <ScrollingBody {...props} />;
+export function ScreenBody({
+  isRefreshable = false,
+  ...props
+}: ScreenBodyProps): ReactNode {
+  return isRefreshable ? (
+    <RefreshableBody {...props} />
+  ) : (
+    <ScrollingBody {...props} />
+  );
 }
 
 function RefreshableBody(props: ScreenBodyProps): ReactNode {
   return <ScrollingBody {...props} refreshControl={useRefreshControl()} />;
 }
 
-function ScrollingBody({ refreshControl, contentStyle, children }: ScreenBodyProps & { refreshControl?: RefreshControlElement }): ReactNode {
+function ScrollingBody({
+  refreshControl,
+  contentStyle,
+  children,
+}: ScreenBodyProps & { refreshControl?: RefreshControlElement }): ReactNode {
   const paddingBottom = useBottomInset() + spacing.lg;
   return (
-    <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE} keyboardShouldPersistTaps="handled" refreshControl={refreshControl} contentContainerStyle={[styles.content, { paddingBottom }, contentStyle]}>
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      contentContainerStyle={[styles.content, { paddingBottom }, contentStyle]}
+    >
       {children}
     </KeyboardAwareScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+  },
 });

@@ -1,3 +1,15 @@
+import { MAX_NAME_LENGTH } from "@tidyshift/domain/limits";
+import SearchIcon from "lucide-react-native/icons/search";
+import XIcon from "lucide-react-native/icons/x";
+import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Icon } from "./Icon";
+import { IconButton } from "./IconButton";
+import { Input } from "./Input";
+import { createThemedStyles } from "./theme";
+import { radii, spacing } from "./tokens";
+
 const SEARCH_DELAY_MILLISECONDS = 200;
 
 interface SearchFieldProps {
@@ -7,26 +19,59 @@ interface SearchFieldProps {
   autoFocus?: boolean;
 }
 
-export function SearchField({ placeholder, onSearch, autoFocus }: SearchFieldProps): ReactNode {
+export function SearchField({
+  placeholder,
+  onSearch,
+  autoFocus,
+}: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const [text, setText] = useState("");
   const reportSearch = useEffectEvent(onSearch);
 
   useEffect(() => {
-    const timer = setTimeout(() => reportSearch(text.trim()), SEARCH_DELAY_MILLISECONDS);
+    const timer = setTimeout(
+      () => reportSearch(text.trim()),
+      SEARCH_DELAY_MILLISECONDS,
+    );
     return () => clearTimeout(timer);
   }, [text]);
 
   return (
     <View style={styles.field}>
       <Icon icon={SearchIcon} />
-      <Input role="searchbox" aria-label={placeholder} placeholder={placeholder} value={text} onChangeText={setText} autoFocus={autoFocus} autoCapitalize="none" autoCorrect={false} enterKeyHint="search" maxLength={MAX_NAME_LENGTH} numberOfLines={1} />
-      {text !== "" && <IconButton icon={XIcon} label={t("common.clearSearch")} color="textSecondary" onPress={() => setText("")} />}
+      <Input
+        role="searchbox"
+        aria-label={placeholder}
+        placeholder={placeholder}
+        value={text}
+        onChangeText={setText}
+        autoFocus={autoFocus}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxLength={MAX_NAME_LENGTH}
+        numberOfLines={1}
+      />
+      {text !== "" && (
+        <IconButton
+          icon={XIcon}
+          label={t("common.clearSearch")}
+          color="textSecondary"
+          onPress={() => setText("")}
+        />
+      )}
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  field: { flexDirection: "row", alignItems: "center", gap: spacing.sm, paddingLeft: spacing.lg, borderRadius: radii.md, backgroundColor: colors.surfaceMuted },
+  field: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingLeft: spacing.lg,
+    borderRadius: radii.md,
+    backgroundColor: colors.surfaceMuted,
+  },
 }));

@@ -1,3 +1,8 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Text } from "./Text";
+import { spacing } from "./tokens";
+
 interface SectionHeaderProps {
   title: string;
   /** Secondary text at the right edge. */
@@ -7,11 +12,22 @@ interface SectionHeaderProps {
   children?: ReactNode;
 }
 
-export function SectionHeader({ title, detail, variant = "headline", children }: SectionHeaderProps): ReactNode {
+export function SectionHeader({
+  title,
+  detail,
+  variant = "headline",
+  children,
+}: SectionHeaderProps): ReactNode {
   return (
     <View style={styles.header}>
-      <Text role="heading" variant={variant} style={styles.title}>{title}</Text>
-      {detail !== undefined && <Text variant="bodySmall" color="textSecondary" align="right">{detail}</Text>}
+      <Text role="heading" variant={variant} style={styles.title}>
+        {title}
+      </Text>
+      {detail !== undefined && (
+        <Text variant="bodySmall" color="textSecondary" align="right">
+          {detail}
+        </Text>
+      )}
       {children}
     </View>
   );
@@ -19,6 +35,12 @@ export function SectionHeader({ title, detail, variant = "headline", children }:
 
 const styles = StyleSheet.create({
   // With a parent's gap of 12, the margins give 16 above and 8 below.
-  header: { flexDirection: "row", alignItems: "center", gap: spacing.sm, marginTop: spacing.xs, marginBottom: -spacing.xs },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    marginTop: spacing.xs,
+    marginBottom: -spacing.xs,
+  },
   title: { flexGrow: 1 },
 });

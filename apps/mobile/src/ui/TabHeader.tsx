@@ -1,3 +1,9 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { ConnectionNotice } from "./ConnectionNotice";
+import { Text } from "./Text";
+import { spacing } from "./tokens";
+
 interface TabHeaderProps {
   title: string;
   /** Shown above the title. */
@@ -6,13 +12,23 @@ interface TabHeaderProps {
 }
 
 /** The header of a tab's root screen. It also reports a lost connection. */
-export function TabHeader({ title, subtitle, action }: TabHeaderProps): ReactNode {
+export function TabHeader({
+  title,
+  subtitle,
+  action,
+}: TabHeaderProps): ReactNode {
   return (
     <View style={styles.header}>
       <View style={styles.row}>
         <View style={styles.titles}>
-          {subtitle !== undefined && <Text variant="bodySmall" color="textSecondary" numberOfLines={1}>{subtitle}</Text>}
-          <Text role="heading" variant="title1">{title}</Text>
+          {subtitle !== undefined && (
+            <Text variant="bodySmall" color="textSecondary" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          )}
+          <Text role="heading" variant="title1">
+            {title}
+          </Text>
         </View>
         {action}
       </View>
@@ -22,7 +38,17 @@ export function TabHeader({ title, subtitle, action }: TabHeaderProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.xs },
-  row: { flexDirection: "row", alignItems: "center", gap: spacing.md, minHeight: 48 },
+  header: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    minHeight: 48,
+  },
   titles: { flexGrow: 1, flexShrink: 1 },
 });

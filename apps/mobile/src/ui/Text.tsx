@@ -1,4 +1,17 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import type { ReactNode } from "react";
+import {
+  Text as NativeText,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+} from "react-native";
+import { useColors } from "./theme";
+import {
+  fontFamilies,
+  MAX_FONT_SCALE,
+  typography,
+  type ColorName,
+  type TextVariant,
+} from "./tokens";
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -8,15 +21,44 @@ interface TextProps extends NativeTextProps {
   isTabular?: boolean;
 }
 
-export function Text({ variant = "body", color = "textPrimary", align, isTabular = false, style, ...props }: TextProps): ReactNode {
+export function Text({
+  variant = "body",
+  color = "textPrimary",
+  align,
+  isTabular = false,
+  style,
+  ...props
+}: TextProps): ReactNode {
   const colors = useColors();
-  return <NativeText maxFontSizeMultiplier={MAX_FONT_SCALE} style={[styles.text, typography[variant], { color: colors[color], textAlign: align }, isTabular && styles.tabular, style]} {...props} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        styles.text,
+        typography[variant],
+        { color: colors[color], textAlign: align },
+        isTabular && styles.tabular,
+        style,
+      ]}
+      {...props}
+    />
+  );
 }
 
 /** Emphasizes part of a Text and inherits its size. */
-export function Strong({ color = "textPrimary", children }: { color?: ColorName; children?: ReactNode }): ReactNode {
+export function Strong({
+  color = "textPrimary",
+  children,
+}: {
+  color?: ColorName;
+  children?: ReactNode;
+}): ReactNode {
   const colors = useColors();
-  return <NativeText style={[styles.strong, { color: colors[color] }]}>{children}</NativeText>;
+  return (
+    <NativeText style={[styles.strong, { color: colors[color] }]}>
+      {children}
+    </NativeText>
+  );
 }
 
 const styles = StyleSheet.create({

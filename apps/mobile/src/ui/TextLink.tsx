@@ -1,3 +1,10 @@
+import type { LucideIcon } from "lucide-react-native";
+import type { ReactNode } from "react";
+import { Pressable, StyleSheet } from "react-native";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+import { MIN_TOUCH_SIZE, spacing, typography, type ColorName } from "./tokens";
+
 interface TextLinkProps {
   label: string;
   onPress: () => void;
@@ -7,10 +14,21 @@ interface TextLinkProps {
 }
 
 /** An action that takes only the space of its text. Negative margins keep its touch target 48 points high. */
-export function TextLink({ label, onPress, color = "primary", icon }: TextLinkProps): ReactNode {
+export function TextLink({
+  label,
+  onPress,
+  color = "primary",
+  icon,
+}: TextLinkProps): ReactNode {
   return (
-    <Pressable role="button" onPress={() => onPress()} style={({ pressed }) => [styles.link, pressed && styles.pressed]}>
-      <Text variant="label" color={color}>{label}</Text>
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.link, pressed && styles.pressed]}
+    >
+      <Text variant="label" color={color}>
+        {label}
+      </Text>
       {icon && <Icon icon={icon} size={16} color={color} />}
     </Pressable>
   );
@@ -19,6 +37,15 @@ export function TextLink({ label, onPress, color = "primary", icon }: TextLinkPr
 const VERTICAL_PADDING = (MIN_TOUCH_SIZE - typography.label.lineHeight) / 2;
 
 const styles = StyleSheet.create({
-  link: { flexDirection: "row", flexShrink: 1, alignItems: "center", gap: spacing.xs, paddingVertical: VERTICAL_PADDING, marginVertical: -VERTICAL_PADDING, paddingHorizontal: spacing.sm, marginHorizontal: -spacing.sm },
+  link: {
+    flexDirection: "row",
+    flexShrink: 1,
+    alignItems: "center",
+    gap: spacing.xs,
+    paddingVertical: VERTICAL_PADDING,
+    marginVertical: -VERTICAL_PADDING,
+    paddingHorizontal: spacing.sm,
+    marginHorizontal: -spacing.sm,
+  },
   pressed: { opacity: 0.6 },
 });

@@ -1,3 +1,21 @@
+import CircleAlertIcon from "lucide-react-native/icons/circle-alert";
+import CircleCheckIcon from "lucide-react-native/icons/circle-check";
+import InfoIcon from "lucide-react-native/icons/info";
+import {
+  createContext,
+  useCallback,
+  useEffect,
+  useId,
+  useState,
+  type ReactNode,
+} from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Toaster } from "sonner-native";
+import { useRequiredContext } from "../useRequiredContext";
+import { Icon } from "./Icon";
+import { createThemedStyles } from "./theme";
+import { MAX_FONT_SCALE, radii, typography } from "./tokens";
+
 // Clears a StickyFooter or the tab bar.
 const BOTTOM_OFFSET = 92;
 
@@ -10,7 +28,11 @@ interface ToastLayers {
 const ToastLayersContext = createContext<ToastLayers | null>(null);
 
 /** Shows toasts above `children`, or in the topmost modal layer while one is open. */
-export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
+export function ToastProvider({
+  children,
+}: {
+  children: ReactNode;
+}): ReactNode {
   const [layerIds, setLayerIds] = useState<string[]>([]);
   const addLayer = useCallback((layerId: string) => {
     setLayerIds((ids) => [...ids, layerId]);
@@ -27,7 +49,10 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 
 export function ToastHost(): ReactNode {
   const layerId = useId();
-  const { topLayerId, addLayer } = useRequiredContext(ToastLayersContext, "ToastProvider");
+  const { topLayerId, addLayer } = useRequiredContext(
+    ToastLayersContext,
+    "ToastProvider",
+  );
   useEffect(() => addLayer(layerId), [addLayer, layerId]);
   return topLayerId === layerId && <ThemedToaster />;
 }
@@ -47,15 +72,37 @@ function ThemedToaster(): ReactNode {
         error: <Icon icon={CircleAlertIcon} color="onInverse" />,
         info: <Icon icon={InfoIcon} color="onInverse" />,
       }}
-      toastOptions={{ style: styles.toast, titleStyle: styles.title, descriptionStyle: styles.description, actionButtonStyle: styles.action, actionButtonTextStyle: styles.actionLabel }}
+      toastOptions={{
+        style: styles.toast,
+        textContainerStyle: styles.content,
+        titleStyle: styles.title,
+        buttonsStyle: styles.actions,
+        actionButtonStyle: styles.action,
+        actionButtonTextStyle: styles.actionLabel,
+      }}
     />
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  toast: { minHeight: 56, borderRadius: radii.lg, backgroundColor: colors.inverseSurface },
-  title: { ...typography.label, fontWeight: "normal", color: colors.onInverse },
-  description: { ...typography.bodySmall, color: colors.onInverse },
-  action: { minHeight: 44, justifyContent: "center", borderWidth: 0, borderRadius: radii.md, backgroundColor: colors.onInverse },
-  actionLabel: { ...typography.label, fontWeight: "normal", color: colors.inverseSurface },
+  toast: {
+    minHeight: 56, justifyContent: "center", paddingVertical: spacing.sm,
+    borderRadius: radii.lg,
+    backgroundColor: colors.inverseSurface,
+  },
+  title: { ...typography.label, flex: 1, fontWeight: "normal", color: colors.onInverse },
+  content: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  actions: { marginTop: 0 },
+  action: {
+    minHeight: 44,
+    justifyContent: "center",
+    borderWidth: 0,
+    borderRadius: radii.md,
+    backgroundColor: colors.onInverse,
+  },
+  actionLabel: {
+    ...typography.label,
+    fontWeight: "normal",
+    color: colors.inverseSurface,
+  },
 }));

@@ -1,3 +1,6 @@
+import type { ViewStyle } from "react-native";
+import { Easing } from "react-native-reanimated";
+
 const easing = Easing.bezier(0.2, 0, 0, 1);
 
 /** Configurations for Reanimated's `withTiming`, which skips the animation under Reduce Motion. */
@@ -8,4 +11,7 @@ export const timings = {
   sheetExit: { duration: 200, easing },
 };
 
-export const pressedStyle: ViewStyle = { transform: [{ scale: 0.98 }], opacity: 0.85 };
+export const pressedStyle: ViewStyle = {
+  transform: [{ scale: 0.98 }],
+  opacity: 0.85,
+};

@@ -1,3 +1,6 @@
+import { StyleSheet, useColorScheme } from "react-native";
+import { darkColors, lightColors, type Colors } from "./tokens";
+
 export function useIsDarkTheme(): boolean {
   return useColorScheme() === "dark";
 }
@@ -7,7 +10,9 @@ export function useColors(): Colors {
 }
 
 /** Builds one style sheet per theme and returns a hook that picks the current one. */
-export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(buildStyles: (colors: Colors) => Styles): () => Styles {
+export function createThemedStyles<
+  Styles extends StyleSheet.NamedStyles<Styles>,
+>(buildStyles: (colors: Colors) => Styles): () => Styles {
   const lightStyles = StyleSheet.create(buildStyles(lightColors));
   const darkStyles = StyleSheet.create(buildStyles(darkColors));
   return function useStyles() {

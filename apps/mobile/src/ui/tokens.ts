@@ -12,11 +12,26 @@ const brandColors = {
 
 export const lightColors = {
   ...brandColors,
-  background: "#F6F4EF", surface: "#FFFFFF", surfaceMuted: "#ECE9E1", surfaceRaised: "#FFFFFF", inverseSurface: "#22302C",
-  brandSurface: "#07423A", brandSurfaceRaised: "#14574D", border: "#E6E2D9", borderStrong: "#828A85",
-  textPrimary: "#13211E", textSecondary: "#56625E",
-  primary: "#0A6B5B", primarySubtle: "#DFF1EA", onPrimary: "#FFFFFF", onInverse: "#FFFFFF",
-  warning: "#874A00", warningSubtle: "#FDEED2", danger: "#B3281E", dangerSubtle: "#FCE9E5", location: "#1F6FDB",
+  background: "#F6F4EF",
+  surface: "#FFFFFF",
+  surfaceMuted: "#ECE9E1",
+  surfaceRaised: "#FFFFFF",
+  inverseSurface: "#22302C",
+  brandSurface: "#07423A",
+  brandSurfaceRaised: "#14574D",
+  border: "#E6E2D9",
+  borderStrong: "#828A85",
+  textPrimary: "#13211E",
+  textSecondary: "#56625E",
+  primary: "#0A6B5B",
+  primarySubtle: "#DFF1EA",
+  onPrimary: "#FFFFFF",
+  onInverse: "#FFFFFF",
+  warning: "#874A00",
+  warningSubtle: "#FDEED2",
+  danger: "#B3281E",
+  dangerSubtle: "#FCE9E5",
+  location: "#1F6FDB",
 };
 
 export type Colors = typeof lightColors;
@@ -24,11 +39,26 @@ export type ColorName = keyof Colors;
 
 export const darkColors: Colors = {
   ...brandColors,
-  background: "#0D1412", surface: "#18211F", surfaceMuted: "#25302D", surfaceRaised: "#36433F", inverseSurface: "#E3E9E6",
-  brandSurface: "#0C3932", brandSurfaceRaised: "#174D44", border: "#2A3532", borderStrong: "#74837E",
-  textPrimary: "#EFF3F0", textSecondary: "#A2B0AB",
-  primary: "#72DAB8", primarySubtle: "#153A32", onPrimary: "#06302A", onInverse: "#13211E",
-  warning: "#F6C36E", warningSubtle: "#3B2D13", danger: "#FF9D91", dangerSubtle: "#43201C", location: "#6FAEFF",
+  background: "#0D1412",
+  surface: "#18211F",
+  surfaceMuted: "#25302D",
+  surfaceRaised: "#36433F",
+  inverseSurface: "#E3E9E6",
+  brandSurface: "#0C3932",
+  brandSurfaceRaised: "#174D44",
+  border: "#2A3532",
+  borderStrong: "#74837E",
+  textPrimary: "#EFF3F0",
+  textSecondary: "#A2B0AB",
+  primary: "#72DAB8",
+  primarySubtle: "#153A32",
+  onPrimary: "#06302A",
+  onInverse: "#13211E",
+  warning: "#F6C36E",
+  warningSubtle: "#3B2D13",
+  danger: "#FF9D91",
+  dangerSubtle: "#43201C",
+  location: "#6FAEFF",
 };
 
 /** Pairs of a fill and the color of text and icons on it. */
@@ -53,24 +83,87 @@ export const avatarColors = [
 ] as const;
 
 // Android ignores fontWeight for a font loaded at runtime, so each weight is its own family.
-export const fontFamilies = { regular: "Inter_400Regular", medium: "Inter_500Medium", semibold: "Inter_600SemiBold", bold: "Inter_700Bold" };
+export const fontFamilies = {
+  regular: "Inter_400Regular",
+  medium: "Inter_500Medium",
+  semibold: "Inter_600SemiBold",
+  bold: "Inter_700Bold",
+};
 
 export const typography = {
-  display: { fontFamily: fontFamilies.semibold, fontSize: 60, lineHeight: 64, letterSpacing: -2.4 },
-  title1: { fontFamily: fontFamilies.bold, fontSize: 28, lineHeight: 36, letterSpacing: -0.8 },
-  title2: { fontFamily: fontFamilies.semibold, fontSize: 20, lineHeight: 28, letterSpacing: -0.4 },
-  headline: { fontFamily: fontFamilies.semibold, fontSize: 16, lineHeight: 24, letterSpacing: -0.2 },
-  body: { fontFamily: fontFamilies.regular, fontSize: 16, lineHeight: 24, letterSpacing: -0.2 },
-  label: { fontFamily: fontFamilies.semibold, fontSize: 14, lineHeight: 20, letterSpacing: -0.1 },
-  bodySmall: { fontFamily: fontFamilies.regular, fontSize: 14, lineHeight: 20, letterSpacing: -0.1 },
-  captionStrong: { fontFamily: fontFamilies.semibold, fontSize: 12, lineHeight: 16, letterSpacing: 0 },
-  caption: { fontFamily: fontFamilies.medium, fontSize: 12, lineHeight: 16, letterSpacing: 0 },
-  micro: { fontFamily: fontFamilies.medium, fontSize: 11, lineHeight: 14, letterSpacing: 0 },
+  display: {
+    fontFamily: fontFamilies.semibold,
+    fontSize: 60,
+    lineHeight: 64,
+    letterSpacing: -2.4,
+  },
+  title1: {
+    fontFamily: fontFamilies.bold,
+    fontSize: 28,
+    lineHeight: 36,
+    letterSpacing: -0.8,
+  },
+  title2: {
+    fontFamily: fontFamilies.semibold,
+    fontSize: 20,
+    lineHeight: 28,
+    letterSpacing: -0.4,
+  },
+  headline: {
+    fontFamily: fontFamilies.semibold,
+    fontSize: 16,
+    lineHeight: 24,
+    letterSpacing: -0.2,
+  },
+  body: {
+    fontFamily: fontFamilies.regular,
+    fontSize: 16,
+    lineHeight: 24,
+    letterSpacing: -0.2,
+  },
+  label: {
+    fontFamily: fontFamilies.semibold,
+    fontSize: 14,
+    lineHeight: 20,
+    letterSpacing: -0.1,
+  },
+  bodySmall: {
+    fontFamily: fontFamilies.regular,
+    fontSize: 14,
+    lineHeight: 20,
+    letterSpacing: -0.1,
+  },
+  captionStrong: {
+    fontFamily: fontFamilies.semibold,
+    fontSize: 12,
+    lineHeight: 16,
+    letterSpacing: 0,
+  },
+  caption: {
+    fontFamily: fontFamilies.medium,
+    fontSize: 12,
+    lineHeight: 16,
+    letterSpacing: 0,
+  },
+  micro: {
+    fontFamily: fontFamilies.medium,
+    fontSize: 11,
+    lineHeight: 14,
+    letterSpacing: 0,
+  },
 };
 
 export type TextVariant = keyof typeof typography;
 
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 };
+export const spacing = {
+  xs: 4,
+  sm: 8,
+  md: 12,
+  lg: 16,
+  xl: 20,
+  xxl: 24,
+  xxxl: 32,
+};
 export const radii = { sm: 8, md: 12, lg: 16, xl: 20, xxl: 28, full: 999 };
 
 export const MIN_TOUCH_SIZE = 48;

@@ -1,3 +1,6 @@
+import { useState } from "react";
+import { Keyboard } from "react-native";
+
 export interface Disclosure {
   isOpen: boolean;
   open: () => void;

@@ -1,3 +1,10 @@
+import { focusManager } from "@tanstack/react-query";
+import { toLocalDate } from "@tidyshift/domain/rules/calendar";
+import { MINUTE_SECONDS } from "@tidyshift/domain/rules/instants";
+import { useEffect, useState } from "react";
+import { useMembership } from "../auth/membership-context";
+import { usePorts } from "../ports/ports";
+
 /** Returns the current time and re-renders the caller every `intervalSeconds` and on return to the foreground. */
 export function useNow(intervalSeconds: number): Date {
   const { clock } = usePorts();
@@ -6,7 +13,9 @@ export function useNow(intervalSeconds: number): Date {
   useEffect(() => {
     function updateTime(): void {
       const time = clock.now();
-      setNow((previousTime) => (previousTime.getTime() === time.getTime() ? previousTime : time));
+      setNow((previousTime) =>
+        previousTime.getTime() === time.getTime() ? previousTime : time,
+      );
     }
     const timer = setInterval(updateTime, intervalSeconds * 1000);
     const unsubscribe = focusManager.subscribe(updateTime);

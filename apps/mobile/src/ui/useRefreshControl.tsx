@@ -1,4 +1,7 @@
-import type { RefreshControlProps } from "react-native";
+import { useQueryClient } from "@tanstack/react-query";
+import { useState, type ReactElement } from "react";
+import { RefreshControl, type RefreshControlProps } from "react-native";
+import { useColors } from "./theme";
 
 export type RefreshControlElement = ReactElement<RefreshControlProps>;
 
@@ -14,5 +17,13 @@ export function useRefreshControl(): RefreshControlElement {
     setIsRefreshing(false);
   }
 
-  return <RefreshControl refreshing={isRefreshing} onRefresh={() => void refreshQueries()} tintColor={colors.primary} colors={[colors.primary]} progressBackgroundColor={colors.surface} />;
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={() => void refreshQueries()}
+      tintColor={colors.primary}
+      colors={[colors.primary]}
+      progressBackgroundColor={colors.surface}
+    />
+  );
 }

@@ -1,3 +1,9 @@
+import type { Links } from "@tidyshift/mobile/src/ports/links";
+import {
+  createObservableValue,
+  type ObservableValue,
+} from "./observable-value";
+
 export interface FakeLinks extends Links {
   /** Setting it opens the app with that link. */
   incomingUrl: ObservableValue<string | null>;
@@ -17,12 +23,13 @@ export function createFakeLinks(): FakeLinks {
   return {
     incomingUrl,
     openedUrl,
-    subscribe: (onLink) => incomingUrl.subscribe((url) => {
-      if (url !== null) {
-        onLink(url);
-        incomingUrl.set(null);
-      }
-    }),
+    subscribe: (onLink) =>
+      incomingUrl.subscribe((url) => {
+        if (url !== null) {
+          onLink(url);
+          incomingUrl.set(null);
+        }
+      }),
     openUrl,
     openSettings: () => openUrl("app-settings:"),
   };

@@ -1,3 +1,15 @@
+import type { Position } from "@tidyshift/domain/schemas/fields";
+import type {
+  LocationAccess,
+  LocationFix,
+  LocationProvider,
+} from "@tidyshift/mobile/src/ports/location";
+import type { Ports } from "@tidyshift/mobile/src/ports/ports";
+import {
+  createObservableValue,
+  type ObservableValue,
+} from "./observable-value";
+
 export interface FakeLocation extends LocationProvider {
   access: ObservableValue<LocationAccess>;
   /** What the user chooses when the system's prompt appears. */
@@ -13,7 +25,9 @@ export function createFakeLocation(clock: Ports["clock"]): FakeLocation {
 
   function getCurrentFix(): LocationFix | null {
     const currentPosition = position.get();
-    return currentPosition && { position: currentPosition, measuredAt: clock.now() };
+    return (
+      currentPosition && { position: currentPosition, measuredAt: clock.now() }
+    );
   }
 
   return {
@@ -28,11 +42,12 @@ export function createFakeLocation(clock: Ports["clock"]): FakeLocation {
       return Promise.resolve(access.get());
     },
     getFix: () => Promise.resolve(getCurrentFix()),
-    watchFixes: (onFix) => position.subscribe(() => {
-      const fix = getCurrentFix();
-      if (fix) {
-        onFix(fix);
-      }
-    }),
+    watchFixes: (onFix) =>
+      position.subscribe(() => {
+        const fix = getCurrentFix();
+        if (fix) {
+          onFix(fix);
+        }
+      }),
   };
 }

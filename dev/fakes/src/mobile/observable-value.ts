@@ -6,7 +6,9 @@ export interface ObservableValue<Value> {
   subscribe: (listener: (value: Value) => void) => () => void;
 }
 
-export function createObservableValue<Value>(initialValue: Value): ObservableValue<Value> {
+export function createObservableValue<Value>(
+  initialValue: Value,
+): ObservableValue<Value> {
   const listeners = new Set<(value: Value) => void>();
   let currentValue = initialValue;
   return {

@@ -9,7 +9,12 @@ export function findTimezoneCountry(timezone: string): string | null {
 /** Lists the zones named after a city that this runtime knows. Aliases count, because Europe/Zagreb is one. */
 export function listTimezones(): string[] {
   return Object.keys(getAllTimezones({ deprecated: true }))
-    .filter((timezone) => /^(Africa|America|Asia|Atlantic|Australia|Europe|Indian|Pacific)\//.test(timezone) && IANAZone.create(timezone).isValid)
+    .filter(
+      (timezone) =>
+        /^(Africa|America|Asia|Atlantic|Australia|Europe|Indian|Pacific)\//.test(
+          timezone,
+        ) && IANAZone.create(timezone).isValid,
+    )
     .sort();
 }
 

@@ -1,3 +1,27 @@
+import type { ReactNode } from "react";
+import { Controller } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useAuth } from "../../auth/auth-context";
+import { FormTextField, getNextFieldProps } from "../../forms/FormFields";
+import { DiscardSheet } from "../../forms/FormScreen";
+import { Button } from "../../ui/Button";
+import { inputKinds } from "../../ui/Input";
+import { Logo } from "../../ui/Logo";
+import { NavBar } from "../../ui/NavBar";
+import { PageIntro } from "../../ui/PageIntro";
+import { Screen } from "../../ui/Screen";
+import { ScreenBody } from "../../ui/ScreenBody";
+import { SectionHeader } from "../../ui/SectionHeader";
+import { StickyFooter } from "../../ui/StickyFooter";
+import { Text } from "../../ui/Text";
+import { createThemedStyles } from "../../ui/theme";
+import { radii, spacing } from "../../ui/tokens";
+import { useDisclosure } from "../../ui/useDisclosure";
+import { useHideSplashScreen } from "../../ui/useHideSplashScreen";
+import { RegionFields } from "./RegionFields";
+import { useCreateCompanyForm } from "./useCreateCompanyForm";
+
 export function CreateCompanyScreen(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -11,31 +35,80 @@ export function CreateCompanyScreen(): ReactNode {
     <Screen>
       <NavBar onBack={isDirty ? discardSheet.open : signOut} />
       <ScreenBody contentStyle={styles.body}>
-        <PageIntro title={t("company.createTitle")}>{t("company.createHint")}</PageIntro>
-        <FormTextField control={form.control} name="name" label={t("company.name")} {...inputKinds.name} autoComplete="organization" {...getNextFieldProps(form, "ownerName")} />
-        <FormTextField control={form.control} name="ownerName" label={t("company.ownerName")} {...inputKinds.name} autoComplete="name" enterKeyHint="done" />
-        <SectionHeader variant="label" title={t("company.region")} detail={dirtyFields.region ? undefined : t("company.fromPhone")} />
-        <Controller control={form.control} name="region" render={({ field }) => <RegionFields value={field.value} onChange={field.onChange} />} />
-        <Text variant="bodySmall" color="textSecondary">{t("company.changeLater")}</Text>
+        <PageIntro title={t("company.createTitle")}>
+          {t("company.createHint")}
+        </PageIntro>
+        <FormTextField
+          control={form.control}
+          name="name"
+          label={t("company.name")}
+          {...inputKinds.name}
+          autoComplete="organization"
+          {...getNextFieldProps(form, "ownerName")}
+        />
+        <FormTextField
+          control={form.control}
+          name="ownerName"
+          label={t("company.ownerName")}
+          {...inputKinds.name}
+          autoComplete="name"
+          enterKeyHint="done"
+        />
+        <SectionHeader
+          variant="label"
+          title={t("company.region")}
+          detail={dirtyFields.region ? undefined : t("company.fromPhone")}
+        />
+        <Controller
+          control={form.control}
+          name="region"
+          render={({ field }) => (
+            <RegionFields value={field.value} onChange={field.onChange} />
+          )}
+        />
+        <Text variant="bodySmall" color="textSecondary">
+          {t("company.changeLater")}
+        </Text>
         <View style={styles.plan}>
           <Logo />
           <View style={styles.planText}>
             <Text variant="label">{t("company.planTitle")}</Text>
-            <Text variant="bodySmall" color="textSecondary">{t("company.planHint")}</Text>
+            <Text variant="bodySmall" color="textSecondary">
+              {t("company.planHint")}
+            </Text>
           </View>
         </View>
-        <Button label={t("auth.haveInviteCode")} variant="text" size="small" onPress={() => setInviteCode("")} />
+        <Button
+          label={t("auth.haveInviteCode")}
+          variant="text"
+          size="small"
+          onPress={() => setInviteCode("")}
+        />
       </ScreenBody>
       <StickyFooter variant="plain">
-        <Button label={t("company.create")} isLoading={isSubmitting} onPress={submitForm} />
+        <Button
+          label={t("company.create")}
+          isLoading={isSubmitting}
+          onPress={submitForm}
+        />
       </StickyFooter>
-      {discardSheet.isOpen && <DiscardSheet onDiscard={signOut} onClose={discardSheet.close} />}
+      {discardSheet.isOpen && (
+        <DiscardSheet onDiscard={signOut} onClose={discardSheet.close} />
+      )}
     </Screen>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   body: { paddingTop: 0, paddingBottom: 0 },
-  plan: { flexDirection: "row", alignItems: "center", gap: spacing.md, marginTop: "auto", padding: spacing.lg, borderRadius: radii.lg, backgroundColor: colors.primarySubtle },
+  plan: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    marginTop: "auto",
+    padding: spacing.lg,
+    borderRadius: radii.lg,
+    backgroundColor: colors.primarySubtle,
+  },
   planText: { flex: 1 },
 }));

@@ -1,11 +1,36 @@
+import { useQueryClient } from "@tanstack/react-query";
+import { createCompanySchema } from "@tidyshift/domain/schemas/companies";
+import {
+  countrySchema,
+  timezoneSchema,
+} from "@tidyshift/domain/schemas/fields";
+import { useState } from "react";
+import type { UseFormReturn } from "react-hook-form";
+import { z } from "zod";
+import { readResponse } from "../../api/api-client";
+import { ACCOUNT_QUERY_KEY } from "../../auth/account-query";
+import { useSession } from "../../auth/auth-context";
+import { useFormSubmit } from "../../forms/useFormSubmit";
+import { useZodForm } from "../../forms/useZodForm";
+import { useLanguage } from "../../i18n/language";
+import { usePorts } from "../../ports/ports";
+import { DEFAULT_CURRENCY } from "./currencies";
+
 const formSchema = z.object({
   name: createCompanySchema.shape.name,
   ownerName: createCompanySchema.shape.ownerName.unwrap(),
-  region: createCompanySchema.pick({ currency: true, timezone: true, defaultLanguage: true }),
+  region: createCompanySchema.pick({
+    currency: true,
+    timezone: true,
+    defaultLanguage: true,
+  }),
 });
 type FormValues = z.infer<typeof formSchema>;
 
-export function useCreateCompanyForm(): { form: UseFormReturn<FormValues>; submitForm: () => void } {
+export function useCreateCompanyForm(): {
+  form: UseFormReturn<FormValues>;
+  submitForm: () => void;
+} {
   const { generateId, getDeviceLocale } = usePorts();
   const { api } = useSession();
   const { language } = useLanguage();
@@ -16,13 +41,24 @@ export function useCreateCompanyForm(): { form: UseFormReturn<FormValues>; submi
   const form = useZodForm(formSchema, {
     name: "",
     ownerName: "",
-    region: { currency: currency ?? DEFAULT_CURRENCY, timezone: timezoneSchema.safeParse(timezone).data ?? "UTC", defaultLanguage: language },
+    region: {
+      currency: currency ?? DEFAULT_CURRENCY,
+      timezone: timezoneSchema.safeParse(timezone).data ?? "UTC",
+      defaultLanguage: language,
+    },
   });
   const submitForm = useFormSubmit(form, async ({ region, ...names }) => {
     // A phone's region can also be an area such as "419", Latin America.
     const deviceCountry = countrySchema.safeParse(country).data;
-    await readResponse(api.POST("/v1/companies", { body: { id, ...names, ...region, deviceCountry } }));
-    queryClient.setQueryData(ACCOUNT_QUERY_KEY, await readResponse(api.GET("/v1/me")));
+    await readResponse(
+      api.POST("/v1/companies", {
+        body: { id, ...names, ...region, deviceCountry },
+      }),
+    );
+    queryClient.setQueryData(
+      ACCOUNT_QUERY_KEY,
+      await readResponse(api.GET("/v1/me")),
+    );
   });
   return { form, submitForm };
 }

@@ -1,3 +1,11 @@
+import type { ReactNode } from "react";
+import { Screen } from "../../ui/Screen";
+import { TabHeader } from "../../ui/TabHeader";
+
 export function DamageReportDetailScreen(): ReactNode {
-  return <Screen><TabHeader title="DamageReportDetail" /></Screen>;
+  return (
+    <Screen>
+      <TabHeader title="DamageReportDetail" />
+    </Screen>
+  );
 }

@@ -1,3 +1,11 @@
+import type { ReactNode } from "react";
+import { Screen } from "../../ui/Screen";
+import { TabHeader } from "../../ui/TabHeader";
+
 export function ShiftOverviewScreen(): ReactNode {
-  return <Screen><TabHeader title="ShiftOverview" /></Screen>;
+  return (
+    <Screen>
+      <TabHeader title="ShiftOverview" />
+    </Screen>
+  );
 }

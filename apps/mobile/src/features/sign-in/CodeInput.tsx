@@ -1,3 +1,12 @@
+import { SIGN_IN_CODE_LENGTH } from "@tidyshift/domain/limits";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { TextInput, View } from "react-native";
+import { getFieldOutline } from "../../ui/field-outline";
+import { Text } from "../../ui/Text";
+import { createThemedStyles, useColors } from "../../ui/theme";
+import { spacing } from "../../ui/tokens";
+
 interface CodeInputProps {
   value: string;
   onChange: (code: string) => void;
@@ -5,7 +14,11 @@ interface CodeInputProps {
 }
 
 /** One invisible input lies over the boxes, so pasting and the phone's code autofill work. */
-export function CodeInput({ value, onChange, hasError }: CodeInputProps): ReactNode {
+export function CodeInput({
+  value,
+  onChange,
+  hasError,
+}: CodeInputProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const styles = useStyles();
@@ -16,15 +29,30 @@ export function CodeInput({ value, onChange, hasError }: CodeInputProps): ReactN
       {Array.from({ length: SIGN_IN_CODE_LENGTH }, (_, index) => {
         const isCurrent = isFocused && index === value.length;
         return (
-          <View key={index} aria-hidden style={[getFieldOutline(colors, { isFocused: isCurrent, hasError }), styles.box]}>
-            {isCurrent ? <View style={styles.caret} /> : <Text variant="title1" maxFontSizeMultiplier={1.3}>{value[index]}</Text>}
+          <View
+            key={index}
+            aria-hidden
+            style={[
+              getFieldOutline(colors, { isFocused: isCurrent, hasError }),
+              styles.box,
+            ]}
+          >
+            {isCurrent ? (
+              <View style={styles.caret} />
+            ) : (
+              <Text variant="title1" maxFontSizeMultiplier={1.3}>
+                {value[index]}
+              </Text>
+            )}
           </View>
         );
       })}
       <TextInput
         aria-label={t("auth.codeLabel")}
         value={value}
-        onChangeText={(text) => onChange(text.replace(/\D/g, "").slice(0, SIGN_IN_CODE_LENGTH))}
+        onChangeText={(text) =>
+          onChange(text.replace(/\D/g, "").slice(0, SIGN_IN_CODE_LENGTH))
+        }
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         autoFocus
@@ -39,8 +67,19 @@ export function CodeInput({ value, onChange, hasError }: CodeInputProps): ReactN
 
 const useStyles = createThemedStyles((colors) => ({
   boxes: { flexDirection: "row", gap: spacing.sm },
-  box: { flex: 1, height: 64, alignItems: "center", justifyContent: "center", paddingHorizontal: 0 },
+  box: {
+    flex: 1,
+    height: 64,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: 0,
+  },
   caret: { width: 2, height: 28, backgroundColor: colors.primary },
   // iOS sends no touches to a view with an opacity below 0.01.
-  input: { position: "absolute", inset: 0, opacity: 0.02, color: colors.transparent },
+  input: {
+    position: "absolute",
+    inset: 0,
+    opacity: 0.02,
+    color: colors.transparent,
+  },
 }));

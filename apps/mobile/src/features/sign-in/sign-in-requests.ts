@@ -1,3 +1,10 @@
+import type { CreateSessionInput } from "@tidyshift/domain/schemas/auth";
+import { useMemo } from "react";
+import { createApiClient, readResponse } from "../../api/api-client";
+import { useAuth } from "../../auth/auth-context";
+import { useLanguage } from "../../i18n/language";
+import { usePorts } from "../../ports/ports";
+
 interface SignInRequests {
   requestCode: (email: string) => Promise<void>;
   signInWithCode: (input: CreateSessionInput) => Promise<void>;
@@ -11,9 +18,13 @@ export function useSignInRequests(): SignInRequests {
   const api = useMemo(() => createApiClient(http), [http]);
   return {
     async requestCode(email) {
-      await readResponse(api.POST("/v1/auth/codes", { body: { email, language } }));
+      await readResponse(
+        api.POST("/v1/auth/codes", { body: { email, language } }),
+      );
     },
-    signInWithCode: async (body) => signIn(await readResponse(api.POST("/v1/auth/sessions", { body }))),
-    signInWithInvite: async (body) => signIn(await readResponse(api.POST("/v1/auth/invites/accept", { body }))),
+    signInWithCode: async (body) =>
+      signIn(await readResponse(api.POST("/v1/auth/sessions", { body }))),
+    signInWithInvite: async (body) =>
+      signIn(await readResponse(api.POST("/v1/auth/invites/accept", { body }))),
   };
 }

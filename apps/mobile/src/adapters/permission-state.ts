@@ -1,0 +1,11 @@
+import { PermissionStatus, type PermissionResponse } from "expo";
+
+export function toPermissionState({ granted, status, canAskAgain }: PermissionResponse): PermissionState {
+  if (granted) {
+    return "granted";
+  }
+  if (status === PermissionStatus.UNDETERMINED) {
+    return "undetermined";
+  }
+  return canAskAgain ? "denied" : "blocked";
+}

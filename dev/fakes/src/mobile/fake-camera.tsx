@@ -1,0 +1,28 @@
+import { useImperativeHandle } from "react";
+import viewfinderScene from "../../assets/damage-glass.jpg";
+
+export interface FakeCamera extends Camera {
+  access: ObservableValue<PermissionState>;
+}
+
+export function createFakeCamera(loadSamplePhoto: LoadSamplePhoto): FakeCamera {
+  const access = createObservableValue<PermissionState>("granted");
+
+  function Viewfinder({ ref, onReady }: ViewfinderProps): ReactNode {
+    useImperativeHandle(ref, () => ({ takePhoto: () => loadSamplePhoto("camera") }));
+    useEffect(onReady, [onReady]);
+    return <Image source={viewfinderScene} accessible={false} style={StyleSheet.absoluteFill} />;
+  }
+
+  return {
+    access,
+    Viewfinder,
+    getAccess: () => Promise.resolve(access.get()),
+    requestAccess() {
+      if (access.get() === "undetermined") {
+        access.set("granted");
+      }
+      return Promise.resolve(access.get());
+    },
+  };
+}

@@ -1,0 +1,15 @@
+export interface FakeDocuments extends Documents {
+  /** The last file that the app passed to the share sheet. */
+  sharedFile: ObservableValue<DocumentFile | null>;
+}
+
+export function createFakeDocuments(): FakeDocuments {
+  const sharedFile = createObservableValue<DocumentFile | null>(null);
+  return {
+    sharedFile,
+    share(file) {
+      sharedFile.set(file);
+      return Promise.resolve();
+    },
+  };
+}

@@ -1,0 +1,9 @@
+export interface FakePhotoLibrary extends PhotoLibrary {
+  access: ObservableValue<"granted" | "denied">;
+}
+
+/** The user always picks one photo. */
+export function createFakePhotoLibrary(loadSamplePhoto: LoadSamplePhoto): FakePhotoLibrary {
+  const access = createObservableValue<"granted" | "denied">("granted");
+  return { access, pickPhotos: async () => (access.get() === "granted" ? [await loadSamplePhoto("library")] : "denied") };
+}
