@@ -43,7 +43,7 @@ export default defineConfig({
     })),
   ],
   webServer: {
-    command: `npx expo start --web --localhost --port ${previewPort}`,
+    command: `npm start -- --port ${previewPort}`,
     cwd: "dev/preview",
     port: previewPort,
     timeout: 120_000,

@@ -14,6 +14,9 @@ import {
   removeTokens,
   saveTokens,
 } from "@tidyshift/mobile/src/auth/token-storage";
+import { BrowserLineGraph } from "./BrowserLineGraph";
+import { downloadFile } from "./download-file";
+import { createDrawingLoader } from "./drawn-photos";
 import { getApiUrl } from "./preview-settings";
 
 /** What the dev panel and the browser tests can do to the phone, as `window.phone` of its frame. */
@@ -53,7 +56,7 @@ function createBrowserDevice(): FakeDevice {
   device.location.position.set(
     offsetPosition(DEMO_ADDRESSES.lumen, { northMeters: -36, eastMeters: -48 }),
   );
-  return device;
+  return { ...device, LineGraph: BrowserLineGraph };
 }
 
 export function createPhoneControls(): PhoneControls {

@@ -28,7 +28,7 @@ const { result } = concurrently(
     {
       name: "preview",
       cwd: "dev/preview",
-      command: `expo start --web --localhost --port ${previewPort}`,
+      command: `npm start --silent -- --port ${previewPort}`,
       env: expoEnvironment,
     },
     {

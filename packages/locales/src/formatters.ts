@@ -1,5 +1,6 @@
 // Hermes has only Intl.DateTimeFormat and Intl.NumberFormat, and their formatToParts is unreliable on iOS.
 import type { Language } from "@tidyshift/domain/languages";
+import type { DateRange } from "@tidyshift/domain/rules/calendar";
 import { MINUTE_SECONDS, type Instant } from "@tidyshift/domain/rules/instants";
 
 const DEFAULT_LOCALES: Record<Language, string> = {
@@ -25,6 +26,8 @@ const LIST_CONJUNCTIONS: Record<Language, string> = {
 };
 
 const DATE_STYLES = {
+  /** 13 */
+  day: { day: "numeric" },
   /** Wed */
   weekday: { weekday: "short" },
   /** Wed 13 */
@@ -62,6 +65,8 @@ export interface Formatters {
   formatDate: (instant: Instant, style: DateStyle) => string;
   /** `localDate` is "YYYY-MM-DD". */
   formatLocalDate: (localDate: string, style: DateStyle) => string;
+  /** "11–17 Jan", or with both months or both years where they differ. */
+  formatDateRange: (range: DateRange) => string;
   formatTime: (instant: Instant) => string;
   /** `localTime` is "HH:mm". */
   formatLocalTime: (localTime: string) => string;
@@ -133,6 +138,20 @@ export function createFormatters(options: FormatterOptions): Formatters {
     );
   }
 
+  function formatLocalDate(localDate: string, style: DateStyle): string {
+    return getDateFormat({ ...DATE_STYLES[style], timeZone: "UTC" }).format(new Date(`${localDate}T00:00:00Z`));
+  }
+
+  function formatDateRange({ from, to }: DateRange): string {
+    const style = from.slice(0, 4) === to.slice(0, 4) ? "dayMonth" : "dayMonthYear";
+    const endText = formatLocalDate(to, style);
+    if (from === to) {
+      return endText;
+    }
+    const isDayBeforeSharedMonth = from.slice(0, 7) === to.slice(0, 7) && /^\d+\.? /.test(endText);
+    return isDayBeforeSharedMonth ? `${formatLocalDate(from, "day")}–${endText}` : `${formatLocalDate(from, style)} – ${endText}`;
+  }
+
   function formatNumber(value: number, fractionDigits = 0): string {
     return getNumberFormat({
       minimumFractionDigits: fractionDigits,
@@ -167,10 +186,8 @@ export function createFormatters(options: FormatterOptions): Formatters {
       getDateFormat({ ...DATE_STYLES[style], timeZone: timezone }).format(
         new Date(instant),
       ),
-    formatLocalDate: (localDate, style) =>
-      getDateFormat({ ...DATE_STYLES[style], timeZone: "UTC" }).format(
-        new Date(`${localDate}T00:00:00Z`),
-      ),
+    formatLocalDate,
+    formatDateRange,
     formatTime,
     formatLocalTime: (localTime) =>
       getDateFormat({ ...timeStyle, timeZone: "UTC" }).format(

@@ -1,12 +1,36 @@
-import { CameraView, Camera as ExpoCamera, type CameraCapturedPicture } from "expo-camera";
+import {
+  CameraView,
+  Camera as ExpoCamera,
+  type CameraCapturedPicture,
+} from "expo-camera";
 import { File } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
-import { useImperativeHandle } from "react";
+import { useImperativeHandle, useRef, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import type { Bytes, Camera, ViewfinderProps } from "../ports/photos";
+import { toPermissionState } from "./permission-state";
+import { MAX_PHOTO_EDGE_PIXELS, PHOTO_QUALITY } from "./photo-settings";
 
-async function readResizedPicture({ uri, width, height }: CameraCapturedPicture): Promise<Bytes> {
-  const size = width >= height ? { width: Math.min(width, MAX_PHOTO_EDGE_PIXELS) } : { height: Math.min(height, MAX_PHOTO_EDGE_PIXELS) };
-  const image = await ImageManipulator.manipulate(uri).resize(size).renderAsync();
-  const resizedFile = new File((await image.saveAsync({ format: SaveFormat.JPEG, compress: PHOTO_QUALITY })).uri);
+async function readResizedPicture({
+  uri,
+  width,
+  height,
+}: CameraCapturedPicture): Promise<Bytes> {
+  const size =
+    width >= height
+      ? { width: Math.min(width, MAX_PHOTO_EDGE_PIXELS) }
+      : { height: Math.min(height, MAX_PHOTO_EDGE_PIXELS) };
+  const image = await ImageManipulator.manipulate(uri)
+    .resize(size)
+    .renderAsync();
+  const resizedFile = new File(
+    (
+      await image.saveAsync({
+        format: SaveFormat.JPEG,
+        compress: PHOTO_QUALITY,
+      })
+    ).uri,
+  );
   const bytes = await resizedFile.bytes();
   image.release();
   resizedFile.delete();
@@ -14,21 +38,39 @@ async function readResizedPicture({ uri, width, height }: CameraCapturedPicture)
   return bytes;
 }
 
-function NativeViewfinder({ ref, isTorchOn, onReady, onError }: ViewfinderProps): ReactNode {
+function NativeViewfinder({
+  ref,
+  isTorchOn,
+  onReady,
+  onError,
+}: ViewfinderProps): ReactNode {
   const cameraRef = useRef<CameraView>(null);
   useImperativeHandle(ref, () => ({
     async takePhoto() {
       if (cameraRef.current === null) {
         throw new Error("takePhoto requires a mounted CameraView");
       }
-      return readResizedPicture(await cameraRef.current.takePictureAsync({ quality: 0.9 }));
+      return readResizedPicture(
+        await cameraRef.current.takePictureAsync({ quality: 0.9 }),
+      );
     },
   }));
-  return <CameraView ref={cameraRef} style={StyleSheet.absoluteFill} enableTorch={isTorchOn} responsiveOrientationWhenOrientationLocked onCameraReady={onReady} onMountError={onError} />;
+  return (
+    <CameraView
+      ref={cameraRef}
+      style={StyleSheet.absoluteFill}
+      enableTorch={isTorchOn}
+      responsiveOrientationWhenOrientationLocked
+      onCameraReady={onReady}
+      onMountError={onError}
+    />
+  );
 }
 
 export const nativeCamera: Camera = {
-  getAccess: async () => toPermissionState(await ExpoCamera.getCameraPermissionsAsync()),
-  requestAccess: async () => toPermissionState(await ExpoCamera.requestCameraPermissionsAsync()),
+  getAccess: async () =>
+    toPermissionState(await ExpoCamera.getCameraPermissionsAsync()),
+  requestAccess: async () =>
+    toPermissionState(await ExpoCamera.requestCameraPermissionsAsync()),
   Viewfinder: NativeViewfinder,
 };

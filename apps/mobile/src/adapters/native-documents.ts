@@ -1,5 +1,6 @@
 import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import type { Documents } from "../ports/documents";
 
 export const nativeDocuments: Documents = {
   async share({ name, mimeType, bytes }) {

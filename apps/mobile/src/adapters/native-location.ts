@@ -4,6 +4,7 @@ import type {
   LocationFix,
   LocationProvider,
 } from "../ports/location";
+import { toPermissionState } from "./permission-state";
 
 const WATCH_INTERVAL_MILLISECONDS = 5000;
 
@@ -30,8 +31,12 @@ async function toLocationAccess(
   if (!(await Location.hasServicesEnabledAsync())) {
     return "services_off";
   }
-  const isApproximate = permission.ios?.accuracy === "reduced" || permission.android?.accuracy === "coarse";
-  return permission.granted && isApproximate ? "approximate" : toPermissionState(permission);
+  const isApproximate =
+    permission.ios?.accuracy === "reduced" ||
+    permission.android?.accuracy === "coarse";
+  return permission.granted && isApproximate
+    ? "approximate"
+    : toPermissionState(permission);
 }
 
 export const nativeLocation: LocationProvider = {

@@ -1,7 +1,11 @@
 import { Directory, File, Paths } from "expo-file-system";
+import type { PhotoDirectory } from "../ports/photos";
 
 /** The system may empty the cache at any time. It never empties the document directory. */
-export function createNativePhotoDirectory(parent: "cache" | "document", directoryName: string): PhotoDirectory {
+export function createNativePhotoDirectory(
+  parent: "cache" | "document",
+  directoryName: string,
+): PhotoDirectory {
   const directory = new Directory(Paths[parent], directoryName);
 
   function getFile(name: string): File {

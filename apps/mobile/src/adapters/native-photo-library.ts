@@ -1,5 +1,7 @@
 import { File } from "expo-file-system";
 import ImageCropPicker from "react-native-image-crop-picker";
+import type { Bytes, PhotoLibrary } from "../ports/photos";
+import { MAX_PHOTO_EDGE_PIXELS, PHOTO_QUALITY } from "./photo-settings";
 
 /** The picker's paths have a file:// scheme on Android only. */
 function readPickedFile(path: string): Promise<Bytes> {
@@ -20,7 +22,9 @@ export const nativePhotoLibrary: PhotoLibrary = {
         compressImageQuality: PHOTO_QUALITY,
       });
       // Not every Android picker enforces maxFiles.
-      return await Promise.all(images.slice(0, maxCount).map(({ path }) => readPickedFile(path)));
+      return await Promise.all(
+        images.slice(0, maxCount).map(({ path }) => readPickedFile(path)),
+      );
     } catch (error) {
       const { code } = error as { code?: string };
       if (code === "E_PICKER_CANCELLED") {

@@ -1,12 +1,17 @@
 import { randomUUID } from "expo-crypto";
 import type { Ports } from "../ports/ports";
+import { nativeCamera } from "./native-camera";
 import { nativeConnectivity } from "./native-connectivity";
 import { getNativeDeviceLocale } from "./native-device-locale";
+import { nativeDocuments } from "./native-documents";
 import { nativeHaptics } from "./native-haptics";
 import { nativeLinks } from "./native-links";
 import { nativeLocation } from "./native-location";
+import { createNativePhotoDirectory } from "./native-photo-directory";
+import { nativePhotoLibrary } from "./native-photo-library";
 import { nativeSecureStorage, nativeStorage } from "./native-storage";
 import { NativeDateTimePicker } from "./NativeDateTimePicker";
+import { NativeLineGraph } from "./NativeLineGraph";
 import { NativeSiteMap } from "./NativeSiteMap";
 
 export function createNativePorts(apiUrl: string): Ports {
@@ -29,6 +34,7 @@ export function createNativePorts(apiUrl: string): Ports {
     queuedPhotos: createNativePhotoDirectory("document", "queued-photos"),
     cachedPhotos: createNativePhotoDirectory("cache", "photos"),
     documents: nativeDocuments,
+    LineGraph: NativeLineGraph,
     SiteMap: NativeSiteMap,
     DateTimePicker: NativeDateTimePicker,
   };

@@ -1,6 +1,11 @@
 import { PermissionStatus, type PermissionResponse } from "expo";
+import type { PermissionState } from "../ports/photos";
 
-export function toPermissionState({ granted, status, canAskAgain }: PermissionResponse): PermissionState {
+export function toPermissionState({
+  granted,
+  status,
+  canAskAgain,
+}: PermissionResponse): PermissionState {
   if (granted) {
     return "granted";
   }

@@ -15,7 +15,10 @@ export interface ApiResult<Data> {
   response: Response;
 }
 
-export function createApiClient({ apiUrl, fetch }: Http, timeoutMilliseconds = REQUEST_TIMEOUT_MILLISECONDS): ApiClient {
+export function createApiClient(
+  { apiUrl, fetch }: Http,
+  timeoutMilliseconds = REQUEST_TIMEOUT_MILLISECONDS,
+): ApiClient {
   // React Native's Request has no body stream for Expo's fetch to read, so the body is passed as text.
   async function sendRequest(request: Request): Promise<Response> {
     const body = await request.text();

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
 import { toast } from "sonner-native";
 import { useAuth } from "../auth/auth-context";
 import { usePorts } from "../ports/ports";

@@ -1,11 +1,24 @@
+import { useMutation } from "@tanstack/react-query";
+import { useSession } from "../auth/auth-context";
+import { useMembership } from "../auth/membership-context";
+import { usePorts } from "../ports/ports";
+import { readResponse, type ApiResult } from "./api-client";
+import type { CompanyApi } from "./company-queries";
+import { useErrorToast } from "./useErrorToast";
+
 function readFileName(response: Response): string {
-  const encodedName = /filename\*=UTF-8''([^;]+)/.exec(response.headers.get("content-disposition") ?? "")?.[1];
+  const encodedName = /filename\*=UTF-8''([^;]+)/.exec(
+    response.headers.get("content-disposition") ?? "",
+  )?.[1];
   return decodeURIComponent(encodedName ?? "Tidyshift");
 }
 
 /** Downloads a file and opens the share sheet. `request` must pass `parseAs: "arrayBuffer"`. */
 export function useShareDocument<Variables = void>(
-  request: (companyApi: CompanyApi, variables: Variables) => Promise<ApiResult<ArrayBuffer>>,
+  request: (
+    companyApi: CompanyApi,
+    variables: Variables,
+  ) => Promise<ApiResult<ArrayBuffer>>,
 ): { share: (variables: Variables) => void; isPending: boolean } {
   const { documents } = usePorts();
   const { transferApi } = useSession();
@@ -17,13 +30,17 @@ export function useShareDocument<Variables = void>(
       const download = request({ api: transferApi, companyId }, variables);
       const bytes = new Uint8Array(await readResponse(download));
       const { response } = await download;
-      const mimeType = response.headers.get("content-type")?.split(";")[0] ?? "application/octet-stream";
+      const mimeType =
+        response.headers.get("content-type")?.split(";")[0] ??
+        "application/octet-stream";
       await documents.share({ name: readFileName(response), mimeType, bytes });
     },
   });
 
   function shareDocument(variables: Variables): void {
-    mutate(variables, { onError: (error) => showErrorToast(error, () => shareDocument(variables)) });
+    mutate(variables, {
+      onError: (error) => showErrorToast(error, () => shareDocument(variables)),
+    });
   }
   return { share: shareDocument, isPending };
 }

@@ -3,6 +3,7 @@ import { z } from "zod";
 import {
   createApiClient,
   readResponse,
+  TRANSFER_TIMEOUT_MILLISECONDS,
   type ApiClient,
 } from "../api/api-client";
 import { hasErrorCode, NetworkError } from "../api/api-error";

@@ -22,7 +22,7 @@ export function RootNavigator(): ReactNode {
         <SignInNavigator />
       )}
       {inviteCode !== null && (
-        <ModalLayer animationType="slide" onRequestClose={closeInvite}>
+        <ModalLayer onRequestClose={closeInvite}>
           <AcceptInviteScreen
             key={inviteCode}
             linkedCode={inviteCode}

@@ -16,7 +16,7 @@ import type { StackRoutes, TabRoutes } from "./routes";
 export const Stack = createNativeStackNavigator<StackRoutes>();
 export const Tabs = createBottomTabNavigator<TabRoutes>();
 
-// A form slides up like a modal but stays in the stack: iOS cannot present a sheet while it dismisses a native modal.
+// A form slides up like a modal but stays in the stack, so that it can push other screens.
 export const FORM_SCREEN_OPTIONS: NativeStackNavigationOptions = {
   animation: "slide_from_bottom",
   animationDuration: 280,

@@ -1,3 +1,5 @@
+import type { Bytes } from "./photos";
+
 export interface DocumentFile {
   name: string;
   mimeType: string;

@@ -1,3 +1,5 @@
+import type { ComponentType, Ref } from "react";
+
 export type Bytes = Uint8Array<ArrayBuffer>;
 
 /** A directory of JPEG files. Store a file's name, never its URI: that changes when iOS updates the app. */

@@ -2,10 +2,13 @@ import { createContext, type ComponentType } from "react";
 import { useRequiredContext } from "../useRequiredContext";
 import type { DateTimePickerProps } from "./date-time-picker";
 import type { DeviceLocale } from "./device-locale";
+import type { Documents } from "./documents";
 import type { Haptics } from "./haptics";
 import type { Connectivity, Http } from "./http";
+import type { LineGraphProps } from "./line-graph";
 import type { Links } from "./links";
 import type { LocationProvider } from "./location";
+import type { Camera, PhotoDirectory, PhotoLibrary } from "./photos";
 import type { SiteMapProps } from "./site-map";
 import type { KeyValueStorage, SecureStorage } from "./storage";
 
@@ -28,6 +31,7 @@ export interface Ports {
   /** Copies of photos, which can be deleted at any time. */
   cachedPhotos: PhotoDirectory;
   documents: Documents;
+  LineGraph: ComponentType<LineGraphProps>;
   SiteMap: ComponentType<SiteMapProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

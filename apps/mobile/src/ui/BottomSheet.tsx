@@ -19,9 +19,11 @@ import { radii, spacing } from "./tokens";
 
 const DISMISS_DRAG_DISTANCE = 80;
 
-interface BottomSheetProps {
+export interface BottomSheetProps {
   title: string;
   onClose: () => void;
+  /** If given, it is called instead of closing when the user dismisses the sheet. */
+  onDismissAttempt?: () => void;
   /** "content" fits and scrolls the children. "full" fills the screen, for a child that is a list. */
   size?: "content" | "full";
   /** Stays below the scrolling content and above the keyboard. */
@@ -33,6 +35,7 @@ interface BottomSheetProps {
 export function BottomSheet({
   title,
   onClose,
+  onDismissAttempt,
   size = "content",
   footer,
   children,
@@ -52,6 +55,11 @@ export function BottomSheet({
   useEffect(() => offset.set(withTiming(0, timings.sheetEnter)), [offset]);
 
   function dismissSheet(): void {
+    if (onDismissAttempt) {
+      offset.set(withTiming(0, timings.sheetEnter));
+      onDismissAttempt();
+      return;
+    }
     offset.set(withTiming(windowHeight, timings.sheetExit));
     setTimeout(onClose, timings.sheetExit.duration);
   }

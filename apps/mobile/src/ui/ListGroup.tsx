@@ -25,18 +25,23 @@ export function Separator({
   );
 }
 
+interface ListGroupProps {
+  inset?: SeparatorInset;
+  /** For a group inside a sheet, which has the same color. */
+  isOutlined?: boolean;
+  children: ReactNode;
+}
+
 /** A rounded surface with a separator between its children. */
 export function ListGroup({
   inset,
+  isOutlined = false,
   children,
-}: {
-  inset?: SeparatorInset;
-  children: ReactNode;
-}): ReactNode {
+}: ListGroupProps): ReactNode {
   const styles = useStyles();
   const rows = Children.toArray(children).filter(isValidElement);
   return (
-    <View style={styles.group}>
+    <View style={[styles.group, isOutlined && styles.outlined]}>
       {rows.map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <Separator inset={inset} />}
@@ -82,6 +87,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
     overflow: "hidden",
   },
+  outlined: { borderWidth: 1, borderColor: colors.border },
   squareTop: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
   squareBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   separator: { height: 1, backgroundColor: colors.border },

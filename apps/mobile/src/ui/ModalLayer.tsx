@@ -1,36 +1,48 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
-import { Modal, StyleSheet } from "react-native";
+import { Modal, Platform, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { FullWindowOverlay } from "react-native-screens";
 import { ToastHost } from "./ToastHost";
 
 interface ModalLayerProps {
-  /** Called for Android's back button. */
+  /** Called for Android's back button and VoiceOver's escape gesture. */
   onRequestClose: () => void;
-  animationType?: "none" | "slide" | "fade";
   children: ReactNode;
 }
 
-/** A layer above the whole app. On Android it is a separate window, so it needs its own gesture root and toasts. */
+/**
+ * A layer above the whole app. It lies outside the app's native view tree, so it has its own gesture root and toasts.
+ * On iOS it also covers system dialogs: close it before opening the share sheet or a picker.
+ */
 export function ModalLayer({
   onRequestClose,
-  animationType = "none",
   children,
 }: ModalLayerProps): ReactNode {
+  const content = (
+    <GestureHandlerRootView
+      style={styles.root}
+      onAccessibilityEscape={onRequestClose}
+    >
+      <BottomTabBarHeightContext value={undefined}>
+        {children}
+      </BottomTabBarHeightContext>
+      <ToastHost />
+    </GestureHandlerRootView>
+  );
+
+  // An iOS Modal is a view controller: if it closes together with one on top of it, only the top one is dismissed.
+  if (Platform.OS === "ios") {
+    return <FullWindowOverlay>{content}</FullWindowOverlay>;
+  }
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType={animationType}
       onRequestClose={onRequestClose}
     >
-      <GestureHandlerRootView style={styles.root}>
-        <BottomTabBarHeightContext value={undefined}>
-          {children}
-        </BottomTabBarHeightContext>
-        <ToastHost />
-      </GestureHandlerRootView>
+      {content}
     </Modal>
   );
 }

@@ -14,7 +14,7 @@ import { Toaster } from "sonner-native";
 import { useRequiredContext } from "../useRequiredContext";
 import { Icon } from "./Icon";
 import { createThemedStyles } from "./theme";
-import { MAX_FONT_SCALE, radii, typography } from "./tokens";
+import { MAX_FONT_SCALE, radii, spacing, typography } from "./tokens";
 
 // Clears a StickyFooter or the tab bar.
 const BOTTOM_OFFSET = 92;
@@ -86,11 +86,18 @@ function ThemedToaster(): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   toast: {
-    minHeight: 56, justifyContent: "center", paddingVertical: spacing.sm,
+    minHeight: 56,
+    justifyContent: "center",
+    paddingVertical: spacing.sm,
     borderRadius: radii.lg,
     backgroundColor: colors.inverseSurface,
   },
-  title: { ...typography.label, flex: 1, fontWeight: "normal", color: colors.onInverse },
+  title: {
+    ...typography.label,
+    flex: 1,
+    fontWeight: "normal",
+    color: colors.onInverse,
+  },
   content: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   actions: { marginTop: 0 },
   action: {

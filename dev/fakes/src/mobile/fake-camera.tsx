@@ -1,5 +1,17 @@
-import { useImperativeHandle } from "react";
+import type {
+  Camera,
+  PermissionState,
+  ViewfinderProps,
+} from "@tidyshift/mobile/src/ports/photos";
+import { Image } from "expo-image";
+import { useEffect, useImperativeHandle, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import viewfinderScene from "../../assets/damage-glass.jpg";
+import {
+  createObservableValue,
+  type ObservableValue,
+} from "./observable-value";
+import type { LoadSamplePhoto } from "./sample-photos";
 
 export interface FakeCamera extends Camera {
   access: ObservableValue<PermissionState>;
@@ -9,9 +21,17 @@ export function createFakeCamera(loadSamplePhoto: LoadSamplePhoto): FakeCamera {
   const access = createObservableValue<PermissionState>("granted");
 
   function Viewfinder({ ref, onReady }: ViewfinderProps): ReactNode {
-    useImperativeHandle(ref, () => ({ takePhoto: () => loadSamplePhoto("camera") }));
+    useImperativeHandle(ref, () => ({
+      takePhoto: () => loadSamplePhoto("camera"),
+    }));
     useEffect(onReady, [onReady]);
-    return <Image source={viewfinderScene} accessible={false} style={StyleSheet.absoluteFill} />;
+    return (
+      <Image
+        source={viewfinderScene}
+        accessible={false}
+        style={StyleSheet.absoluteFill}
+      />
+    );
   }
 
   return {

@@ -1,11 +1,24 @@
+import type { PhotoDirectory } from "@tidyshift/mobile/src/ports/photos";
+import type { KeyValueStorage } from "@tidyshift/mobile/src/ports/storage";
+import { decodeBase64, encodeBase64 } from "./sample-photos";
+
 /** Keeps all files under one key of `storage`, so they last as long as it does. */
-export function createFakePhotoDirectory(storage: KeyValueStorage, storageKey: string): PhotoDirectory {
+export function createFakePhotoDirectory(
+  storage: KeyValueStorage,
+  storageKey: string,
+): PhotoDirectory {
   function readFiles(): Record<string, string | undefined> {
-    return JSON.parse(storage.getItem(storageKey) ?? "{}") as Record<string, string>;
+    return JSON.parse(storage.getItem(storageKey) ?? "{}") as Record<
+      string,
+      string
+    >;
   }
 
   function setFile(name: string, base64: string | undefined): void {
-    storage.setItem(storageKey, JSON.stringify({ ...readFiles(), [name]: base64 }));
+    storage.setItem(
+      storageKey,
+      JSON.stringify({ ...readFiles(), [name]: base64 }),
+    );
   }
 
   function toUri(base64: string): string {
@@ -24,7 +37,9 @@ export function createFakePhotoDirectory(storage: KeyValueStorage, storageKey: s
     },
     read(name) {
       const base64 = readFiles()[name];
-      return base64 === undefined ? Promise.reject(new Error(`No file named ${name}`)) : Promise.resolve(decodeBase64(base64));
+      return base64 === undefined
+        ? Promise.reject(new Error(`No file named ${name}`))
+        : Promise.resolve(decodeBase64(base64));
     },
     remove: (name) => setFile(name, undefined),
     removeAll: () => storage.removeItem(storageKey),

@@ -1,18 +1,39 @@
-export type PhotoSize = "thumbnail" | "full";
+import { photoSchema, type PhotoSize } from "@tidyshift/domain/schemas/photos";
+import {
+  readResponse,
+  rejectAsRequestError,
+  TRANSFER_TIMEOUT_MILLISECONDS,
+} from "../../api/api-client";
+import { ApiError } from "../../api/api-error";
+import type { Session } from "../../auth/session";
+import type { Bytes } from "../../ports/photos";
+import type { Ports } from "../../ports/ports";
 
 interface PhotoAddress {
   companyId: string;
   photoId: string;
 }
 
-function getPhotoUrl({ apiUrl }: Session, { companyId, photoId }: PhotoAddress): string {
+function getPhotoUrl(
+  { apiUrl }: Session,
+  { companyId, photoId }: PhotoAddress,
+): string {
   return `${apiUrl}/v1/companies/${companyId}/photos/${photoId}`;
 }
 
 /** Repeating an upload changes nothing. */
-export async function uploadPhoto(session: Session, address: PhotoAddress, bytes: Bytes): Promise<void> {
+export async function uploadPhoto(
+  session: Session,
+  address: PhotoAddress,
+  bytes: Bytes,
+): Promise<void> {
   const response = await session
-    .fetch(getPhotoUrl(session, address), { method: "PUT", headers: { "content-type": "image/jpeg" }, body: bytes, signal: AbortSignal.timeout(TRANSFER_TIMEOUT_MILLISECONDS) })
+    .fetch(getPhotoUrl(session, address), {
+      method: "PUT",
+      headers: { "content-type": "image/jpeg" },
+      body: bytes,
+      signal: AbortSignal.timeout(TRANSFER_TIMEOUT_MILLISECONDS),
+    })
     .catch(rejectAsRequestError);
   const body: unknown = await response.json().catch(() => null);
   if (!response.ok || !photoSchema.safeParse(body).success) {
@@ -21,14 +42,25 @@ export async function uploadPhoto(session: Session, address: PhotoAddress, bytes
 }
 
 /** Returns the URI of the photo's file on the phone, and downloads it first if there is none. A photo never changes. */
-export async function loadPhoto({ queuedPhotos, cachedPhotos }: Ports, session: Session, { companyId, photoId }: PhotoAddress, size: PhotoSize): Promise<string> {
+export async function loadPhoto(
+  { queuedPhotos, cachedPhotos }: Ports,
+  session: Session,
+  { companyId, photoId }: PhotoAddress,
+  size: PhotoSize,
+): Promise<string> {
   const name = size === "full" ? photoId : `${photoId}-${size}`;
-  const existingUri = cachedPhotos.findUri(name) ?? cachedPhotos.findUri(photoId) ?? queuedPhotos.findUri(photoId);
+  const existingUri =
+    cachedPhotos.findUri(name) ??
+    cachedPhotos.findUri(photoId) ??
+    queuedPhotos.findUri(photoId);
   if (existingUri !== null) {
     return existingUri;
   }
   const content = await readResponse(
-    session.transferApi.GET("/v1/companies/{companyId}/photos/{id}", { params: { path: { companyId, id: photoId }, query: { size } }, parseAs: "arrayBuffer" }),
+    session.transferApi.GET("/v1/companies/{companyId}/photos/{id}", {
+      params: { path: { companyId, id: photoId }, query: { size } },
+      parseAs: "arrayBuffer",
+    }),
   );
   return cachedPhotos.write(name, new Uint8Array(content));
 }

@@ -1,0 +1,88 @@
+import { LANGUAGE_NAMES } from "@tidyshift/locales/language-names";
+import BellIcon from "lucide-react-native/icons/bell";
+import type { ReactNode } from "react";
+import { useController, type UseFormReturn } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { FormTextRow, getNextFieldProps } from "../../forms/FormFields";
+import { LanguageSheet } from "../../i18n/LanguageSheet";
+import { ValueRow } from "../../ui/FieldRow";
+import { inputKinds } from "../../ui/Input";
+import { ListGroup } from "../../ui/ListGroup";
+import { SwitchRow } from "../../ui/SwitchRow";
+import { useDisclosure } from "../../ui/useDisclosure";
+import type { ClientFormValues } from "./useClientForm";
+
+interface ClientFieldsProps {
+  form: UseFormReturn<ClientFormValues>;
+  isOutlined?: boolean;
+  /** Shown below the portal switch while it is on. */
+  inviteRow?: ReactNode;
+}
+
+export function ClientFields({
+  form,
+  isOutlined,
+  inviteRow,
+}: ClientFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const { control } = form;
+  const { field: language } = useController({ control, name: "language" });
+  const { field: portalEnabled } = useController({
+    control,
+    name: "portalEnabled",
+  });
+  const languageSheet = useDisclosure();
+
+  return (
+    <>
+      <ListGroup isOutlined={isOutlined}>
+        <FormTextRow
+          control={control}
+          name="name"
+          label={t("common.name")}
+          aria-label={t("clients.name")}
+          placeholder={t("clients.name")}
+          {...inputKinds.name}
+          {...getNextFieldProps(form, "contactEmail")}
+        />
+        <FormTextRow
+          control={control}
+          name="contactEmail"
+          label={t("common.email")}
+          placeholder={t("clients.emailPlaceholder")}
+          {...inputKinds.email}
+          {...getNextFieldProps(form, "contactPhone")}
+        />
+        <FormTextRow
+          control={control}
+          name="contactPhone"
+          label={t("common.phone")}
+          placeholder={t("common.optional")}
+          {...inputKinds.phone}
+        />
+        <ValueRow
+          label={t("common.language")}
+          value={LANGUAGE_NAMES[language.value]}
+          onPress={languageSheet.open}
+        />
+      </ListGroup>
+      <ListGroup isOutlined={isOutlined}>
+        <SwitchRow
+          icon={BellIcon}
+          title={t("clients.portalAccess")}
+          description={t("clients.portalHint")}
+          value={portalEnabled.value}
+          onChange={portalEnabled.onChange}
+        />
+        {portalEnabled.value && inviteRow}
+      </ListGroup>
+      {languageSheet.isOpen && (
+        <LanguageSheet
+          value={language.value}
+          onChange={language.onChange}
+          onClose={languageSheet.close}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import CheckIcon from "lucide-react-native/icons/check";
+import PlusIcon from "lucide-react-native/icons/plus";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useStackNavigation } from "../../navigation/routes";
+import { Avatar } from "../../ui/Avatar";
+import { EmptyState } from "../../ui/EmptyState";
+import { Fab } from "../../ui/Fab";
+import { ListRow } from "../../ui/ListRow";
+import { PagedList } from "../../ui/PagedList";
+import { StatusChip } from "../../ui/StatusChip";
+import { useClients } from "./client-queries";
+
+export function ClientList({ search }: { search: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const clientsQuery = useClients(search);
+  const totalCount = clientsQuery.data?.firstPage?.totalCount ?? 0;
+  const addAction = {
+    label: t("clients.add"),
+    onPress: () => navigation.navigate("ClientForm"),
+  };
+
+  return (
+    <>
+      <PagedList
+        query={clientsQuery}
+        search={search}
+        inset="avatar"
+        hasFab
+        getSection={() => ({
+          title: t("clients.count", { count: totalCount }),
+        })}
+        renderRow={(client) => (
+          <ListRow
+            leading={<Avatar name={client.name} />}
+            title={client.name}
+            subtitle={t("clients.siteCount", { count: client.siteCount })}
+            trailing={
+              client.portalEnabled && (
+                <StatusChip
+                  label={t("clients.portalChip")}
+                  icon={CheckIcon}
+                  tone="success"
+                />
+              )
+            }
+            onPress={() =>
+              navigation.navigate("ClientForm", { clientId: client.id })
+            }
+          />
+        )}
+        empty={
+          <EmptyState
+            illustration="emptyTeam"
+            title={t("clients.emptyTitle")}
+            message={t("clients.emptyMessage")}
+            action={{ ...addAction, icon: PlusIcon }}
+          />
+        }
+      />
+      {totalCount > 0 && <Fab {...addAction} />}
+    </>
+  );
+}

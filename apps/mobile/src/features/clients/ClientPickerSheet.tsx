@@ -1,0 +1,107 @@
+import type { Client } from "@tidyshift/domain/schemas/clients";
+import PlusIcon from "lucide-react-native/icons/plus";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { FormSheet } from "../../forms/FormSheet";
+import { Avatar } from "../../ui/Avatar";
+import { Button } from "../../ui/Button";
+import { CheckRow } from "../../ui/CheckRow";
+import { EmptyState } from "../../ui/EmptyState";
+import { RecordPickerSheet } from "../../ui/RecordPickerSheet";
+import { useDisclosure } from "../../ui/useDisclosure";
+import { useClients } from "./client-queries";
+import { ClientFields } from "./ClientFields";
+import { useClientForm } from "./useClientForm";
+
+interface ClientPickerSheetProps {
+  selectedId: string | undefined;
+  onSelect: (client: Client) => void;
+  onClose: () => void;
+}
+
+/** Picks a client, or adds one without leaving the current screen. */
+export function ClientPickerSheet({
+  selectedId,
+  onSelect,
+  onClose,
+}: ClientPickerSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState("");
+  const newClientSheet = useDisclosure();
+
+  function selectClient(client: Client): void {
+    onClose();
+    onSelect(client);
+  }
+
+  return (
+    <RecordPickerSheet
+      title={t("clients.client")}
+      query={useClients(search)}
+      search={search}
+      onSearch={setSearch}
+      renderRow={(client) => (
+        <CheckRow
+          role="radio"
+          leading={<Avatar name={client.name} />}
+          title={client.name}
+          subtitle={client.contactEmail}
+          isChecked={client.id === selectedId}
+          onPress={() => selectClient(client)}
+        />
+      )}
+      empty={
+        <EmptyState
+          illustration="emptyTeam"
+          title={t("clients.emptyTitle")}
+          message={t("clients.emptyMessage")}
+        />
+      }
+      footer={
+        <>
+          <Button
+            label={t("clients.add")}
+            icon={PlusIcon}
+            variant="neutral"
+            onPress={newClientSheet.open}
+          />
+          {newClientSheet.isOpen && (
+            <NewClientSheet
+              onSaved={selectClient}
+              onClose={newClientSheet.close}
+            />
+          )}
+        </>
+      }
+      onClose={onClose}
+    />
+  );
+}
+
+function NewClientSheet({
+  onSaved,
+  onClose,
+}: {
+  onSaved: (client: Client) => void;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { form, submitForm } = useClientForm(undefined, onSaved);
+  const { isDirty, isSubmitting } = form.formState;
+  return (
+    <FormSheet
+      title={t("clients.newTitle")}
+      isDirty={isDirty}
+      footer={
+        <Button
+          label={t("clients.save")}
+          isLoading={isSubmitting}
+          onPress={submitForm}
+        />
+      }
+      onClose={onClose}
+    >
+      <ClientFields form={form} isOutlined />
+    </FormSheet>
+  );
+}
