@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { completeShift, createCurrentShift } from "./scenarios";
-import { toBerlinInstant } from "./times";
+import { TEST_DATE, toBerlinInstant } from "./times";
 
 /** The timestamps of an event that was made offline at `occurredAt` and is sent now. */
 export function buildQueuedEvent(server, occurredAt) {
@@ -65,4 +65,25 @@ export async function createClosedEntry(server) {
   );
   server.clock.setTime(toBerlinInstant("12:00"));
   return { ...scenario, timeEntry };
+}
+
+/** A shift from 06:00 to 08:00 with price 80 and hourly cost 15. */
+export function createPricedShift(server, shift) {
+  return createCurrentShift(server, {
+    site: { pricePerVisit: "80.00" },
+    cleaner: { hourlyCost: "15.00" },
+    shift,
+  });
+}
+
+export async function getDayTotals(owner, localDate = TEST_DATE) {
+  const { totals } = await owner.get(
+    `/analytics?from=${localDate}&to=${localDate}`,
+  );
+  return totals;
+}
+
+export function runJobsAt(server, localTime, localDate) {
+  server.clock.setTime(toBerlinInstant(localTime, localDate));
+  return server.runJobs();
 }

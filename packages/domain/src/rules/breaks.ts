@@ -1,10 +1,13 @@
+import { MAX_ENTRY_HOURS } from "../limits";
 import type { TimeEntryBreak } from "../schemas/time-entries";
 import { fitsMaxEntryDuration, type EntryTimes } from "./entry-times";
 import { isDeviceTimeRejected, type EventTime } from "./event-time";
 import {
+  addSeconds,
   getEarliestInstant,
   getLatestInstant,
   getSecondsBetween,
+  HOUR_SECONDS,
 } from "./instants";
 
 /** Returns the parts of the breaks that lie within the entry. A running break ends with its entry. */
@@ -13,10 +16,13 @@ export function clipBreaks({
   clockOutAt,
   breaks,
 }: EntryTimes): TimeEntryBreak[] {
+  // Bounds the total when a wrong phone clock has given a pending entry a length of decades.
+  const latestEnd = addSeconds(clockInAt, MAX_ENTRY_HOURS * HOUR_SECONDS);
   return breaks.flatMap(({ id, startAt, endAt }) => {
     const start = getLatestInstant(startAt, clockInAt);
     const knownEnds = [endAt, clockOutAt].filter((instant) => instant !== null);
-    const end = knownEnds.length > 0 ? getEarliestInstant(...knownEnds) : null;
+    const end =
+      knownEnds.length > 0 ? getEarliestInstant(...knownEnds, latestEnd) : null;
     if (end !== null && end <= start) {
       return [];
     }

@@ -73,7 +73,10 @@ export function classifyClockIn(attempt: ClockInAttempt): {
     no_location: position === null,
     no_site_pin: geofence.outcome === "no_site_pin",
     mock_location: position?.mocked === true,
-    late: attempt.isFirstEntryOfMember && isLateForShift(shift, eventTime.at),
+    late:
+      attempt.isFirstEntryOfMember &&
+      isInClockInWindow(shift, eventTime.at) &&
+      isLateForShift(shift, eventTime.at),
     schedule_conflict: hasScheduleConflict(attempt),
   });
   return {

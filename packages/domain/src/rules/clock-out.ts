@@ -1,9 +1,8 @@
 import type { TimeEntryStatus } from "../schemas/time-entries";
-import { planAutoClose } from "./auto-close";
+import { planAutoClose, type ClockOutSource } from "./auto-close";
+import { fitsMaxEntryDuration } from "./entry-times";
 import { isDeviceTimeRejected, type EventTime } from "./event-time";
 import { getLatestInstant } from "./instants";
-
-type ClockOutSource = "device" | "auto_close" | "manager";
 
 interface EntryBeforeClockOut {
   status: TimeEntryStatus;
@@ -16,7 +15,7 @@ interface EntryBeforeClockOut {
 export interface ClockOutResult {
   clockOutAt: Date;
   clockOutSource: ClockOutSource;
-  /** The device's time, when it was not applied. A manager can accept it as a correction. */
+  /** The device's time, when it was not applied but a manager could accept it as a correction. */
   proposedClockOutAt: Date | null;
 }
 
@@ -40,7 +39,9 @@ export function resolveClockOut(
     !isDeviceTimeRejected(eventTime) &&
     deviceClockOutAt <= (entry.autoCloseDueAt ?? autoClose.dueAt);
   // An entry that is not accepted counts only after a manager has seen its times.
-  if (isPlausible || entry.status !== "accepted") {
+  const isLeftToManager =
+    entry.status !== "accepted" && eventTime.at >= entry.clockInAt;
+  if (isPlausible || isLeftToManager) {
     return {
       clockOutAt: deviceClockOutAt,
       clockOutSource: "device",
@@ -50,6 +51,8 @@ export function resolveClockOut(
   return {
     clockOutAt: entry.clockOutAt ?? autoClose.clockOutAt,
     clockOutSource: "auto_close",
-    proposedClockOutAt: deviceClockOutAt,
+    proposedClockOutAt: fitsMaxEntryDuration(entry.clockInAt, eventTime.at)
+      ? eventTime.at
+      : null,
   };
 }

@@ -1,11 +1,18 @@
-import { planCloseAtNextClockIn } from "@tidyshift/domain/rules/auto-close";
+import { getAccuracyMeters } from "@tidyshift/domain/rules/accuracy";
+import {
+  isClockOutMissing,
+  planCloseAtNextClockIn,
+} from "@tidyshift/domain/rules/auto-close";
 import {
   classifyClockIn,
   findClockInRefusal,
   type ClockInAttempt,
 } from "@tidyshift/domain/rules/clock-in";
 import { getClockInWindow } from "@tidyshift/domain/rules/clock-in-window";
-import { resolveEventTime } from "@tidyshift/domain/rules/event-time";
+import {
+  isDeviceTimeRejected,
+  resolveEventTime,
+} from "@tidyshift/domain/rules/event-time";
 import {
   evaluateGeofence,
   isOutsideFence,
@@ -82,7 +89,7 @@ export async function clockIn(
   );
   const forgottenEntry = unfinishedEntries.find(
     (entry) =>
-      entry.clockOutAt === null &&
+      isClockOutMissing(entry) &&
       entry.shiftId !== shiftId &&
       entry.clockInAt <= eventTime.at,
   );
@@ -125,7 +132,7 @@ export async function clockIn(
   requireClockInAllowed(attempt);
   const { status, flags } = classifyClockIn(attempt);
 
-  if (status === "accepted" && forgottenEntry && forgottenShift) {
+  if (!isDeviceTimeRejected(eventTime) && forgottenEntry && forgottenShift) {
     const autoClose = planCloseAtNextClockIn(
       forgottenEntry.clockInAt,
       forgottenShift.endAt,
@@ -153,7 +160,7 @@ export async function clockIn(
     clockInAt: eventTime.at,
     clockInLat: position?.lat,
     clockInLng: position?.lng,
-    clockInAccuracyM: position?.accuracyMeters,
+    clockInAccuracyM: getAccuracyMeters(position),
     clockInDistanceMeters: geofence.distanceMeters,
     reason,
     createdAt: now,

@@ -132,9 +132,12 @@ export async function countAttendance(
   transaction: Transaction,
   criteria: AttendanceCriteria,
 ): Promise<AttendancePage["counts"]> {
+  // Without a range or a shift, "all" would count the company's whole history.
+  const isBounded =
+    criteria.clockInInterval !== undefined || criteria.shiftId !== undefined;
   const { all, flagged } = await selectMatchingEntries(transaction, {
     ...criteria,
-    filter: "all",
+    filter: isBounded ? "all" : "needs_review",
   })
     .clearSelect()
     .select([

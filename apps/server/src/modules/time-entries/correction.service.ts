@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from "node:util";
-import { clipBreaks, sumBreakSeconds } from "@tidyshift/domain/rules/breaks";
+import { clipBreaks } from "@tidyshift/domain/rules/breaks";
 import {
   getSecondsBetween,
   truncateToSeconds,
@@ -17,7 +17,7 @@ import {
   type CorrectableFields,
 } from "./attendance.mapper";
 import { getTimeEntry } from "./attendance.service";
-import { inferBreakEnd, listBreaks, replaceBreaks } from "./breaks.repository";
+import { inferBreakEnd, replaceBreaks } from "./breaks.repository";
 import { markEntryReviewed } from "./review.service";
 import {
   updateTimeEntryRow,
@@ -40,6 +40,24 @@ function normalizeBreaks(breaks: TimeEntryBreak[]): TimeEntryBreak[] {
     .sort((first, second) => getSecondsBetween(second.startAt, first.startAt));
 }
 
+/** Returns the stored breaks within the new times. One that ended with the entry does not grow with it. */
+function retainBreaks(
+  timeEntry: TimeEntryRow,
+  newTimes: Pick<CorrectableFields, "clockInAt" | "clockOutAt">,
+): TimeEntryBreak[] {
+  const { clockOutAt } = timeEntry;
+  const breaks = timeEntry.breaks.map(({ id, startAt, endAt }) => {
+    const endedWithEntry =
+      endAt === null && clockOutAt !== null && new Date(startAt) <= clockOutAt;
+    return {
+      id,
+      startAt,
+      endAt: endedWithEntry ? clockOutAt.toISOString() : endAt,
+    };
+  });
+  return clipBreaks({ ...newTimes, breaks });
+}
+
 function applyCorrection(
   timeEntry: TimeEntryRow,
   input: CorrectTimeEntryInput,
@@ -56,7 +74,7 @@ function applyCorrection(
     clockOutAt,
     breaks: input.breaks
       ? normalizeBreaks(input.breaks)
-      : clipBreaks({ clockInAt, clockOutAt, breaks: timeEntry.breaks }),
+      : retainBreaks(timeEntry, { clockInAt, clockOutAt }),
   };
 }
 
@@ -73,15 +91,15 @@ function isVoidOnly({
 async function correctBreaks(
   { transaction, now }: RequestContext,
   timeEntry: TimeEntryRow,
-  newBreaks: TimeEntryBreak[] | undefined,
+  corrected: CorrectableFields,
 ): Promise<void> {
-  if (newBreaks && !isDeepStrictEqual(newBreaks, clipBreaks(timeEntry))) {
-    await replaceBreaks(transaction, timeEntry.id, newBreaks);
+  const retainedBreaks = retainBreaks(timeEntry, corrected);
+  if (!isDeepStrictEqual(corrected.breaks, retainedBreaks)) {
+    await replaceBreaks(transaction, timeEntry.id, corrected.breaks);
     await updateTimeEntryRow(transaction, timeEntry.id, {
       breaksCorrectedAt: now,
     });
   } else if (timeEntry.clockOutAt !== null) {
-    // A break that ended with the entry must not grow when the clock-out moves later.
     await inferBreakEnd(transaction, timeEntry.id, timeEntry.clockOutAt);
   }
 }
@@ -114,8 +132,7 @@ export async function correctTimeEntry(
     });
   }
 
-  await correctBreaks(context, timeEntry, input.breaks && corrected.breaks);
-  const breaks = await listBreaks(transaction, timeEntryId);
+  await correctBreaks(context, timeEntry, corrected);
   const correctedEntry = await updateTimeEntryRow(transaction, timeEntryId, {
     status: corrected.status,
     clockInAt: corrected.clockInAt,
@@ -124,7 +141,7 @@ export async function correctTimeEntry(
       clockOutSource: "manager",
       proposedClockOutAt: null,
     }),
-    breakSeconds: sumBreakSeconds({ ...corrected, breaks }),
+    breakSeconds: after.breakSeconds,
     editedBy: actor.memberId,
     editReason: input.editReason,
     reviewedAt: now,

@@ -1,0 +1,116 @@
+import { expect } from "vitest";
+import { listFinishEmails } from "../../support/emails";
+import { createTestShift } from "../../support/scenarios";
+import { test } from "../../support/server-test";
+import {
+  buildQueuedEvent,
+  correctEntry,
+  createOpenEntry,
+  runJobsAt,
+  syncOfflineEntry,
+} from "../../support/time-entries";
+import { TEST_DATE, toBerlinInstant } from "../../support/times";
+
+async function createAutoClosedEntry(server) {
+  const scenario = await createOpenEntry(server);
+  await runJobsAt(server, "19:00");
+  const timeEntry = await scenario.owner.get(
+    `/time-entries/${scenario.timeEntry.id}`,
+  );
+  expect(timeEntry.flags).toEqual(["auto_closed"]);
+  return { ...scenario, timeEntry };
+}
+
+test("replaces the automatic end with a clock-out that occurred before it was due", async ({
+  server,
+}) => {
+  const { owner, cleaner, timeEntry } = await createAutoClosedEntry(server);
+
+  await cleaner.clockOut(
+    timeEntry.id,
+    buildQueuedEvent(server, toBerlinInstant("08:40")),
+  );
+
+  expect(await owner.get(`/time-entries/${timeEntry.id}`)).toMatchObject({
+    workedSeconds: 160 * 60,
+    flags: [],
+    needsReview: false,
+  });
+});
+
+test("proposes a clock-out that occurred after the auto-close was due", async ({
+  server,
+}) => {
+  const { cleaner, shift, timeEntry } = await createAutoClosedEntry(server);
+
+  expect(await cleaner.clockOut(timeEntry.id)).toMatchObject({
+    clockOutAt: shift.end,
+    proposedClockOutAt: toBerlinInstant("19:00"),
+  });
+});
+
+test("clears the proposal when a manager accepts it", async ({ server }) => {
+  const { owner, cleaner, timeEntry } = await createAutoClosedEntry(server);
+  const { proposedClockOutAt } = await cleaner.clockOut(timeEntry.id);
+
+  expect(
+    await correctEntry(owner, timeEntry, { clockOutAt: proposedClockOutAt }),
+  ).toMatchObject({
+    clockOutAt: toBerlinInstant("19:00"),
+    proposedClockOutAt: null,
+    needsReview: false,
+  });
+});
+
+test("keeps a manager's clock-out when the phone's arrives", async ({
+  server,
+}) => {
+  const { owner, cleaner, timeEntry } = await createAutoClosedEntry(server);
+  await correctEntry(owner, timeEntry, {
+    clockOutAt: toBerlinInstant("08:20"),
+  });
+
+  const closedEntry = await cleaner.clockOut(
+    timeEntry.id,
+    buildQueuedEvent(server, toBerlinInstant("08:40")),
+  );
+
+  expect(closedEntry.clockOutAt).toBe(toBerlinInstant("08:20"));
+});
+
+test("shortens the automatic end for a queued clock-in to the next shift", async ({
+  server,
+}) => {
+  const { owner, cleaner, site } = await createAutoClosedEntry(server);
+  const nextShift = await createTestShift(owner, site, [cleaner], {
+    start: toBerlinInstant("08:00"),
+    end: toBerlinInstant("10:00"),
+  });
+
+  await syncOfflineEntry(server, cleaner, nextShift, {
+    clockInAt: toBerlinInstant("07:45"),
+  });
+
+  expect(
+    (await owner.get(`/time-entries?from=${TEST_DATE}&to=${TEST_DATE}`)).items,
+  ).toMatchObject([
+    { status: "accepted", clockOutAt: toBerlinInstant("07:45") },
+    { status: "accepted", clockInAt: toBerlinInstant("07:45") },
+  ]);
+});
+
+test("sends no finish notice for an auto-closed entry", async ({ server }) => {
+  const { client } = await createAutoClosedEntry(server);
+
+  expect(await listFinishEmails(server, client)).toEqual([]);
+});
+
+test("sends the finish notice when a manager reviews an auto-closed entry", async ({
+  server,
+}) => {
+  const { owner, client, timeEntry } = await createAutoClosedEntry(server);
+
+  await owner.post(`/time-entries/${timeEntry.id}/review`);
+
+  expect(await listFinishEmails(server, client)).toHaveLength(1);
+});
