@@ -20,6 +20,7 @@ const IMPLAUSIBLE_TIMES = [
 
 async function syncEntryFrom1970(server) {
   const { owner, cleaner, shift } = await createCurrentShift(server);
+  server.clock.setTime(shift.end);
   const timeEntry = await syncOfflineEntry(server, cleaner, shift, {
     clockInAt: YEAR_1970,
   });

@@ -12,7 +12,7 @@ import { reportRule } from "./validation-rules";
 
 export const damageSeveritySchema = z.enum(["low", "medium", "high"]);
 
-export const damageStatusSchema = z.enum(["open", "resolved"]);
+const damageStatusSchema = z.enum(["open", "resolved"]);
 export type DamageStatus = z.infer<typeof damageStatusSchema>;
 
 export const createDamageReportSchema = z.object({

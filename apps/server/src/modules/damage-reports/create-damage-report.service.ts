@@ -1,6 +1,6 @@
 import { getAccuracyMeters } from "@tidyshift/domain/rules/accuracy";
 import { resolveDamageTime } from "@tidyshift/domain/rules/damage-time";
-import { addSeconds, DAY_SECONDS } from "@tidyshift/domain/rules/instants";
+import { addSeconds } from "@tidyshift/domain/rules/instants";
 import type {
   CreateDamageReportInput,
   DamageReport,
@@ -18,6 +18,7 @@ import { listManagerRecipients } from "../notifications/notifications.repository
 import { attachPhotos } from "../photos/photos.service";
 import { findAssignment } from "../shifts/assignments.repository";
 import { findShift, type ShiftRow } from "../shifts/shifts.repository";
+import { CLEANER_ACCESS_AFTER_SHIFT_SECONDS } from "../sites/site-visibility";
 import {
   findDamageReport,
   findSiteClientId,
@@ -60,7 +61,10 @@ async function requireSiteAccessAt(
   siteId: string,
   occurredAt: Date,
 ): Promise<void> {
-  const endingAfter = addSeconds(occurredAt, -DAY_SECONDS);
+  const endingAfter = addSeconds(
+    occurredAt,
+    -CLEANER_ACCESS_AFTER_SHIFT_SECONDS,
+  );
   if (
     actor.role === "cleaner" &&
     !(await hasAssignmentAtSite(

@@ -6,7 +6,12 @@ import type {
 import { idSchema, timestampSchema } from "@tidyshift/domain/schemas/fields";
 import type { Page } from "@tidyshift/domain/schemas/pagination";
 import type { SiteSummary } from "@tidyshift/domain/schemas/sites";
-import { sql, type SelectQueryBuilder } from "kysely";
+import {
+  sql,
+  type Expression,
+  type SelectQueryBuilder,
+  type SqlBool,
+} from "kysely";
 import { z } from "zod";
 import type { Transaction } from "../../db/database";
 import { fetchPage, type SortOrder } from "../../db/pagination";
@@ -34,22 +39,34 @@ interface AttendanceCriteria extends AttendanceQuery {
 
 type AttendanceSelect = SelectQueryBuilder<DB, "timeEntry", AttendanceRow>;
 
-const FLAGGED_FIRST: SortOrder<AttendanceRow> = {
-  columns: [
-    "timeEntry.needsReview",
-    "timeEntry.isFlagged",
-    "timeEntry.clockInAt",
-    "timeEntry.id",
-  ],
-  direction: "desc",
-  cursorSchema: z.tuple([z.boolean(), z.boolean(), timestampSchema, idSchema]),
-  getCursorValues: (row) => [
-    row.needsReview,
-    row.isFlagged,
-    row.clockInAt,
-    row.id,
-  ],
+const REVIEW_PRIORITIES_BY_FILTER = {
+  all: [0, 1, 2],
+  flagged: [1, 2],
+  needs_review: [2],
 };
+
+const FLAGGED_FIRST: SortOrder<AttendanceRow> = {
+  columns: ["timeEntry.reviewPriority", "timeEntry.clockInAt", "timeEntry.id"],
+  direction: "desc",
+  cursorSchema: z.tuple([
+    z.literal(REVIEW_PRIORITIES_BY_FILTER.all),
+    timestampSchema,
+    idSchema,
+  ]),
+  getCursorValues: (row) => [row.reviewPriority, row.clockInAt, row.id],
+};
+
+/** Each word must occur in the member's or the site's name. Names are matched once, not once per entry. */
+function matchMemberOrSite(search: string): Expression<SqlBool> {
+  const conditions = search.split(/\s+/).map(
+    (word) => sql`(
+      time_entry.member_id IN (SELECT id FROM member WHERE ${matchSearchText(["member.sortName"], word)})
+      OR (SELECT site_id FROM shift WHERE shift.id = time_entry.shift_id)
+        IN (SELECT id FROM site WHERE ${matchSearchText(["site.sortName"], word)})
+    )`,
+  );
+  return sql`(${sql.join(conditions, sql` AND `)})`;
+}
 
 /** Uses subqueries instead of joins, because PostgreSQL evaluates them only for the rows of the page. */
 function selectAttendance(transaction: Transaction): AttendanceSelect {
@@ -75,16 +92,15 @@ function selectMatchingEntries(
     search,
   }: AttendanceCriteria,
 ): AttendanceSelect {
-  let query = selectAttendance(transaction);
-  if (filter === "needs_review") {
-    query = query.where("timeEntry.needsReview", "=", true);
-  } else if (clockInInterval !== undefined) {
+  let query = selectAttendance(transaction).where(
+    "timeEntry.reviewPriority",
+    "in",
+    REVIEW_PRIORITIES_BY_FILTER[filter],
+  );
+  if (filter !== "needs_review" && clockInInterval !== undefined) {
     query = query
       .where("timeEntry.clockInAt", ">=", clockInInterval.start)
       .where("timeEntry.clockInAt", "<", clockInInterval.end);
-  }
-  if (filter === "flagged") {
-    query = query.where("timeEntry.isFlagged", "=", true);
   }
   if (shiftId !== undefined) {
     query = query.where("timeEntry.shiftId", "=", shiftId);
@@ -99,13 +115,7 @@ function selectMatchingEntries(
       transaction.selectFrom("shift").select("id").where("siteId", "=", siteId),
     );
   }
-  return query.$if(Boolean(search), (entries) =>
-    entries
-      .innerJoin("member", "member.id", "timeEntry.memberId")
-      .innerJoin("shift", "shift.id", "timeEntry.shiftId")
-      .innerJoin("site", "site.id", "shift.siteId")
-      .where(matchSearchText(["member.sortName", "site.sortName"], search)),
-  );
+  return search ? query.where(matchMemberOrSite(search)) : query;
 }
 
 export function findAttendanceRow(
@@ -142,7 +152,9 @@ export async function countAttendance(
     .clearSelect()
     .select([
       sql<number>`count(*)::integer`.as("all"),
-      sql<number>`count(*) FILTER (WHERE is_flagged)::integer`.as("flagged"),
+      sql<number>`count(*) FILTER (WHERE review_priority > 0)::integer`.as(
+        "flagged",
+      ),
     ])
     .executeTakeFirstOrThrow();
   const { needsReview } = await selectMatchingEntries(transaction, {
