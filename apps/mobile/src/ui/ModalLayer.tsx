@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { TabBarLayoutContext } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { Modal, Platform, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -24,9 +24,7 @@ export function ModalLayer({
       style={styles.root}
       onAccessibilityEscape={onRequestClose}
     >
-      <BottomTabBarHeightContext value={undefined}>
-        {children}
-      </BottomTabBarHeightContext>
+      <TabBarLayoutContext value={undefined}>{children}</TabBarLayoutContext>
       <ToastHost />
     </GestureHandlerRootView>
   );
