@@ -47,9 +47,17 @@ export async function findNextVisit(
 ): Promise<PlannedVisit | null> {
   const isAtSite =
     siteId === undefined ? sql`true` : sql`shift.site_id = ${siteId}`;
-  const condition = sql<SqlBool>`shift.client_id IN (${sql.join(clientIds)}) AND ${isAtSite}`;
+  const condition = sql<SqlBool>`shift.client_id = client.id AND ${isAtSite}`;
+  // A subquery per client reads the index in order and stops at its first match.
+  const candidates = transaction
+    .selectFrom("client")
+    .select(selectNextVisit(condition, now).as("nextVisit"))
+    .where("client.id", "in", clientIds);
   const { nextVisit } = await transaction
-    .selectNoFrom(selectNextVisit(condition, now).as("nextVisit"))
+    .selectFrom(candidates.as("candidate"))
+    .select("nextVisit")
+    .orderBy(sql`(next_visit ->> 'start')::timestamptz`)
+    .limit(1)
     .executeTakeFirstOrThrow();
   return nextVisit;
 }

@@ -68,21 +68,34 @@ export function findVisit(
     .executeTakeFirst();
 }
 
-export function findVisitPage(
+/** The ids are paged first: for several clients, PostgreSQL sorts all their visits, which is fast only from the index alone. */
+export async function findVisitPage(
   transaction: Transaction,
   clientIds: string[],
   query: PortalVisitQuery,
 ): Promise<Page<VisitRow>> {
-  // Unlike ANY, IN with one value is planned as an equality, which reads the index in page order.
-  let visits = selectVisits(transaction).where(
-    "shift.clientId",
-    "in",
-    clientIds,
-  );
+  let visits = transaction
+    .selectFrom("shift")
+    .select(["shift.id", "shift.completedAt"])
+    .where("shift.clientId", "in", clientIds)
+    .where("shift.completedAt", "is not", null)
+    .$narrowType<{ completedAt: NotNull }>();
   if (query.siteId !== undefined) {
     visits = visits.where("shift.siteId", "=", query.siteId);
   }
-  return fetchPage(visits, sortByTime("shift", "completedAt", "desc"), query);
+  const page = await fetchPage(
+    visits,
+    sortByTime("shift", "completedAt", "desc"),
+    query,
+  );
+
+  const shiftIds = page.items.map(({ id }) => id);
+  const items = await selectVisits(transaction)
+    .where(isAnyOf("shift.id", shiftIds))
+    .orderBy("shift.completedAt", "desc")
+    .orderBy("shift.id", "desc")
+    .execute();
+  return { items, nextCursor: page.nextCursor };
 }
 
 export function listPhotosById(
