@@ -2,7 +2,11 @@ import fc from "fast-check";
 import { DateTime } from "luxon";
 import { expect, test } from "vitest";
 import { addDays, listDates } from "./calendar";
-import { findUntilDateViolation, listOccurrenceDates } from "./recurrence";
+import {
+  createIntervalResolver,
+  findUntilDateViolation,
+  listOccurrenceDates,
+} from "./recurrence";
 import { toShiftInterval } from "./shift-times";
 
 const SEED = 20270111;
@@ -22,6 +26,9 @@ const TRANSITIONS = [
   ["Australia/Lord_Howe", "2027-04-04"],
   ["Australia/Lord_Howe", "2027-10-03"],
 ];
+
+// Half of the values are up to 04:00, when offsets change.
+const quarterHourArbitrary = fc.oneof(fc.nat(16), fc.nat(95));
 
 const patternArbitrary = fc
   .record({
@@ -119,7 +126,6 @@ test("lists exactly the dates that have a chosen weekday in a chosen week", () =
 });
 
 test("keeps the wall times of a daily series across a change of offset, or the duration if the start is skipped", () => {
-  const quarterHourArbitrary = fc.oneof(fc.nat(16), fc.nat(95));
   const property = fc.property(
     fc.constantFrom(...TRANSITIONS),
     quarterHourArbitrary.map((index) => index * 15),
@@ -159,4 +165,26 @@ test("keeps the wall times of a daily series across a change of offset, or the d
   );
 
   fc.assert(property, { seed: SEED, numRuns: 500 });
+});
+
+test("resolves the dates of a series to the same instants as converting each one", () => {
+  const timeArbitrary = quarterHourArbitrary.map((index) =>
+    formatMinuteOfDay(index * 15),
+  );
+  const property = fc.property(
+    fc.constantFrom(...TRANSITIONS),
+    fc.record({ startTime: timeArbitrary, endTime: timeArbitrary }),
+    ([timezone, transitionDate], times) => {
+      const dates = listDates({
+        from: addDays(transitionDate, -20),
+        to: addDays(transitionDate, 20),
+      });
+
+      expect(dates.map(createIntervalResolver(times, timezone))).toEqual(
+        dates.map((date) => toShiftInterval({ date, ...times }, timezone)),
+      );
+    },
+  );
+
+  fc.assert(property, { seed: SEED });
 });

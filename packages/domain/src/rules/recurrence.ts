@@ -1,8 +1,17 @@
 import { MAX_SERIES_MONTHS } from "../limits";
 import type { ValidationRule } from "../schemas/validation-rules";
-import { addDays, addMonths, countDays, getIsoWeekday } from "./calendar";
+import { addMonths, countDays, getIsoWeekday } from "./calendar";
+import {
+  addSeconds,
+  DAY_SECONDS,
+  getSecondsBetween,
+  type Interval,
+} from "./instants";
+import { toShiftInterval, type LocalShiftTimes } from "./shift-times";
 
 const DAYS_PER_WEEK = 7;
+// No time zone changes its offset twice within this many days.
+const OFFSET_SAMPLING_DAYS = 14;
 
 export interface RecurrencePattern {
   startDate: string;
@@ -12,6 +21,17 @@ export interface RecurrencePattern {
   weekdays: number[];
   /** Counted from the ISO week of `startDate`. */
   intervalWeeks: number;
+}
+
+// A series has hundreds of dates, so they are counted in days since 1970 instead of with `addDays`.
+function toEpochDay(localDate: string): number {
+  return getSecondsBetween(new Date(0), localDate) / DAY_SECONDS;
+}
+
+function formatEpochDay(epochDay: number): string {
+  return addSeconds(new Date(0), epochDay * DAY_SECONDS)
+    .toISOString()
+    .slice(0, "YYYY-MM-DD".length);
 }
 
 /** Returns local dates in ascending order. `startDate` is among them only if its weekday is chosen. */
@@ -29,7 +49,7 @@ export function listOccurrenceDates({
     const weekIndex = Math.floor(daysSinceFirstMonday / DAYS_PER_WEEK);
     const weekday = (daysSinceFirstMonday % DAYS_PER_WEEK) + 1;
     if (weekIndex % intervalWeeks === 0 && weekdays.includes(weekday)) {
-      dates.push(addDays(startDate, dayIndex));
+      dates.push(formatEpochDay(toEpochDay(startDate) + dayIndex));
     }
   }
   return dates;
@@ -58,4 +78,47 @@ export function replaceWeekday(
   newWeekdays.delete(getIsoWeekday(previousDate));
   newWeekdays.add(getIsoWeekday(newDate));
   return [...newWeekdays].sort();
+}
+
+function addElapsedDays({ start, end }: Interval, dayCount: number): Interval {
+  return {
+    start: addSeconds(start, dayCount * DAY_SECONDS),
+    end: addSeconds(end, dayCount * DAY_SECONDS),
+  };
+}
+
+/**
+ * Returns `toShiftInterval` for the many dates of a series. Time zone lookups are slow, so it converts one
+ * date per sampling period and derives the others, except in a period in which the UTC offset changes.
+ */
+export function createIntervalResolver(
+  { startTime, endTime }: Omit<LocalShiftTimes, "date">,
+  timezone: string,
+): (date: string) => Interval {
+  const intervalsByEpochDay = new Map<number, Interval>();
+
+  function convertEpochDay(epochDay: number): Interval {
+    const interval =
+      intervalsByEpochDay.get(epochDay) ??
+      toShiftInterval(
+        { date: formatEpochDay(epochDay), startTime, endTime },
+        timezone,
+      );
+    intervalsByEpochDay.set(epochDay, interval);
+    return interval;
+  }
+
+  return (date) => {
+    const epochDay = toEpochDay(date);
+    const sampledDay = epochDay - (epochDay % OFFSET_SAMPLING_DAYS);
+    const sample = convertEpochDay(sampledDay);
+    const nextSample = convertEpochDay(sampledDay + OFFSET_SAMPLING_DAYS);
+    const expected = addElapsedDays(sample, OFFSET_SAMPLING_DAYS);
+    const isOffsetConstant =
+      nextSample.start.getTime() === expected.start.getTime() &&
+      nextSample.end.getTime() === expected.end.getTime();
+    return isOffsetConstant
+      ? addElapsedDays(sample, epochDay - sampledDay)
+      : convertEpochDay(epochDay);
+  };
 }

@@ -18,7 +18,15 @@ export function selectShiftReferences(
     ]);
 }
 
-/** Counts the rows of `query` and returns the first `limit` of them, in one statement. */
+/** For rows that are few but costly to find, where a separate count would double the work. */
+export function toAttentionList<Item>(
+  allItems: Item[],
+  limit: number,
+): AttentionList<Item> {
+  return { count: allItems.length, items: allItems.slice(0, limit) };
+}
+
+/** Counts the rows of `query` and returns the first `limit` of them. */
 export async function fetchAttentionList<
   Tables,
   TableName extends keyof Tables,
@@ -29,9 +37,13 @@ export async function fetchAttentionList<
   limit: number,
   toItem: (row: Row) => Item,
 ): Promise<AttentionList<Item>> {
-  const rows = (await query
-    .select(sql<number>`(count(*) OVER ())::int`.as("totalCount"))
-    .limit(limit)
-    .execute()) as (Row & { totalCount: number })[];
-  return { count: rows[0]?.totalCount ?? 0, items: rows.map(toItem) };
+  // A window count beside LIMIT would make the planner optimize for the first rows and then read them all.
+  const [total] = (await query
+    .clearSelect()
+    .clearOrderBy()
+    .select(sql<number>`count(*)::int`.as("count"))
+    .execute()) as [{ count: number }];
+  const rows =
+    total.count === 0 ? [] : ((await query.limit(limit).execute()) as Row[]);
+  return { count: total.count, items: rows.map(toItem) };
 }

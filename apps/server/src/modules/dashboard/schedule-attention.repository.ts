@@ -26,7 +26,11 @@ import {
   isOverlapping,
   needsCleaner,
 } from "../shifts/shift-conditions";
-import { fetchAttentionList, selectShiftReferences } from "./attention-list";
+import {
+  fetchAttentionList,
+  selectShiftReferences,
+  toAttentionList,
+} from "./attention-list";
 
 const LOOKAHEAD_DAYS = 14;
 
@@ -79,7 +83,7 @@ function toAssigneeItem(row: AssigneeRow, state: CleanerState): AssigneeItem {
 }
 
 /** Cleaners whose shift is still running come first, since a call can still help. */
-export function listLateCleaners(
+export async function listLateCleaners(
   { transaction, now }: CompanyContext,
   day: Interval,
   limit: number,
@@ -94,10 +98,12 @@ export function listLateCleaners(
       sql<boolean>`NOT ${hasAssigneeEntry()} AND NOT ${isAssigneeAbsent()}`,
     )
     .orderBy(hasEnded)
-    .orderBy("shift.startAt")
+    .orderBy("shiftAssignment.startAt")
     .orderBy("member.sortName");
-  return fetchAttentionList(query, limit, (row) =>
-    toAssigneeItem(row, row.endAt > now ? "late" : "missed"),
+  const rows = await query.execute();
+  return toAttentionList(
+    rows.map((row) => toAssigneeItem(row, row.endAt > now ? "late" : "missed")),
+    limit,
   );
 }
 
@@ -113,7 +119,7 @@ export function listShiftsNeedingCleaner(
   return fetchAttentionList(query, limit, toShiftReference);
 }
 
-export function listAbsentCleanerShifts(
+export async function listAbsentCleanerShifts(
   context: CompanyContext,
   limit: number,
 ): Promise<Attention["absentCleanerShifts"]> {
@@ -132,12 +138,16 @@ export function listAbsentCleanerShifts(
     )
     .where(isOverlapping("shiftAssignment", getLookaheadInterval(context)))
     .where(sql<boolean>`${isAssigneeAbsent()} AND NOT ${hasAssigneeEntry()}`)
-    .orderBy("shift.startAt")
+    .orderBy("shiftAssignment.startAt")
     .orderBy("member.sortName");
-  return fetchAttentionList(query, limit, (row) => ({
-    ...toAssigneeItem(row, "absent"),
-    absenceId: row.absenceId,
-  }));
+  const rows = await query.execute();
+  return toAttentionList(
+    rows.map((row) => ({
+      ...toAssigneeItem(row, "absent"),
+      absenceId: row.absenceId,
+    })),
+    limit,
+  );
 }
 
 /** Omits a series that was ended on purpose, by a cancellation or by archiving its site. */
@@ -146,21 +156,33 @@ export function listEndingSeries(
   limit: number,
 ): Promise<Attention["endingSeries"]> {
   const { from, to } = getLookaheadRange(context);
-  const query = selectShiftReferences(context.transaction)
-    .innerJoin("recurrence", (join) =>
-      join.on(sql<boolean>`shift.id = (
-        SELECT id FROM shift AS occurrence WHERE occurrence.recurrence_id = recurrence.id AND NOT occurrence.is_canceled
-        ORDER BY occurrence.start_at DESC LIMIT 1
-      )`),
+  const query = context.transaction
+    .selectFrom("recurrence")
+    .crossJoinLateral((builder) =>
+      builder
+        .selectFrom("shift")
+        .select(["shift.id", "siteId", "startAt", "endAt"])
+        .whereRef("recurrenceId", "=", "recurrence.id")
+        .where("isCanceled", "=", false)
+        .orderBy("startAt", "desc")
+        .limit(1)
+        .as("lastShift"),
     )
-    .select("recurrence.untilDate")
+    .innerJoin("site", "site.id", "lastShift.siteId")
+    .select([
+      "lastShift.id",
+      "site.name as siteName",
+      "startAt",
+      "endAt",
+      "untilDate",
+    ])
     .where("recurrence.untilDate", ">=", from)
     .where("recurrence.untilDate", "<=", to)
     .where("recurrence.canceledFrom", "is", null)
     .where("site.archived", "=", false)
     .orderBy("recurrence.untilDate")
     .orderBy("site.sortName")
-    .orderBy("shift.id");
+    .orderBy("lastShift.id");
   return fetchAttentionList(query, limit, (row) => ({
     ...toShiftReference(row),
     untilDate: row.untilDate,

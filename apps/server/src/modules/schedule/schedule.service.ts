@@ -6,7 +6,6 @@ import {
   type DateRange,
 } from "@tidyshift/domain/rules/calendar";
 import {
-  getLatestInstant,
   getSecondsBetween,
   type Interval,
 } from "@tidyshift/domain/rules/instants";
@@ -23,6 +22,7 @@ import type {
 import { mapPage } from "../../db/pagination";
 import { MANAGING_ROLES, requireRole } from "../../http/authorization";
 import type { RequestContext } from "../../http/context";
+import { listActiveAssignments } from "../shifts/assignments.repository";
 import {
   findActiveMemberPage,
   findScheduleMemberPage,
@@ -42,20 +42,18 @@ import {
 } from "./schedule.repository";
 
 /** A shift counts wholly on its start date. */
-function sumPlannedSeconds(
-  blocks: BlockRow[],
-  { start, end }: Interval,
-): number {
-  const seconds = blocks
-    .filter(
-      ({ isCanceled, startAt }) =>
-        !isCanceled && startAt >= start && startAt < end,
-    )
-    .reduce(
-      (sum, { startAt, endAt }) => sum + getSecondsBetween(startAt, endAt),
-      0,
-    );
+function sumSecondsStartingIn(shifts: Interval[], range: Interval): number {
+  const seconds = shifts
+    .filter(({ start }) => start >= range.start && start < range.end)
+    .reduce((sum, { start, end }) => sum + getSecondsBetween(start, end), 0);
   return Math.round(seconds);
+}
+
+function sumPlannedSeconds(blocks: BlockRow[], range: Interval): number {
+  const shifts = blocks
+    .filter(({ isCanceled }) => !isCanceled)
+    .map(({ startAt, endAt }) => ({ start: startAt, end: endAt }));
+  return sumSecondsStartingIn(shifts, range);
 }
 
 function filterBlocksByMember(
@@ -157,22 +155,22 @@ export async function listMemberAvailability(
   const date = toLocalDate(start, company.timezone);
   const week = toInterval(getEnclosingRange(date, "week"), company.timezone);
   const page = await findActiveMemberPage(transaction, date, query);
-  const pageBlocks = await listMemberBlocks(
-    context,
-    page.items.map(({ id }) => id),
-    { start: week.start, end: getLatestInstant(week.end, end) },
-  );
-  const otherBlocks = pageBlocks.filter(
-    ({ id, isCanceled }) => id !== query.excludeShiftId && !isCanceled,
-  );
-  return mapPage(page, (member) => {
-    const blocks = filterBlocksByMember(otherBlocks, member.id);
-    return {
-      ...toScheduleMember(member),
-      weekPlannedSeconds: sumPlannedSeconds(blocks, week),
-      overlappingShifts: blocks
-        .filter(({ startAt, endAt }) => startAt < end && endAt > start)
-        .map(toShiftReference),
-    };
-  });
+  const memberIds = page.items.map(({ id }) => id);
+  const assignments = await listActiveAssignments(transaction, memberIds, week);
+  const blocks = await listMemberBlocks(context, memberIds, { start, end });
+  return mapPage(page, (member) => ({
+    ...toScheduleMember(member),
+    weekPlannedSeconds: sumSecondsStartingIn(
+      assignments.filter(
+        ({ memberId, shiftId }) =>
+          memberId === member.id && shiftId !== query.excludeShiftId,
+      ),
+      week,
+    ),
+    overlappingShifts: filterBlocksByMember(blocks, member.id)
+      .filter(
+        ({ id, isCanceled }) => id !== query.excludeShiftId && !isCanceled,
+      )
+      .map(toShiftReference),
+  }));
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { setImmediate } from "node:timers/promises";
-import { toShiftInterval } from "@tidyshift/domain/rules/shift-times";
+import { createIntervalResolver } from "@tidyshift/domain/rules/recurrence";
 import type { RecurrenceRule } from "@tidyshift/domain/schemas/recurrence";
 import type { CreateShiftInput, Shift } from "@tidyshift/domain/schemas/shifts";
 import { MANAGING_ROLES, requireRole } from "../../http/authorization";
@@ -49,6 +49,7 @@ function planCreation(
     untilDate,
     ...times,
   };
+  const resolveInterval = createIntervalResolver(times, timezone);
   const changes = requireOccurrenceDates(recurrence).map((date, index) =>
     planNewShift({
       id: index === 0 ? id : randomUUID(),
@@ -56,7 +57,7 @@ function planCreation(
       cleanerIds,
       recurrenceId: recurrence.id,
       occurrenceDate: date,
-      ...toShiftInterval({ date, ...times }, timezone),
+      ...resolveInterval(date),
     }),
   );
   return { recurrence, changes };

@@ -1,18 +1,8 @@
 import { randomUUID } from "node:crypto";
-import {
-  addDays,
-  toInstant,
-  toLocalDate,
-} from "@tidyshift/domain/rules/calendar";
-import {
-  listOccurrenceDates,
-  replaceWeekday,
-} from "@tidyshift/domain/rules/recurrence";
-import { toShiftInterval } from "@tidyshift/domain/rules/shift-times";
-import type {
-  RecurrenceInput,
-  RecurrenceRule,
-} from "@tidyshift/domain/schemas/recurrence";
+import { toLocalDate } from "@tidyshift/domain/rules/calendar";
+import type { Interval } from "@tidyshift/domain/rules/instants";
+import { createIntervalResolver } from "@tidyshift/domain/rules/recurrence";
+import type { RecurrenceRule } from "@tidyshift/domain/schemas/recurrence";
 import {
   hasEffect,
   planCancellation,
@@ -20,110 +10,18 @@ import {
   planShiftUpdate,
   type ShiftChange,
 } from "./planned-shift";
+import { listFutureOccurrences, type Occurrence } from "./schedule-lock";
 import {
-  listFutureOccurrences,
-  type Occurrence,
-  type Series,
-} from "./schedule-lock";
-import { applyShiftEdit, type ShiftEdit } from "./shift-edit";
-import {
-  requireOccurrenceDates,
-  requireValidUntilDate,
-  toSeriesTimes,
-} from "./shift-validation";
-
-/** `interval` holds the new times of the chosen occurrence. */
-export type SeriesEdit = ShiftEdit & Partial<RecurrenceInput>;
-
-interface SeriesEditRequest {
-  series: Series;
-  edit: SeriesEdit;
-  timezone: string;
-  now: Date;
-  deactivatedMemberIds: string[];
-}
-
-interface DatePlan {
-  rule: RecurrenceRule;
-  /** True if the edit moves the chosen occurrence to another day. */
-  isDateChanged: boolean;
-  /** Each of these dates gets an occurrence unless it has one. */
-  requiredDates: string[];
-  isDateRemoved: (date: string) => boolean;
-}
-
-function planDates({
-  series,
-  edit,
-  timezone,
-  now,
-}: SeriesEditRequest): DatePlan {
-  const { chosen } = series;
-  const times = edit.interval && toSeriesTimes(edit.interval, timezone);
-  const previousDate = toLocalDate(chosen.start, timezone);
-  const newDate = times?.date ?? previousDate;
-  const isDateChanged = newDate !== previousDate;
-  const rule: RecurrenceRule = {
-    startDate: series.rule.startDate,
-    untilDate: edit.untilDate ?? series.rule.untilDate,
-    intervalWeeks: edit.intervalWeeks ?? series.rule.intervalWeeks,
-    weekdays:
-      edit.weekdays ??
-      (isDateChanged
-        ? replaceWeekday(series.rule.weekdays, chosen.occurrenceDate, newDate)
-        : series.rule.weekdays),
-    startTime: times?.startTime ?? series.rule.startTime,
-    endTime: times?.endTime ?? series.rule.endTime,
-  };
-
-  if (
-    isDateChanged ||
-    edit.weekdays !== undefined ||
-    edit.intervalWeeks !== undefined
-  ) {
-    rule.startDate = isDateChanged ? newDate : chosen.occurrenceDate;
-    const requiredDates = requireOccurrenceDates(rule);
-    return {
-      rule,
-      isDateChanged,
-      requiredDates,
-      isDateRemoved: (date) => !requiredDates.includes(date),
-    };
-  }
-  if (rule.untilDate === series.rule.untilDate) {
-    return {
-      rule,
-      isDateChanged,
-      requiredDates: [],
-      isDateRemoved: () => false,
-    };
-  }
-
-  const today = toLocalDate(now, timezone);
-  const firstUpcomingDate =
-    toInstant(today, rule.startTime, timezone) >= now
-      ? today
-      : addDays(today, 1);
-  // The length limit counts from today, so that a long-running series can be extended again.
-  const isRunningToday =
-    chosen.occurrenceDate < today && today <= rule.untilDate;
-  requireValidUntilDate(
-    isRunningToday ? today : chosen.occurrenceDate,
-    rule.untilDate,
-  );
-  return {
-    rule,
-    isDateChanged,
-    requiredDates: listOccurrenceDates(rule).filter(
-      (date) => date > series.rule.untilDate && date >= firstUpcomingDate,
-    ),
-    isDateRemoved: (date) => date > rule.untilDate,
-  };
-}
+  planDates,
+  type DatePlan,
+  type SeriesEditRequest,
+} from "./series-dates";
+import { applyShiftEdit } from "./shift-edit";
 
 function planOccurrenceEdit(
   { edit, timezone }: SeriesEditRequest,
-  { rule, isDateChanged, isDateRemoved }: DatePlan,
+  { isDateChanged, isDateRemoved }: DatePlan,
+  resolveInterval: (date: string) => Interval,
   occurrence: Occurrence,
 ): ShiftChange {
   if (isDateRemoved(occurrence.occurrenceDate)) {
@@ -136,7 +34,7 @@ function planOccurrenceEdit(
   const date = isDateChanged
     ? occurrence.occurrenceDate
     : toLocalDate(occurrence.start, timezone);
-  const interval = toShiftInterval({ ...rule, date }, timezone);
+  const interval = resolveInterval(date);
   return planShiftUpdate(
     occurrence,
     applyShiftEdit(occurrence, { ...edit, interval }),
@@ -145,8 +43,8 @@ function planOccurrenceEdit(
 
 /** A new occurrence takes the site and cleaners of the last regular one before it, unless the edit names them. */
 function planNewOccurrence(
-  { series, edit, timezone, deactivatedMemberIds }: SeriesEditRequest,
-  rule: RecurrenceRule,
+  { series, edit, deactivatedMemberIds }: SeriesEditRequest,
+  resolveInterval: (date: string) => Interval,
   date: string,
 ): ShiftChange {
   const { chosen, occurrences } = series;
@@ -165,7 +63,7 @@ function planNewOccurrence(
       template.cleanerIds.filter((id) => !deactivatedMemberIds.includes(id)),
     recurrenceId: series.id,
     occurrenceDate: date,
-    ...toShiftInterval({ ...rule, date }, timezone),
+    ...resolveInterval(date),
   });
 }
 
@@ -178,11 +76,20 @@ export function planSeriesEdit(request: SeriesEditRequest): {
 } {
   const { series } = request;
   const datePlan = planDates(request);
+  const resolveInterval = createIntervalResolver(
+    datePlan.rule,
+    request.timezone,
+  );
 
   const updates: ShiftChange[] = [];
   let skippedCount = 0;
   for (const occurrence of listFutureOccurrences(series)) {
-    const change = planOccurrenceEdit(request, datePlan, occurrence);
+    const change = planOccurrenceEdit(
+      request,
+      datePlan,
+      resolveInterval,
+      occurrence,
+    );
     const isProtected =
       occurrence.isStarted ||
       occurrence.isCanceled ||
@@ -199,6 +106,6 @@ export function planSeriesEdit(request: SeriesEditRequest): {
   );
   const creations = datePlan.requiredDates
     .filter((date) => !existingDates.has(date))
-    .map((date) => planNewOccurrence(request, datePlan.rule, date));
+    .map((date) => planNewOccurrence(request, resolveInterval, date));
   return { rule: datePlan.rule, updates, creations, skippedCount };
 }

@@ -12,7 +12,8 @@ import {
 } from "./planned-shift";
 import { updateRecurrenceRow } from "./recurrences.repository";
 import { lockShiftScope, type Series } from "./schedule-lock";
-import { planSeriesEdit, type SeriesEdit } from "./series-edit";
+import type { SeriesEdit } from "./series-dates";
+import { planSeriesEdit } from "./series-edit";
 import { listRuleChanges, recordShiftActivity } from "./shift-activity";
 import { applyShiftChanges } from "./shift-changes.service";
 import { requireSchedulableSites } from "./shift-validation";

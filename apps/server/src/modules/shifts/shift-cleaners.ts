@@ -4,7 +4,11 @@ import {
 } from "@tidyshift/domain/rules/cleaner-state";
 import type { ShiftCleaner } from "@tidyshift/domain/schemas/shifts";
 import { sql, type RawBuilder } from "kysely";
-import { isAssigneeAbsent } from "./shift-conditions";
+import {
+  hasAssigneeEntry,
+  hasOpenAssigneeEntry,
+  isAssigneeAbsent,
+} from "./shift-conditions";
 
 export interface ShiftCleanerRow extends CleanerAttendance {
   id: string;
@@ -26,7 +30,7 @@ export function selectShiftCleaners(): RawBuilder<ShiftCleanerRow[]> {
       json_agg(
         json_build_object(
           'id', member.id, 'name', member.name, 'firstName', member.first_name,
-          'hasEntry', entries.total_count > 0, 'hasOpenEntry', entries.total_count > entries.closed_count,
+          'hasEntry', ${hasAssigneeEntry()}, 'hasOpenEntry', ${hasOpenAssigneeEntry()},
           'isAbsent', ${isAssigneeAbsent()}
         )
         ORDER BY member.sort_name
@@ -35,10 +39,6 @@ export function selectShiftCleaners(): RawBuilder<ShiftCleanerRow[]> {
     )
     FROM shift_assignment
     JOIN member ON member.id = shift_assignment.member_id
-    CROSS JOIN LATERAL (
-      SELECT count(*) AS total_count, count(clock_out_at) AS closed_count FROM time_entry
-      WHERE time_entry.shift_id = shift.id AND time_entry.member_id = member.id AND time_entry.status <> 'voided'
-    ) AS entries
     WHERE shift_assignment.shift_id = shift.id AND shift_assignment.unassigned_at IS NULL
   )`;
 }

@@ -38,10 +38,22 @@ export function isOverlapping(
   return sql`(${isEndingAfter(table, start)} AND ${sql.ref(`${table}.startAt`)} < ${end})`;
 }
 
-export function isStarted(): RawBuilder<boolean> {
-  return sql`EXISTS (
-    SELECT FROM time_entry WHERE time_entry.shift_id = shift.id AND time_entry.status <> 'voided'
+/**
+ * Counts instead of using EXISTS, so that the lookup always goes through the index on shift_id. Under row-level
+ * security the planner cannot use the statistics of an enum, estimates one row and joins the whole table.
+ */
+function hasEntry(
+  shiftId: RawBuilder<unknown>,
+  condition: RawBuilder<unknown>,
+): RawBuilder<boolean> {
+  return sql`(
+    SELECT count(*) FILTER (WHERE time_entry.status <> 'voided' AND ${condition}) > 0
+    FROM time_entry WHERE time_entry.shift_id = ${shiftId}
   )`;
+}
+
+export function isStarted(): RawBuilder<boolean> {
+  return hasEntry(sql`shift.id`, sql`true`);
 }
 
 /** Lists omit an occurrence that was removed from its series, unless someone worked it. */
@@ -54,11 +66,17 @@ export function needsCleaner(): RawBuilder<boolean> {
 }
 
 export function hasAssigneeEntry(): RawBuilder<boolean> {
-  return sql`EXISTS (
-    SELECT FROM time_entry
-    WHERE time_entry.shift_id = shift_assignment.shift_id AND time_entry.member_id = shift_assignment.member_id
-      AND time_entry.status <> 'voided'
-  )`;
+  return hasEntry(
+    sql`shift_assignment.shift_id`,
+    sql`time_entry.member_id = shift_assignment.member_id`,
+  );
+}
+
+export function hasOpenAssigneeEntry(): RawBuilder<boolean> {
+  return hasEntry(
+    sql`shift_assignment.shift_id`,
+    sql`time_entry.member_id = shift_assignment.member_id AND time_entry.clock_out_at IS NULL`,
+  );
 }
 
 /** True if the row named `absence` covers the row named `shift_assignment`. */
