@@ -1,0 +1,102 @@
+import { toLocalDate } from "@tidyshift/domain/rules/calendar";
+import type { AttendanceEntry } from "@tidyshift/domain/schemas/attendance";
+import { formatDuration } from "@tidyshift/locales/formatters";
+import ChevronRightIcon from "lucide-react-native/icons/chevron-right";
+import CircleDotIcon from "lucide-react-native/icons/circle-dot";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useMembership } from "../../auth/membership-context";
+import { useFormatters } from "../../i18n/FormattersProvider";
+import { useFormatDay } from "../../i18n/useFormatDay";
+import { useStackNavigation } from "../../navigation/routes";
+import { Avatar } from "../../ui/Avatar";
+import { Icon } from "../../ui/Icon";
+import { PressableRow } from "../../ui/PressableRow";
+import { Text } from "../../ui/Text";
+import { spacing } from "../../ui/tokens";
+import { TimeEntryFlagChips } from "./TimeEntryFlagChips";
+
+/** A row for a group with the inset "avatar". It opens the entry. */
+export function TimeEntryRow({ entry }: { entry: AttendanceEntry }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { timezone } = useMembership().company;
+  const { formatTime, formatTimeRange } = useFormatters();
+  const formatDay = useFormatDay();
+  const { clockInAt, clockOutAt } = entry;
+  const times =
+    clockOutAt === null
+      ? t("attendance.since", { time: formatTime(clockInAt) })
+      : formatTimeRange(clockInAt, clockOutAt);
+
+  return (
+    <PressableRow
+      style={styles.row}
+      onPress={() =>
+        navigation.push("TimeEntryDetail", { timeEntryId: entry.id })
+      }
+    >
+      <Avatar name={entry.memberName} />
+      <View style={styles.content}>
+        <View>
+          <View style={styles.titleLine}>
+            <Text variant="headline" style={styles.name}>
+              {entry.memberName}
+            </Text>
+            <WorkedTime entry={entry} />
+            <Icon icon={ChevronRightIcon} size={16} />
+          </View>
+          <Text variant="bodySmall" color="textSecondary">
+            {`${formatDay(toLocalDate(clockInAt, timezone))}, ${times} · ${entry.site.name}`}
+          </Text>
+        </View>
+        <TimeEntryFlagChips entry={entry} />
+        {entry.reason !== null && (
+          <Text variant="bodySmall" numberOfLines={2}>
+            {t("attendance.quote", { text: entry.reason })}
+          </Text>
+        )}
+      </View>
+    </PressableRow>
+  );
+}
+
+function WorkedTime({
+  entry: { workedSeconds, status },
+}: {
+  entry: AttendanceEntry;
+}): ReactNode {
+  const { t } = useTranslation();
+
+  if (workedSeconds !== null) {
+    return (
+      <Text
+        variant="bodySmall"
+        color={status === "accepted" ? "textPrimary" : "textSecondary"}
+        isTabular
+        style={status === "voided" && styles.voided}
+      >
+        {formatDuration(workedSeconds)}
+      </Text>
+    );
+  }
+  return (
+    status === "accepted" && (
+      <>
+        <Icon icon={CircleDotIcon} size={14} color="primary" />
+        <Text variant="label" color="primary">
+          {t("shiftStatus.in_progress")}
+        </Text>
+      </>
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: "flex-start", paddingVertical: spacing.md },
+  content: { flex: 1, gap: spacing.sm },
+  titleLine: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  name: { flex: 1 },
+  voided: { textDecorationLine: "line-through" },
+});
