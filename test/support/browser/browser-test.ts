@@ -54,6 +54,7 @@ function createPhone(page, server, testInfo) {
       await page.clock.setSystemTime(server.clock.now());
       await page.evaluate(() => window.phone.resumeApp());
     },
+    restartApp: () => page.evaluate(() => window.phone.restartApp()),
     /** Presses the frontmost control whose name contains `name`. */
     press: (name, role = "button") =>
       page.getByRole(role, { name }).last().click(),

@@ -1,4 +1,5 @@
 import * as Linking from "expo-linking";
+import { Platform } from "react-native";
 import type { Links } from "../ports/links";
 
 export const nativeLinks: Links = {
@@ -16,4 +17,8 @@ export const nativeLinks: Links = {
     await Linking.openURL(url);
   },
   openSettings: Linking.openSettings,
+  openLocationSettings: () =>
+    Platform.OS === "android"
+      ? Linking.sendIntent("android.settings.LOCATION_SOURCE_SETTINGS")
+      : Linking.openSettings(),
 };

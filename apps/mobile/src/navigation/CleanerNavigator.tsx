@@ -4,6 +4,7 @@ import SettingsIcon from "lucide-react-native/icons/settings";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { MyScheduleScreen } from "../features/my-schedule/MyScheduleScreen";
+import { RunningShiftBar } from "../features/my-schedule/RunningShiftBar";
 import { SettingsScreen } from "../features/settings/SettingsScreen";
 import { HoursScreen } from "../features/timesheets/HoursScreen";
 import { createTabOptions } from "../ui/TabBar";
@@ -14,7 +15,11 @@ import { TabNavigator } from "./TabNavigator";
 function CleanerTabs(): ReactNode {
   const { t } = useTranslation();
   return (
-    <TabNavigator>
+    <TabNavigator
+      renderAccessory={(tabName) =>
+        tabName !== "MyScheduleTab" && <RunningShiftBar />
+      }
+    >
       <Tabs.Screen
         name="MyScheduleTab"
         component={MyScheduleScreen}

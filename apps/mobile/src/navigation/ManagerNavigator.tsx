@@ -15,6 +15,7 @@ import { DamageReportsScreen } from "../features/damage/DamageReportsScreen";
 import { DashboardScreen } from "../features/dashboard/DashboardScreen";
 import { TodayShiftsScreen } from "../features/dashboard/TodayShiftsScreen";
 import { MyScheduleScreen } from "../features/my-schedule/MyScheduleScreen";
+import { RunningShiftBar } from "../features/my-schedule/RunningShiftBar";
 import { ScheduleScreen } from "../features/schedule/ScheduleScreen";
 import { CompanyFormScreen } from "../features/settings/CompanyFormScreen";
 import { MoreScreen } from "../features/settings/MoreScreen";
@@ -41,7 +42,7 @@ import { TabNavigator } from "./TabNavigator";
 function ManagerTabs(): ReactNode {
   const { t } = useTranslation();
   return (
-    <TabNavigator>
+    <TabNavigator renderAccessory={() => <RunningShiftBar />}>
       <Tabs.Screen
         name="TodayTab"
         component={DashboardScreen}

@@ -2,7 +2,7 @@ import { useIsRestoring } from "@tanstack/react-query";
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
 import type { Account } from "@tidyshift/domain/schemas/account";
 import { useMemo, useState, type ReactNode } from "react";
-import { createReadCache } from "../api/query-cache";
+import { createReadCache, type ReadCache } from "../api/query-cache";
 import { useAccountQuery } from "../auth/account-query";
 import {
   CompanySelectionContext,
@@ -11,8 +11,10 @@ import {
 import type { Session } from "../auth/session";
 import { useAccountSync } from "../auth/useAccountSync";
 import { CreateCompanyScreen } from "../features/company/CreateCompanyScreen";
+import { DeviceLocationProvider } from "../features/location/DeviceLocationProvider";
 import { AccountPendingScreen } from "../features/sign-in/AccountPendingScreen";
 import { FormattersProvider } from "../i18n/FormattersProvider";
+import { OutboxProvider } from "../outbox/OutboxProvider";
 import { usePorts } from "../ports/ports";
 import { CleanerNavigator } from "./CleanerNavigator";
 import { ClientNavigator } from "./ClientNavigator";
@@ -33,20 +35,26 @@ export function SignedInApp({ session }: { session: Session }): ReactNode {
       client={readCache.queryClient}
       persistOptions={readCache.persistOptions}
     >
-      <AccountLoader />
+      <RestoredApp readCache={readCache} />
     </PersistQueryClientProvider>
   );
 }
 
-function AccountLoader(): ReactNode {
+function RestoredApp({ readCache }: { readCache: ReadCache }): ReactNode {
   const accountQuery = useAccountQuery();
   if (useIsRestoring()) {
     return null;
   }
-  return accountQuery.data ? (
-    <CompanyApp account={accountQuery.data} />
-  ) : (
-    <AccountPendingScreen query={accountQuery} />
+  return (
+    <OutboxProvider readCache={readCache}>
+      <DeviceLocationProvider>
+        {accountQuery.data ? (
+          <CompanyApp account={accountQuery.data} />
+        ) : (
+          <AccountPendingScreen query={accountQuery} />
+        )}
+      </DeviceLocationProvider>
+    </OutboxProvider>
   );
 }
 

@@ -1,4 +1,5 @@
 import { TimeEntryDetailScreen } from "../features/attendance/TimeEntryDetailScreen";
+import { ClockInReasonScreen } from "../features/my-shift/ClockInReasonScreen";
 import { MyShiftScreen } from "../features/my-shift/MyShiftScreen";
 import { ShiftFinishedScreen } from "../features/my-shift/ShiftFinishedScreen";
 import { ReportDamageScreen } from "../features/report-damage/ReportDamageScreen";
@@ -10,7 +11,16 @@ import { FORM_SCREEN_OPTIONS, Stack } from "./StackNavigator";
 export const memberScreens = (
   <Stack.Group>
     <Stack.Screen name="MyShift" component={MyShiftScreen} />
-    <Stack.Screen name="ShiftFinished" component={ShiftFinishedScreen} />
+    <Stack.Screen
+      name="ClockInReason"
+      component={ClockInReasonScreen}
+      options={{ animation: "fade_from_bottom" }}
+    />
+    <Stack.Screen
+      name="ShiftFinished"
+      component={ShiftFinishedScreen}
+      options={{ animation: "fade" }}
+    />
     <Stack.Screen
       name="ReportDamage"
       component={ReportDamageScreen}

@@ -6,6 +6,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from "@react-navigation/native-stack";
+import type { Position } from "@tidyshift/domain/schemas/fields";
 
 // React Navigation requires types with an implicit index signature, which an interface lacks.
 type Routes<Params> = { [Name in keyof Params]: Params[Name] };
@@ -64,6 +65,11 @@ export type StackRoutes = Routes<{
 
   MySchedule: undefined;
   MyShift: { shiftId: string };
+  ClockInReason: {
+    shiftId: string;
+    position: Position | null;
+    rejectedEventId?: string;
+  };
   ShiftFinished: { shiftId: string };
   ReportDamage: { shiftId: string };
   Outbox: undefined;

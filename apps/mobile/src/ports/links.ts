@@ -5,4 +5,6 @@ export interface Links {
   openUrl: (url: string) => Promise<void>;
   /** Opens this app's page in the system settings. */
   openSettings: () => Promise<void>;
+  /** Opens the switch for all location services or, where no app may do that, this app's page. */
+  openLocationSettings: () => Promise<void>;
 }

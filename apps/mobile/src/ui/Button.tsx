@@ -53,6 +53,8 @@ interface ButtonProps {
   isIconFilled?: boolean;
   isDisabled?: boolean;
   isLoading?: boolean;
+  /** Disables the button without changing its look. */
+  isInputIgnored?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -65,6 +67,7 @@ export function Button({
   isIconFilled,
   isDisabled = false,
   isLoading = false,
+  isInputIgnored = false,
   style,
 }: ButtonProps): ReactNode {
   const colors = useColors();
@@ -77,7 +80,7 @@ export function Button({
       role="button"
       aria-label={label}
       aria-busy={isLoading}
-      disabled={isDisabled || isLoading}
+      disabled={isDisabled || isLoading || isInputIgnored}
       onPress={() => onPress()}
       style={({ pressed }) => [
         styles.button,

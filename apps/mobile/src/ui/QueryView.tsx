@@ -10,7 +10,7 @@ import { Skeleton, SkeletonList } from "./Skeleton";
 import { StickyFooter } from "./StickyFooter";
 import { Text } from "./Text";
 
-interface QueryState<Data> {
+export interface QueryState<Data> {
   data: Data | undefined;
   error: Error | null;
   errorUpdatedAt: number;

@@ -5,6 +5,9 @@ import { useEffect, useState } from "react";
 import { useMembership } from "../auth/membership-context";
 import { usePorts } from "../ports/ports";
 
+/** Often enough for anything that shows minutes. */
+export const CLOCK_UPDATE_SECONDS = 10;
+
 /** Returns the current time and re-renders the caller every `intervalSeconds` and on return to the foreground. */
 export function useNow(intervalSeconds: number): Date {
   const { clock } = usePorts();

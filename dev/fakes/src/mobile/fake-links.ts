@@ -32,5 +32,6 @@ export function createFakeLinks(): FakeLinks {
       }),
     openUrl,
     openSettings: () => openUrl("app-settings:"),
+    openLocationSettings: () => openUrl("app-settings:location"),
   };
 }

@@ -1,12 +1,14 @@
+import { createDatabase } from "@tidyshift/server/db/database";
+import { createLogger } from "@tidyshift/server/logger";
 import { generate, getDialect } from "kysely-codegen";
 import { createTemporaryDatabase, dropDatabase } from "../database-admin";
 
 const databaseUrl = await createTemporaryDatabase();
 const dialect = getDialect("postgres", { dateParser: "string" });
-const database = await dialect.introspector.connect({
-  connectionString: databaseUrl,
-  dialect,
-});
+const database = createDatabase(
+  databaseUrl,
+  createLogger("error"),
+).withoutPlugins();
 try {
   await generate({
     db: database,

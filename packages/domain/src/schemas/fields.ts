@@ -9,8 +9,12 @@ import {
 import { reportRule } from "./validation-rules";
 
 /** PostgreSQL stores neither NUL nor an unpaired surrogate. */
+export function removeUnstorableCharacters(text: string): string {
+  return text.replaceAll("\0", "").replace(/[\ud800-\udfff]/gu, "");
+}
+
 function isStorableText(text: string): boolean {
-  return !text.includes("\0") && !/[\ud800-\udfff]/u.test(text);
+  return removeUnstorableCharacters(text) === text;
 }
 
 function hasSupportedYear(isoText: string): boolean {

@@ -1,11 +1,93 @@
-import type { ReactNode } from "react";
-import { Screen } from "../../ui/Screen";
-import { TabHeader } from "../../ui/TabHeader";
+import type { Shift } from "@tidyshift/domain/schemas/shifts";
+import { useEffect, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import Animated, { FadeIn } from "react-native-reanimated";
+import { useStackNavigation, type ScreenProps } from "../../navigation/routes";
+import { useOutboxState } from "../../outbox/OutboxProvider";
+import { CLOCK_UPDATE_SECONDS, useNow } from "../../ui/useNow";
+import { useDeviceLocation } from "../location/DeviceLocationProvider";
+import {
+  canClockIn,
+  findOpenEntry,
+  findRunningShift,
+  type OwnSchedule,
+} from "../my-schedule/own-schedule";
+import { LocationAccessView } from "./LocationAccessView";
+import { OwnShiftLoader } from "./OwnShiftLoader";
+import { PlannedShiftView } from "./PlannedShiftView";
+import { RunningShiftView } from "./RunningShiftView";
 
-export function MyShiftScreen(): ReactNode {
+const CROSS_FADE_MILLISECONDS = 320;
+
+export function MyShiftScreen({ route }: ScreenProps<"MyShift">): ReactNode {
   return (
-    <Screen>
-      <TabHeader title="MyShift" />
-    </Screen>
+    <OwnShiftLoader shiftId={route.params.shiftId}>
+      {(shift, schedule) => <MyShift shift={shift} schedule={schedule} />}
+    </OwnShiftLoader>
+  );
+}
+
+/** Opens the reason screen, once, when the server finds a clock-in outside a geofence that the phone thought it was in. */
+function useReasonPrompt(shiftId: string): void {
+  const navigation = useStackNavigation();
+  const event = useOutboxState().rejectedEvents.find(
+    (rejection) =>
+      rejection.event.shiftId === shiftId &&
+      rejection.errorCode === "reason_required",
+  )?.event;
+  useEffect(() => {
+    if (event?.type === "clockIn") {
+      navigation.navigate("ClockInReason", {
+        shiftId,
+        position: event.position,
+        rejectedEventId: event.id,
+      });
+    }
+  }, [event, navigation, shiftId]);
+}
+
+function MyShift({
+  shift,
+  schedule,
+}: {
+  shift: Shift;
+  schedule: OwnSchedule;
+}): ReactNode {
+  const { access } = useDeviceLocation();
+  const now = useNow(CLOCK_UPDATE_SECONDS);
+  const site = schedule.sites.find(({ id }) => id === shift.siteId);
+  const openEntry = findOpenEntry(shift);
+  useReasonPrompt(shift.id);
+
+  if (openEntry) {
+    return (
+      <Animated.View
+        entering={FadeIn.duration(CROSS_FADE_MILLISECONDS)}
+        style={StyleSheet.absoluteFill}
+      >
+        <RunningShiftView
+          shift={shift}
+          timeEntry={openEntry}
+          site={site}
+          now={now}
+        />
+      </Animated.View>
+    );
+  }
+  if (
+    canClockIn(shift, now) &&
+    access !== undefined &&
+    access !== "granted" &&
+    access !== "undetermined"
+  ) {
+    return <LocationAccessView shift={shift} site={site} access={access} />;
+  }
+  return (
+    <PlannedShiftView
+      shift={shift}
+      site={site}
+      now={now}
+      otherRunningShift={findRunningShift(schedule)?.shift}
+    />
   );
 }

@@ -1,0 +1,140 @@
+import type { QueryKey } from "@tanstack/react-query";
+import { MAX_PAGE_SIZE } from "@tidyshift/domain/limits";
+import {
+  addDays,
+  getEnclosingRange,
+  toLocalDate,
+} from "@tidyshift/domain/rules/calendar";
+import { getSecondsBetween } from "@tidyshift/domain/rules/instants";
+import type { Account, Membership } from "@tidyshift/domain/schemas/account";
+import type { Page } from "@tidyshift/domain/schemas/pagination";
+import type { Shift } from "@tidyshift/domain/schemas/shifts";
+import type { Site } from "@tidyshift/domain/schemas/sites";
+import { timeEntrySchema } from "@tidyshift/domain/schemas/time-entries";
+import {
+  readResponse,
+  type ApiClient,
+  type ApiResult,
+} from "../../api/api-client";
+import { getCompanyQueryKey } from "../../api/company-queries";
+import type { ReadCache } from "../../api/query-cache";
+import { ACCOUNT_QUERY_KEY } from "../../auth/account-query";
+import type { OutboxEvent } from "../../outbox/outbox-events";
+import { applyEvent, applyServerEntry } from "./apply-events";
+import { SCHEDULE_DAY_COUNT, type OwnSchedule } from "./own-schedule";
+
+// A shift lasts up to 24 hours, and an entry can start 12 hours after it and stay open for another 12.
+const RUNNING_SHIFT_LOOKBACK_DAYS = 2;
+
+export function getOwnScheduleKey(membership: Membership): QueryKey {
+  return getCompanyQueryKey(membership, ["ownSchedule"]);
+}
+
+async function fetchAllPages<Item>(
+  requestPage: (page: {
+    cursor?: string;
+    limit: number;
+  }) => Promise<ApiResult<Page<Item>>>,
+): Promise<Item[]> {
+  const items: Item[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await readResponse(
+      requestPage({ cursor, limit: MAX_PAGE_SIZE }),
+    );
+    items.push(...page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor !== undefined);
+  return items;
+}
+
+export async function fetchOwnSchedule(
+  api: ApiClient,
+  { companyId, company, memberId }: Membership,
+  now: Date,
+): Promise<OwnSchedule> {
+  const path = { companyId };
+  const today = toLocalDate(now, company.timezone);
+  // From a Monday, so that the week's total is complete.
+  const { from } = getEnclosingRange(
+    addDays(today, -RUNNING_SHIFT_LOOKBACK_DAYS),
+    "week",
+  );
+  const to = addDays(today, SCHEDULE_DAY_COUNT);
+
+  const [shifts, sites, damageReports] = await Promise.all([
+    fetchAllPages<Shift>((page) =>
+      api.GET("/v1/companies/{companyId}/shifts", {
+        params: { path, query: { from, to, cleanerId: memberId, ...page } },
+      }),
+    ),
+    fetchAllPages<Site>((page) =>
+      api.GET("/v1/companies/{companyId}/sites", {
+        params: { path, query: { cleanerId: memberId, ...page } },
+      }),
+    ),
+    readResponse(
+      api.GET("/v1/companies/{companyId}/damage-reports", { params: { path } }),
+    ),
+  ]);
+  const ownReports = damageReports.items.filter(
+    ({ reportedBy }) => reportedBy === memberId,
+  );
+  return {
+    shifts,
+    sites,
+    damageReports: ownReports.map(({ id, shiftId, occurredAt }) => ({
+      id,
+      shiftId,
+      occurredAt,
+    })),
+  };
+}
+
+/** Keeps the saved shifts that have queued events but that the server no longer lists, as after an unassignment. */
+export function mergeShiftsWithQueuedEvents(
+  schedule: OwnSchedule,
+  savedSchedule: OwnSchedule | undefined,
+  pendingEvents: OutboxEvent[],
+): OwnSchedule {
+  const missingShifts = (savedSchedule?.shifts ?? []).filter(
+    ({ id }) =>
+      pendingEvents.some(({ shiftId }) => shiftId === id) &&
+      !schedule.shifts.some((shift) => shift.id === id),
+  );
+  return {
+    ...schedule,
+    shifts: [...schedule.shifts, ...missingShifts].sort((first, second) =>
+      getSecondsBetween(second.start, first.start),
+    ),
+  };
+}
+
+/** Puts an event that the server has acknowledged into the saved schedule. */
+export async function saveAcknowledgedEvent(
+  { queryClient, saveNow }: ReadCache,
+  event: OutboxEvent,
+  response: unknown,
+): Promise<void> {
+  const membership = queryClient
+    .getQueryData<Account>(ACCOUNT_QUERY_KEY)
+    ?.memberships.find(({ companyId }) => companyId === event.companyId);
+  const memberId = membership?.memberId;
+  if (membership === undefined || memberId === undefined) {
+    return;
+  }
+
+  const queryKey = getOwnScheduleKey(membership);
+  // A refetch that began before the server stored the event would bring back data without it.
+  await queryClient.cancelQueries({ queryKey });
+  const timeEntry = timeEntrySchema.safeParse(response).data;
+  queryClient.setQueryData<OwnSchedule>(
+    queryKey,
+    (schedule) =>
+      schedule &&
+      (timeEntry
+        ? applyServerEntry(schedule, timeEntry)
+        : applyEvent(schedule, event, memberId)),
+  );
+  await saveNow();
+}

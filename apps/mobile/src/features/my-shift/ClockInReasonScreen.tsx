@@ -1,0 +1,235 @@
+import { evaluateGeofence } from "@tidyshift/domain/rules/geofence";
+import { removeUnstorableCharacters } from "@tidyshift/domain/schemas/fields";
+import type { Shift } from "@tidyshift/domain/schemas/shifts";
+import KeyRoundIcon from "lucide-react-native/icons/key-round";
+import LocateOffIcon from "lucide-react-native/icons/locate-off";
+import MapPinOffIcon from "lucide-react-native/icons/map-pin-off";
+import MessageCircleIcon from "lucide-react-native/icons/message-circle";
+import PlayIcon from "lucide-react-native/icons/play";
+import SprayCanIcon from "lucide-react-native/icons/spray-can";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useFormatters } from "../../i18n/FormattersProvider";
+import {
+  useStackNavigation,
+  type ScreenProps,
+  type StackRoutes,
+} from "../../navigation/routes";
+import { useOutbox } from "../../outbox/OutboxProvider";
+import { useQueueEvent } from "../../outbox/useQueueEvent";
+import { usePorts } from "../../ports/ports";
+import { Button } from "../../ui/Button";
+import { OptionTile, OptionTileGroup } from "../../ui/OptionTile";
+import { SectionHeader } from "../../ui/SectionHeader";
+import { StatusChip } from "../../ui/StatusChip";
+import { Text } from "../../ui/Text";
+import { TextField } from "../../ui/TextField";
+import { createThemedStyles } from "../../ui/theme";
+import { MIN_TOUCH_SIZE, radii, spacing } from "../../ui/tokens";
+import { useExclusiveAction } from "../../ui/useExclusiveAction";
+import { OwnShiftLoader } from "./OwnShiftLoader";
+import { MAP_OVERLAP, ShiftMapHeader } from "./ShiftMapHeader";
+
+const REASON_ICONS = {
+  keys: KeyRoundIcon,
+  supplies: SprayCanIcon,
+  gps: LocateOffIcon,
+  other: MessageCircleIcon,
+};
+const REASON_KINDS = ["keys", "supplies", "gps", "other"] as const;
+const MAX_REASON_NOTE_LENGTH = 500;
+
+type ReasonParams = StackRoutes["ClockInReason"];
+
+export function ClockInReasonScreen({
+  route,
+}: ScreenProps<"ClockInReason">): ReactNode {
+  return (
+    <OwnShiftLoader shiftId={route.params.shiftId}>
+      {(shift) => <ClockInReason shift={shift} {...route.params} />}
+    </OwnShiftLoader>
+  );
+}
+
+/** Returns a function that clocks in with `reason`. A clock-in that the server refused keeps its id and its time. */
+function useClockInWithReason(
+  shift: Shift,
+  { position, rejectedEventId }: ReasonParams,
+): (reason: string) => Promise<void> {
+  const navigation = useStackNavigation();
+  const { haptics } = usePorts();
+  const outbox = useOutbox();
+  const queueEvent = useQueueEvent(shift);
+
+  return async (reason) => {
+    const rejectedEvent = outbox
+      .getState()
+      .rejectedEvents.find(({ event }) => event.id === rejectedEventId)?.event;
+    const original = rejectedEvent && {
+      id: rejectedEvent.id,
+      occurredAt: rejectedEvent.occurredAt,
+    };
+    if (await queueEvent({ type: "clockIn", position, reason, ...original })) {
+      if (original) {
+        outbox.removeRejectedEvent(original.id);
+      }
+      haptics.play("success");
+      navigation.popTo("MyShift", { shiftId: shift.id });
+    }
+  };
+}
+
+function ClockInReason({
+  shift,
+  ...params
+}: ReasonParams & { shift: Shift }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useStackNavigation();
+  const insets = useSafeAreaInsets();
+  const { haptics } = usePorts();
+  const { formatDistance } = useFormatters();
+  const [kind, setKind] = useState<(typeof REASON_KINDS)[number]>();
+  const [note, setNote] = useState("");
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const clockInWithReason = useClockInWithReason(shift, params);
+
+  const { distanceMeters } = evaluateGeofence(shift.site, params.position);
+  const distance =
+    distanceMeters === null ? undefined : formatDistance(distanceMeters);
+  const situation = distance === undefined ? "noLocation" : "outside";
+  const presetText =
+    kind === undefined || kind === "other"
+      ? ""
+      : t(`clockInReason.kinds.${kind}`);
+  const reason = [presetText, removeUnstorableCharacters(note).trim()]
+    .filter(Boolean)
+    .join(". ");
+
+  const submission = useExclusiveAction(async () => {
+    setWasSubmitted(true);
+    if (reason === "") {
+      haptics.play("error");
+      return;
+    }
+    await clockInWithReason(reason);
+  });
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.screen}
+    >
+      <ShiftMapHeader
+        site={shift.site}
+        position={params.position}
+        distanceLabel={distance}
+        style={[
+          styles.map,
+          { minHeight: insets.top + MIN_TOUCH_SIZE + spacing.lg + MAP_OVERLAP },
+        ]}
+      />
+      <View
+        style={[
+          styles.sheet,
+          { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.xs) },
+        ]}
+      >
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}
+        >
+          <View style={styles.intro}>
+            <StatusChip
+              label={t(`clockInReason.${situation}.chip`)}
+              icon={MapPinOffIcon}
+              tone="warning"
+            />
+            <Text role="heading" variant="title1">
+              {t(`clockInReason.${situation}.title`, { distance })}
+            </Text>
+            <Text color="textSecondary">
+              {t(`clockInReason.${situation}.message`)}
+            </Text>
+          </View>
+          <SectionHeader
+            variant="label"
+            title={t("clockInReason.reason")}
+            detail={t("common.required")}
+          />
+          <OptionTileGroup>
+            {REASON_KINDS.map((option) => (
+              <OptionTile
+                key={option}
+                label={t(`clockInReason.kinds.${option}`)}
+                icon={REASON_ICONS[option]}
+                isSelected={kind === option}
+                onPress={() => setKind(option)}
+              />
+            ))}
+          </OptionTileGroup>
+        </ScrollView>
+        <View style={styles.footer}>
+          <TextField
+            label={t("clockInReason.note")}
+            isLabelHidden
+            placeholder={t("clockInReason.note")}
+            value={note}
+            onChangeText={setNote}
+            maxLength={MAX_REASON_NOTE_LENGTH}
+            enterKeyHint="done"
+            error={
+              wasSubmitted && reason === ""
+                ? t("clockInReason.missing")
+                : undefined
+            }
+          />
+          <View>
+            <Button
+              label={t("clockInReason.confirm")}
+              icon={PlayIcon}
+              isIconFilled
+              size="large"
+              isLoading={submission.isRunning}
+              onPress={submission.run}
+            />
+            <Button
+              label={t("common.cancel")}
+              variant="text"
+              onPress={() => navigation.goBack()}
+            />
+          </View>
+        </View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.surface },
+  map: { flexGrow: 1, backgroundColor: colors.background },
+  sheet: {
+    flexShrink: 1,
+    marginTop: -MAP_OVERLAP,
+    borderTopLeftRadius: radii.xxl,
+    borderTopRightRadius: radii.xxl,
+    backgroundColor: colors.surface,
+    overflow: "hidden",
+  },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xxl,
+  },
+  intro: { alignItems: "flex-start", gap: spacing.xs },
+  footer: {
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+  },
+}));

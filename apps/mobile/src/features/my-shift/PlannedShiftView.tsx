@@ -1,0 +1,172 @@
+import { getClockInWindow } from "@tidyshift/domain/rules/clock-in-window";
+import { evaluateGeofence } from "@tidyshift/domain/rules/geofence";
+import type { Shift } from "@tidyshift/domain/schemas/shifts";
+import type { Site } from "@tidyshift/domain/schemas/sites";
+import BanIcon from "lucide-react-native/icons/ban";
+import CircleCheckIcon from "lucide-react-native/icons/circle-check";
+import CircleXIcon from "lucide-react-native/icons/circle-x";
+import TimerIcon from "lucide-react-native/icons/timer";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, useWindowDimensions, View } from "react-native";
+import { useStackNavigation } from "../../navigation/routes";
+import { Banner } from "../../ui/Banner";
+import { ListGroup } from "../../ui/ListGroup";
+import { ListRow } from "../../ui/ListRow";
+import { Screen } from "../../ui/Screen";
+import { StickyFooter } from "../../ui/StickyFooter";
+import { Text } from "../../ui/Text";
+import { createThemedStyles } from "../../ui/theme";
+import { radii, spacing } from "../../ui/tokens";
+import { useBottomInset } from "../../ui/useBottomInset";
+import { useRefreshControl } from "../../ui/useRefreshControl";
+import { useWatchedPosition } from "../location/DeviceLocationProvider";
+import { CallOfficeButton } from "../my-schedule/CallOfficeButton";
+import { canClockIn, getOwnStatus } from "../my-schedule/own-schedule";
+import { ClockInButton } from "./ClockInButton";
+import { DistancePill } from "./DistancePill";
+import { ReportDamageRow } from "./ReportDamageRow";
+import { MAP_OVERLAP, ShiftMapHeader } from "./ShiftMapHeader";
+import { ShiftFacts, SiteInstructions } from "./SiteInstructions";
+
+const MAP_HEIGHT_FRACTION = 0.36;
+
+interface PlannedShiftViewProps {
+  shift: Shift;
+  site: Site | undefined;
+  now: Date;
+  otherRunningShift: Shift | undefined;
+}
+
+/** The shift while the user is not clocked in to it. */
+export function PlannedShiftView({
+  shift,
+  site,
+  now,
+  otherRunningShift,
+}: PlannedShiftViewProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useStackNavigation();
+  const { height: windowHeight } = useWindowDimensions();
+  const refreshControl = useRefreshControl();
+  const bottomInset = useBottomInset();
+  const isOver =
+    shift.status === "canceled" || now > getClockInWindow(shift).closesAt;
+  const position = useWatchedPosition(!isOver);
+
+  return (
+    <Screen isEdgeToEdge>
+      <ScrollView refreshControl={refreshControl}>
+        <ShiftMapHeader
+          site={shift.site}
+          position={position}
+          style={{ height: windowHeight * MAP_HEIGHT_FRACTION }}
+        />
+        <View
+          style={[
+            styles.panel,
+            isOver && { paddingBottom: bottomInset + spacing.lg },
+          ]}
+        >
+          {!isOver && (
+            <View style={styles.pill}>
+              <DistancePill geofence={evaluateGeofence(shift.site, position)} />
+            </View>
+          )}
+          <View style={styles.titles}>
+            <Text role="heading" variant="title1">
+              {shift.site.name}
+            </Text>
+            <ShiftFacts shift={shift} />
+          </View>
+          <OwnStatusBanner shift={shift} now={now} />
+          {otherRunningShift && canClockIn(shift, now) && (
+            <Banner
+              tone="warning"
+              icon={TimerIcon}
+              title={t("myShift.stillRunningTitle", {
+                siteName: otherRunningShift.site.name,
+              })}
+              message={t("myShift.stillRunningMessage")}
+              action={{
+                label: t("myShift.openRunningShift"),
+                onPress: () =>
+                  navigation.navigate("MyShift", {
+                    shiftId: otherRunningShift.id,
+                  }),
+              }}
+            />
+          )}
+          <SiteInstructions site={site} />
+          <CallOfficeButton />
+        </View>
+      </ScrollView>
+      {!isOver && (
+        <StickyFooter>
+          <ClockInButton shift={shift} now={now} variant="primary" />
+        </StickyFooter>
+      )}
+    </Screen>
+  );
+}
+
+function OwnStatusBanner({
+  shift,
+  now,
+}: {
+  shift: Shift;
+  now: Date;
+}): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const shiftId = shift.id;
+
+  switch (getOwnStatus(shift, now)) {
+    case "canceled":
+      return (
+        <Banner
+          tone="neutral"
+          icon={BanIcon}
+          title={t("myShift.canceledTitle")}
+          message={t("myShift.canceledMessage")}
+        />
+      );
+    case "missed":
+      return (
+        <Banner
+          tone="warning"
+          icon={CircleXIcon}
+          title={t("myShift.missedTitle")}
+          message={t("myShift.missedMessage")}
+        />
+      );
+    case "completed":
+      return (
+        <ListGroup inset="icon">
+          <ListRow
+            icon={CircleCheckIcon}
+            iconColor="primary"
+            title={t("myShift.seeSummary")}
+            onPress={() => navigation.navigate("ShiftFinished", { shiftId })}
+          />
+          {canClockIn(shift, now) && <ReportDamageRow shiftId={shiftId} />}
+        </ListGroup>
+      );
+    default:
+      return null;
+  }
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  panel: {
+    gap: spacing.md,
+    marginTop: -MAP_OVERLAP,
+    padding: spacing.lg,
+    borderTopLeftRadius: radii.xxl,
+    borderTopRightRadius: radii.xxl,
+    backgroundColor: colors.background,
+  },
+  pill: { marginTop: -(spacing.lg + spacing.xl) },
+  titles: { gap: spacing.xs, marginBottom: spacing.xs },
+}));
