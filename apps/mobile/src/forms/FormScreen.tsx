@@ -3,9 +3,10 @@ import {
   usePreventRemove,
   type NavigationAction,
 } from "@react-navigation/native";
-import { useEffect, useState, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { ConfirmSheet } from "../ui/ConfirmSheet";
 import { NavBar } from "../ui/NavBar";
 import { Screen } from "../ui/Screen";
@@ -19,6 +20,7 @@ interface FormScreenProps {
   /** The screen closes when this becomes true. */
   isDone: boolean;
   navBarAction?: ReactNode;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   /** The submit button. */
   footer: ReactNode;
   children: ReactNode;
@@ -29,6 +31,7 @@ export function FormScreen({
   isDirty,
   isDone,
   navBarAction,
+  scrollRef,
   footer,
   children,
 }: FormScreenProps): ReactNode {
@@ -61,7 +64,7 @@ export function FormScreen({
         action={navBarAction}
         onBack={() => navigation.goBack()}
       />
-      <ScreenBody>{children}</ScreenBody>
+      <ScreenBody scrollRef={scrollRef}>{children}</ScreenBody>
       <StickyFooter>{footer}</StickyFooter>
       {blockedAction && (
         <DiscardSheet

@@ -1,6 +1,9 @@
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
 import { spacing } from "./tokens";
 import { useBottomInset } from "./useBottomInset";
 import {
@@ -13,6 +16,7 @@ const KEYBOARD_CLEARANCE = 128;
 
 interface ScreenBodyProps {
   isRefreshable?: boolean;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -35,12 +39,14 @@ function RefreshableBody(props: ScreenBodyProps): ReactNode {
 
 function ScrollingBody({
   refreshControl,
+  scrollRef,
   contentStyle,
   children,
 }: ScreenBodyProps & { refreshControl?: RefreshControlElement }): ReactNode {
   const paddingBottom = useBottomInset() + spacing.lg;
   return (
     <KeyboardAwareScrollView
+      ref={scrollRef}
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from "react";
 import { Avatar } from "../../ui/Avatar";
 import { CheckRow } from "../../ui/CheckRow";
 import { RecordPickerSheet } from "../../ui/RecordPickerSheet";
-import { useMemberOptions } from "./picker-queries";
+import { useMembers } from "../team/member-queries";
 
 interface MemberPickerSheetProps {
   title: string;
@@ -26,7 +26,7 @@ export function MemberPickerSheet({
   return (
     <RecordPickerSheet
       title={title}
-      query={useMemberOptions(search)}
+      query={useMembers(search, { isActive: true })}
       search={search}
       onSearch={setSearch}
       renderRow={(member) => (

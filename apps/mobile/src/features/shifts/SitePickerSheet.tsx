@@ -5,7 +5,7 @@ import { CheckRow } from "../../ui/CheckRow";
 import { EmptyState } from "../../ui/EmptyState";
 import { RecordPickerSheet } from "../../ui/RecordPickerSheet";
 import { SiteThumbnail } from "../photos/SiteThumbnail";
-import { useSiteOptions } from "./picker-queries";
+import { useSites } from "../sites/site-queries";
 
 interface SitePickerSheetProps {
   selectedId: string | undefined;
@@ -27,7 +27,7 @@ export function SitePickerSheet({
   return (
     <RecordPickerSheet
       title={t("shifts.site")}
-      query={useSiteOptions(search)}
+      query={useSites(search)}
       search={search}
       onSearch={setSearch}
       renderRow={(site) => (

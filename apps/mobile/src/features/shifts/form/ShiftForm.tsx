@@ -1,0 +1,137 @@
+import type { Shift } from "@tidyshift/domain/schemas/shifts";
+import LockIcon from "lucide-react-native/icons/lock";
+import { useRef, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View, type LayoutChangeEvent } from "react-native";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
+import { FormScreen } from "../../../forms/FormScreen";
+import { TimezoneNote } from "../../../i18n/TimezoneNote";
+import { Banner } from "../../../ui/Banner";
+import { BottomSheet } from "../../../ui/BottomSheet";
+import { Button } from "../../../ui/Button";
+import { Text } from "../../../ui/Text";
+import { useDisclosure } from "../../../ui/useDisclosure";
+import { isShiftStarted } from "../display-status";
+import { OverlapBanner } from "../OverlapBanner";
+import { listShiftScopes, ScopeButtons } from "../ScopeButtons";
+import { RepeatFields } from "./RepeatFields";
+import { countPlannedShifts, type ShiftPrefill } from "./shift-form-values";
+import { ShiftFields } from "./ShiftFields";
+import { useShiftForm, type ShiftFormState } from "./useShiftForm";
+// Keeps the time fields visible above the overlap banner.
+const TIME_FIELDS_CLEARANCE = 88;
+
+export function ShiftForm({
+  shift,
+  prefill = {},
+}: {
+  shift?: Shift;
+  prefill?: ShiftPrefill;
+}): ReactNode {
+  const { t } = useTranslation();
+  const form = useShiftForm(shift, prefill);
+  const scopeSheet = useDisclosure();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const { values, overlap } = form;
+  const isStarted = shift !== undefined && isShiftStarted(shift);
+
+  function getSubmitLabel(): string {
+    if (shift) {
+      return t("common.saveChanges");
+    }
+    const count = countPlannedShifts(values);
+    return count > 1 ? t("shifts.createMany", { count }) : t("shifts.create");
+  }
+
+  function handleSubmit(): void {
+    if (shift?.recurrence && form.isDirty) {
+      form.validateForm(scopeSheet.open);
+    } else {
+      form.submitForm(values.isRepeating ? "future" : "single");
+    }
+  }
+
+  function scrollToBanner({ nativeEvent }: LayoutChangeEvent): void {
+    scrollRef.current?.scrollTo({
+      y: Math.max(0, nativeEvent.layout.y - TIME_FIELDS_CLEARANCE),
+    });
+  }
+
+  return (
+    <FormScreen
+      title={t(shift ? "shifts.editTitle" : "shifts.newTitle")}
+      isDirty={form.isDirty}
+      isDone={form.isSaved}
+      scrollRef={scrollRef}
+      footer={
+        <Button
+          label={getSubmitLabel()}
+          isDisabled={overlap !== undefined}
+          isLoading={form.isSubmitting}
+          onPress={handleSubmit}
+        />
+      }
+    >
+      {isStarted && (
+        <Banner
+          tone="neutral"
+          icon={LockIcon}
+          title={t("errors.shift_started")}
+          message={t("shifts.startedHint")}
+        />
+      )}
+      <ShiftFields form={form} shiftId={shift?.id} isStarted={isStarted} />
+      {overlap && (
+        <View onLayout={scrollToBanner}>
+          <OverlapBanner
+            overlap={overlap.details}
+            requestedDate={overlap.scope === "single" ? values.date : undefined}
+            onMove={isStarted ? undefined : form.changeValues}
+          />
+        </View>
+      )}
+      <TimezoneNote />
+      {(shift === undefined || values.isRepeating) && (
+        <RepeatFields form={form} isOptional={shift === undefined} />
+      )}
+      {shift && scopeSheet.isOpen && (
+        <EditScopeSheet shift={shift} form={form} onClose={scopeSheet.close} />
+      )}
+    </FormScreen>
+  );
+}
+
+function EditScopeSheet({
+  shift,
+  form,
+  onClose,
+}: {
+  shift: Shift;
+  form: ShiftFormState;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <BottomSheet
+      title={t("shifts.scope.title")}
+      onClose={onClose}
+      footer={
+        <ScopeButtons
+          scopes={
+            form.isRuleEdited
+              ? ["future"]
+              : listShiftScopes(shift, form.values.date)
+          }
+          label={t("shifts.scope.single")}
+          onSelect={(scope) => {
+            onClose();
+            form.submitForm(scope);
+          }}
+        />
+      }
+    >
+      <Text color="textSecondary">{t("shifts.scope.editHint")}</Text>
+    </BottomSheet>
+  );
+}

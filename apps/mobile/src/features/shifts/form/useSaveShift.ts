@@ -1,0 +1,54 @@
+import type {
+  CreateShiftInput,
+  Shift,
+  ShiftScope,
+} from "@tidyshift/domain/schemas/shifts";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { toast } from "sonner-native";
+import { useMembership } from "../../../auth/membership-context";
+import { useSaveRecord } from "../../../forms/useSaveRecord";
+import { usePorts } from "../../../ports/ports";
+import { describeShiftChange } from "../shift-messages";
+import { useCreateShift, useUpdateShift } from "../shift-queries";
+import { buildShiftChanges, buildShiftInput } from "./shift-form-requests";
+import { countPlannedShifts, type ShiftFormValues } from "./shift-form-values";
+
+/** Returns the function that saves the form's values and reports the result in a toast. */
+export function useSaveShift(
+  shift: Shift | undefined,
+  initialValues: ShiftFormValues,
+): (values: ShiftFormValues, scope: ShiftScope) => Promise<void> {
+  const { t } = useTranslation();
+  const { generateId } = usePorts();
+  const { timezone } = useMembership().company;
+  const [id] = useState(shift?.id ?? generateId);
+  const createShift = useCreateShift();
+  const updateShift = useUpdateShift(id);
+  const saveNewShift = useSaveRecord<Omit<CreateShiftInput, "id">, Shift>({
+    isNew: true,
+    create: (input) => createShift.mutateAsync({ id, ...input }),
+    update: (input) =>
+      updateShift.mutateAsync({
+        ...input,
+        scope: input.recurrence ? "future" : "single",
+      }),
+  });
+
+  return async (values, scope) => {
+    if (shift) {
+      const result = await updateShift.mutateAsync({
+        ...buildShiftChanges(initialValues, values, timezone),
+        scope,
+      });
+      toast.success(describeShiftChange(t, "updated", result));
+      return;
+    }
+
+    const input = buildShiftInput(values, timezone);
+    await saveNewShift(input, input);
+    toast.success(
+      t("shifts.result.created", { count: countPlannedShifts(values) }),
+    );
+  };
+}
