@@ -1,16 +1,24 @@
 import { requireAccessToken } from "./http/authentication";
 import type { RouteDependencies, Router } from "./http/routing";
+import { registerAbsenceRoutes } from "./modules/absences/absences.routes";
 import { registerAccountRoutes } from "./modules/account/account.routes";
 import { registerActivityEventRoutes } from "./modules/activity/activity-events.routes";
 import { registerAnalyticsRoutes } from "./modules/analytics/analytics.routes";
+import { registerAppLinkRoutes } from "./modules/app-links/app-links.routes";
 import { registerAuthRoutes } from "./modules/auth/auth.routes";
+import { registerPublicBillingRoutes } from "./modules/billing/billing-public.routes";
+import { registerBillingRoutes } from "./modules/billing/billing.routes";
 import { registerClientRoutes } from "./modules/clients/clients.routes";
 import { registerClockingRoutes } from "./modules/clocking/clocking.routes";
 import { registerCompanyRoutes } from "./modules/companies/companies.routes";
 import { registerDamageReportRoutes } from "./modules/damage-reports/damage-reports.routes";
 import { registerDashboardRoutes } from "./modules/dashboard/dashboard.routes";
+import { registerDataExportDownloadRoutes } from "./modules/data-export/data-export-download.routes";
+import { registerDataExportRoutes } from "./modules/data-export/data-export.routes";
+import { registerDeletionRoutes } from "./modules/deletion/deletion.routes";
 import { registerGeocodingRoutes } from "./modules/geocoding/geocoding.routes";
 import { registerHealthRoutes } from "./modules/health/health.routes";
+import { registerImportRoutes } from "./modules/imports/imports.routes";
 import { registerInviteRoutes } from "./modules/invites/invites.routes";
 import { registerMemberRoutes } from "./modules/members/members.routes";
 import { registerNotificationRoutes } from "./modules/notifications/notifications.routes";
@@ -41,6 +49,9 @@ const ROUTE_GROUPS: RouteGroup[] = [
       registerHealthRoutes,
       registerAuthRoutes,
       registerInviteRoutes,
+      registerAppLinkRoutes,
+      registerPublicBillingRoutes,
+      registerDataExportDownloadRoutes,
       registerSharedLinkRoutes,
     ],
   },
@@ -50,6 +61,8 @@ const ROUTE_GROUPS: RouteGroup[] = [
     modules: [
       registerAccountRoutes,
       registerCompanyRoutes,
+      registerDeletionRoutes,
+      registerDataExportRoutes,
       registerNotificationRoutes,
     ],
   },
@@ -64,6 +77,9 @@ const ROUTE_GROUPS: RouteGroup[] = [
       registerShiftRoutes,
       registerClockingRoutes,
       registerDashboardRoutes,
+      registerAbsenceRoutes,
+      registerImportRoutes,
+      registerBillingRoutes,
       registerPhotoRoutes,
       registerActivityEventRoutes,
       registerScheduleRoutes,

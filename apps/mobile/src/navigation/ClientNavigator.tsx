@@ -4,6 +4,7 @@ import SettingsIcon from "lucide-react-native/icons/settings";
 import TriangleAlertIcon from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { DeleteAccountScreen } from "../features/deletion/DeleteAccountScreen";
 import { PortalDamageReportScreen } from "../features/portal/PortalDamageReportScreen";
 import { PortalDamageReportsScreen } from "../features/portal/PortalDamageReportsScreen";
 import { PortalSitesScreen } from "../features/portal/PortalSitesScreen";
@@ -11,7 +12,12 @@ import { PortalVisitScreen } from "../features/portal/PortalVisitScreen";
 import { PortalVisitsScreen } from "../features/portal/PortalVisitsScreen";
 import { SettingsScreen } from "../features/settings/SettingsScreen";
 import { createTabOptions } from "../ui/TabBar";
-import { Stack, StackNavigator, Tabs } from "./StackNavigator";
+import {
+  FORM_SCREEN_OPTIONS,
+  Stack,
+  StackNavigator,
+  Tabs,
+} from "./StackNavigator";
 import { TabNavigator } from "./TabNavigator";
 
 function ClientTabs(): ReactNode {
@@ -50,6 +56,11 @@ export function ClientNavigator(): ReactNode {
       <Stack.Screen
         name="PortalDamageReport"
         component={PortalDamageReportScreen}
+      />
+      <Stack.Screen
+        name="DeleteAccount"
+        component={DeleteAccountScreen}
+        options={FORM_SCREEN_OPTIONS}
       />
     </StackNavigator>
   );

@@ -10,12 +10,17 @@ import { AnalyticsScreen } from "../features/analytics/AnalyticsScreen";
 import { AttendanceScreen } from "../features/attendance/AttendanceScreen";
 import { TimeEntryFormScreen } from "../features/attendance/TimeEntryFormScreen";
 import { ClientFormScreen } from "../features/clients/ClientFormScreen";
+import { ClosureFormScreen } from "../features/closures/ClosureFormScreen";
+import { FindCoverScreen } from "../features/cover/FindCoverScreen";
 import { DamageReportDetailScreen } from "../features/damage/DamageReportDetailScreen";
 import { DamageReportsScreen } from "../features/damage/DamageReportsScreen";
 import { DashboardScreen } from "../features/dashboard/DashboardScreen";
 import { TodayShiftsScreen } from "../features/dashboard/TodayShiftsScreen";
+import { DeleteCompanyScreen } from "../features/deletion/DeleteCompanyScreen";
+import { ImportScreen } from "../features/import/ImportScreen";
 import { MyScheduleScreen } from "../features/my-schedule/MyScheduleScreen";
 import { RunningShiftBar } from "../features/my-schedule/RunningShiftBar";
+import { PlanScreen } from "../features/plan/PlanScreen";
 import { ScheduleScreen } from "../features/schedule/ScheduleScreen";
 import { CompanyFormScreen } from "../features/settings/CompanyFormScreen";
 import { MoreScreen } from "../features/settings/MoreScreen";
@@ -120,6 +125,27 @@ export function ManagerNavigator(): ReactNode {
       <Stack.Screen
         name="CompanyForm"
         component={CompanyFormScreen}
+        options={FORM_SCREEN_OPTIONS}
+      />
+      <Stack.Screen
+        name="FindCover"
+        component={FindCoverScreen}
+        options={FORM_SCREEN_OPTIONS}
+      />
+      <Stack.Screen
+        name="ClosureForm"
+        component={ClosureFormScreen}
+        options={FORM_SCREEN_OPTIONS}
+      />
+      <Stack.Screen
+        name="Import"
+        component={ImportScreen}
+        options={FORM_SCREEN_OPTIONS}
+      />
+      <Stack.Screen name="Plan" component={PlanScreen} />
+      <Stack.Screen
+        name="DeleteCompany"
+        component={DeleteCompanyScreen}
         options={FORM_SCREEN_OPTIONS}
       />
     </StackNavigator>

@@ -1,4 +1,6 @@
+import { AbsenceFormScreen } from "../features/absences/AbsenceFormScreen";
 import { TimeEntryDetailScreen } from "../features/attendance/TimeEntryDetailScreen";
+import { DeleteAccountScreen } from "../features/deletion/DeleteAccountScreen";
 import { ClockInReasonScreen } from "../features/my-shift/ClockInReasonScreen";
 import { MyShiftScreen } from "../features/my-shift/MyShiftScreen";
 import { ShiftFinishedScreen } from "../features/my-shift/ShiftFinishedScreen";
@@ -31,6 +33,16 @@ export const memberScreens = (
     <Stack.Screen
       name="ProfileForm"
       component={ProfileFormScreen}
+      options={FORM_SCREEN_OPTIONS}
+    />
+    <Stack.Screen
+      name="AbsenceForm"
+      component={AbsenceFormScreen}
+      options={FORM_SCREEN_OPTIONS}
+    />
+    <Stack.Screen
+      name="DeleteAccount"
+      component={DeleteAccountScreen}
       options={FORM_SCREEN_OPTIONS}
     />
   </Stack.Group>

@@ -35,6 +35,10 @@ export type StackRoutes = Routes<{
   ProfileForm: undefined;
   CompanyForm: undefined;
   ActivityLog: undefined;
+  Import: undefined;
+  Plan: undefined;
+  DeleteCompany: undefined;
+  DeleteAccount: undefined;
 
   ClientForm: { clientId?: string } | undefined;
   SiteForm: { siteId?: string; clientId?: string } | undefined;
@@ -51,6 +55,14 @@ export type StackRoutes = Routes<{
         cleanerId?: string;
       }
     | undefined;
+
+  AbsenceForm:
+    { absenceId?: string; memberId?: string; date?: string } | undefined;
+  FindCover:
+    | { absenceId: string }
+    | { shiftId: string; memberId?: string }
+    | { leavingMemberId: string };
+  ClosureForm: undefined;
 
   Attendance: { needsReview?: boolean; memberId?: string } | undefined;
   TimeEntryDetail: { timeEntryId: string };

@@ -5,12 +5,15 @@ import { timestampSchema } from "./fields";
 export const ACTIVITY_ACTIONS = [
   "company.created",
   "company.updated",
+  "company.plan_changed",
+  "company.exported",
   "member.created",
   "member.updated",
   "member.joined",
   "member.invited",
   "member.deactivated",
   "member.reactivated",
+  "member.account_deleted",
   "member.finance_access_changed",
   "member.cost_changed",
   "client.created",
@@ -48,6 +51,9 @@ export const ACTIVITY_ACTIONS = [
   "damage_report.created",
   "damage_report.resolved",
   "damage_report.reopened",
+  "absence.created",
+  "absence.updated",
+  "absence.deleted",
 ] as const;
 export type ActivityAction = (typeof ACTIVITY_ACTIONS)[number];
 

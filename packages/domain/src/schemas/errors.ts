@@ -22,6 +22,7 @@ export const ERROR_STATUS_BY_CODE = {
   shift_canceled: 409,
   schedule_changed: 409,
   entry_overlap: 409,
+  absence_overlap: 409,
   payload_too_large: 413,
   unsupported_media_type: 415,
   invalid_photo: 422,
@@ -30,6 +31,9 @@ export const ERROR_STATUS_BY_CODE = {
   too_many_photos: 422,
   export_too_large: 422,
   portal_disabled: 422,
+  plan_canceled: 422,
+  confirmation_mismatch: 422,
+  invalid_import_file: 422,
   not_a_series: 422,
   member_inactive: 422,
   site_archived: 422,
@@ -41,6 +45,7 @@ export const ERROR_STATUS_BY_CODE = {
   internal_error: 500,
   service_unavailable: 503,
   email_unavailable: 503,
+  billing_unavailable: 503,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS_BY_CODE;

@@ -1,0 +1,3 @@
+export function registerAbsenceRoutes(): void {
+  // This module has no routes yet.
+}

@@ -1,0 +1,3 @@
+export function registerAppLinkRoutes(): void {
+  // This module has no routes yet.
+}

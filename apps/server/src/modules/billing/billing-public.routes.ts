@@ -1,0 +1,3 @@
+export function registerPublicBillingRoutes(): void {
+  // This module has no routes yet.
+}

@@ -1,0 +1,3 @@
+export function registerBillingRoutes(): void {
+  // This module has no routes yet.
+}

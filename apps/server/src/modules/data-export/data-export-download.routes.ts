@@ -1,0 +1,3 @@
+export function registerDataExportDownloadRoutes(): void {
+  // This module has no routes yet.
+}

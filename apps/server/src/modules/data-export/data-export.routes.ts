@@ -1,0 +1,3 @@
+export function registerDataExportRoutes(): void {
+  // This module has no routes yet.
+}

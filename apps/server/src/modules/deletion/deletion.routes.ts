@@ -1,0 +1,3 @@
+export function registerDeletionRoutes(): void {
+  // This module has no routes yet.
+}

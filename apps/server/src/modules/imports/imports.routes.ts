@@ -1,0 +1,3 @@
+export function registerImportRoutes(): void {
+  // This module has no routes yet.
+}
