@@ -1,0 +1,20 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useMembership } from "../../auth/membership-context";
+import { Avatar } from "../../ui/Avatar";
+import { ListRow } from "../../ui/ListRow";
+
+/** The user's name, role and company. Without `onPress` the row is static. */
+export function ProfileRow({ onPress }: { onPress?: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { name, role, company } = useMembership();
+
+  return (
+    <ListRow
+      leading={<Avatar name={name} />}
+      title={name}
+      subtitle={`${t(`settings.roles.${role}`)} · ${company.name}`}
+      onPress={onPress}
+    />
+  );
+}
