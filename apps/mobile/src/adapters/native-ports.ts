@@ -9,6 +9,7 @@ import { nativeLinks } from "./native-links";
 import { nativeLocation } from "./native-location";
 import { createNativePhotoDirectory } from "./native-photo-directory";
 import { nativePhotoLibrary } from "./native-photo-library";
+import { nativePush } from "./native-push";
 import { nativeSecureStorage, nativeStorage } from "./native-storage";
 import { NativeDateTimePicker } from "./NativeDateTimePicker";
 import { NativeLineGraph } from "./NativeLineGraph";
@@ -34,6 +35,7 @@ export function createNativePorts(apiUrl: string): Ports {
     queuedPhotos: createNativePhotoDirectory("document", "queued-photos"),
     cachedPhotos: createNativePhotoDirectory("cache", "photos"),
     documents: nativeDocuments,
+    push: nativePush,
     LineGraph: NativeLineGraph,
     SiteMap: NativeSiteMap,
     DateTimePicker: NativeDateTimePicker,

@@ -9,6 +9,7 @@ import type { LineGraphProps } from "./line-graph";
 import type { Links } from "./links";
 import type { LocationProvider } from "./location";
 import type { Camera, PhotoDirectory, PhotoLibrary } from "./photos";
+import type { Push } from "./push";
 import type { SiteMapProps } from "./site-map";
 import type { KeyValueStorage, SecureStorage } from "./storage";
 
@@ -31,6 +32,7 @@ export interface Ports {
   /** Copies of photos, which can be deleted at any time. */
   cachedPhotos: PhotoDirectory;
   documents: Documents;
+  push: Push;
   LineGraph: ComponentType<LineGraphProps>;
   SiteMap: ComponentType<SiteMapProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;

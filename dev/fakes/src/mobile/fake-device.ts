@@ -11,6 +11,7 @@ import {
   createFakePhotoLibrary,
   type FakePhotoLibrary,
 } from "./fake-photo-library";
+import { createFakePush, type FakePush } from "./fake-push";
 import { createFakeSecureStorage, createFakeStorage } from "./fake-storage";
 import { FakeDateTimePicker } from "./FakeDateTimePicker";
 import { FakeLineGraph } from "./FakeLineGraph";
@@ -32,6 +33,7 @@ export interface FakeDevice extends Ports {
   camera: FakeCamera;
   photoLibrary: FakePhotoLibrary;
   documents: FakeDocuments;
+  push: FakePush;
 }
 
 interface FakeDeviceOptions {
@@ -88,6 +90,7 @@ export function createFakeDevice({
       "files.cachedPhotos",
     ),
     documents: createFakeDocuments(),
+    push: createFakePush(),
     LineGraph: FakeLineGraph,
     SiteMap: FakeSiteMap,
     DateTimePicker: FakeDateTimePicker,

@@ -26,7 +26,7 @@ export const proofOfServiceSchema = z.object({
 });
 export type ProofOfService = z.infer<typeof proofOfServiceSchema>;
 
-const MAX_RATING_STARS = 5;
+export const MAX_RATING_STARS = 5;
 
 export const rateVisitSchema = z.object({
   stars: z.int().min(1).max(MAX_RATING_STARS),
