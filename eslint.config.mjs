@@ -2,7 +2,7 @@ import expoConfig from "eslint-config-expo/flat.js";
 import { defineConfig, globalIgnores } from "eslint/config";
 import { configs } from "typescript-eslint";
 
-const TEST_FILES = ["test/**/*.{ts,tsx}", "**/*.test.ts", "*.{ts,mts}"];
+const TEST_FILES = ["{test,bench}/**/*.{ts,tsx}", "**/*.test.ts", "*.{ts,mts}"];
 
 // Imports go one way: test and bench → dev → apps → packages.
 const TEST_IMPORTS = {

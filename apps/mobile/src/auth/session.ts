@@ -1,3 +1,4 @@
+import { getSecondsBetween } from "@tidyshift/domain/rules/instants";
 import type { Tokens } from "@tidyshift/domain/schemas/auth";
 import { z } from "zod";
 import {
@@ -10,6 +11,8 @@ import { hasErrorCode, NetworkError } from "../api/api-error";
 import type { Fetch } from "../ports/http";
 import type { Ports } from "../ports/ports";
 import { saveTokens, type TokenStoragePorts } from "./token-storage";
+
+const MAX_RESEND_DELAY_SECONDS = 10;
 
 /** One sign-in of one user. Requests made through it are never sent as anyone else. */
 export interface Session {
@@ -42,7 +45,7 @@ function readClaims(accessToken: string): { sub: string; sid: string } {
 
 /** Calls `onExpired` only when the server rejects the refresh token, never because it is unreachable. */
 export function createSession(
-  ports: TokenStoragePorts & Pick<Ports, "http">,
+  ports: TokenStoragePorts & Pick<Ports, "http" | "clock">,
   initialTokens: Tokens,
   onExpired: (session: Session) => void,
 ): Session {
@@ -89,6 +92,7 @@ export function createSession(
   };
 
   const fetchWithRefresh: Fetch = async (url, init) => {
+    const startedAt = ports.clock.now();
     const usedTokens = tokens;
     const response = await sendWithToken(url, init);
     if (response.status !== 401) {
@@ -97,6 +101,12 @@ export function createSession(
     if (usedTokens === tokens) {
       runningRefresh ??= refreshTokens();
       await runningRefresh;
+    }
+    // The app may have been suspended meanwhile, and the server would take a stale clock event for a live one.
+    if (
+      getSecondsBetween(startedAt, ports.clock.now()) > MAX_RESEND_DELAY_SECONDS
+    ) {
+      throw new NetworkError("The request expired during the token refresh");
     }
     return sendWithToken(url, init);
   };

@@ -24,6 +24,8 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
     connectionString: databaseUrl,
     connectionTimeoutMillis: TIMEOUT_MILLISECONDS,
     statement_timeout: TIMEOUT_MILLISECONDS,
+    // Compiling a query just in time takes longer than any request is meant to.
+    options: "-c jit=off",
     types,
   });
 

@@ -55,7 +55,7 @@ export function EventRow({
         )
       }
       title={t(`sync.events.${event.type}`)}
-      subtitle={`${time} · ${event.type === "checklist" ? event.label : event.siteName}`}
+      subtitle={`${event.type === "checklist" ? event.label : event.siteName}\n${time}`}
       trailing={trailing}
     />
   );
