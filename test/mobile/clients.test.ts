@@ -1,7 +1,19 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { createTestServer, openApp, setAirplaneMode } from "../support/mobile/app";
-import { fillField, pressButton, pressControl } from "../support/mobile/interactions";
-import { createTestClient, createTestCompany, createTestSite } from "../support/scenarios";
+import {
+  createTestServer,
+  openApp,
+  setAirplaneMode,
+} from "../support/mobile/app";
+import {
+  fillField,
+  pressButton,
+  pressControl,
+} from "../support/mobile/interactions";
+import {
+  createTestClient,
+  createTestCompany,
+  createTestSite,
+} from "../support/scenarios";
 
 async function openClientList(createRecords) {
   const server = await createTestServer();
@@ -26,8 +38,12 @@ test("saves a new client with a national phone number in E.164", async () => {
 
   await pressButton("Save client");
 
-  expect(await screen.findByRole("button", { name: /Vita d.o.o./ })).toBeOnTheScreen();
-  expect((await owner.get("/clients")).items).toMatchObject([{ contactPhone: "+4930901820", inviteStatus: "invited" }]);
+  expect(
+    await screen.findByRole("button", { name: /Vita d.o.o./ }),
+  ).toBeOnTheScreen();
+  expect((await owner.get("/clients")).items).toMatchObject([
+    { contactPhone: "+4930901820", inviteStatus: "invited" },
+  ]);
 });
 
 test("shows the server's refusal of a phone number beside the field", async () => {
@@ -47,8 +63,12 @@ test("keeps the input when saving fails offline", async () => {
 
   await pressButton("Save client");
 
-  expect(await screen.findByText(/No answer from the server/)).toBeOnTheScreen();
-  expect(screen.getByLabelText("Client name")).toHaveDisplayValue("Vita d.o.o.");
+  expect(
+    await screen.findByText(/No answer from the server/),
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText("Client name")).toHaveDisplayValue(
+    "Vita d.o.o.",
+  );
 });
 
 test("saves an edit made after the response to a create was lost", async () => {
@@ -62,7 +82,11 @@ test("saves an edit made after the response to a create was lost", async () => {
   await fillField("Client name", "Vita Clinic");
   await pressButton("Save client");
 
-  await waitFor(async () => expect((await owner.get("/clients")).items).toMatchObject([{ name: "Vita Clinic" }]));
+  await waitFor(async () =>
+    expect((await owner.get("/clients")).items).toMatchObject([
+      { name: "Vita Clinic" },
+    ]),
+  );
 });
 
 test("asks before discarding edits", async () => {
@@ -76,7 +100,12 @@ test("asks before discarding edits", async () => {
 });
 
 test("finds a client by a search without accents", async () => {
-  await openClientList((owner) => Promise.all([createTestClient(owner), createTestClient(owner, { name: "Čistoća d.o.o." })]));
+  await openClientList((owner) =>
+    Promise.all([
+      createTestClient(owner),
+      createTestClient(owner, { name: "Čistoća d.o.o." }),
+    ]),
+  );
   await screen.findByText("2 clients");
 
   await fillField(/^Search/, "cistoca");
@@ -86,12 +115,18 @@ test("finds a client by a search without accents", async () => {
 });
 
 test("explains why a client with a site cannot be deleted", async () => {
-  await openClientList(async (owner) => createTestSite(owner, await createTestClient(owner)));
+  await openClientList(async (owner) =>
+    createTestSite(owner, await createTestClient(owner)),
+  );
   await pressButton(/Lumen d.o.o./);
 
   await pressButton("Delete client");
 
-  expect(await screen.findByText("This client still has sites. Archive or move them first.")).toBeOnTheScreen();
+  expect(
+    await screen.findByText(
+      "This client still has sites. Archive or move them first.",
+    ),
+  ).toBeOnTheScreen();
 });
 
 test("deletes a client without sites", async () => {

@@ -2,13 +2,23 @@ import { readFile } from "node:fs/promises";
 import { randomUUID } from "node:crypto";
 import { offsetPosition } from "@tidyshift/fakes/positions";
 import { test } from "../support/browser/browser-test";
-import { createStaffedCompany, createTestMember, createTestShift, createTestSite, SITE_COORDINATES } from "../support/scenarios";
+import {
+  createStaffedCompany,
+  createTestMember,
+  createTestShift,
+  createTestSite,
+  SITE_COORDINATES,
+} from "../support/scenarios";
 import { toBerlinInstant } from "../support/times";
 
 const WEDNESDAY = "2027-01-13";
 
 async function uploadDrawing(owner, name) {
-  const { id } = await owner.put(`/photos/${randomUUID()}`, await readFile(`dev/fakes/assets/${name}.jpg`), { contentType: "image/jpeg" });
+  const { id } = await owner.put(
+    `/photos/${randomUUID()}`,
+    await readFile(`dev/fakes/assets/${name}.jpg`),
+    { contentType: "image/jpeg" },
+  );
   return id;
 }
 
@@ -16,19 +26,41 @@ async function createCleanerWeek(server) {
   const { owner, cleaner, client, site } = await createStaffedCompany(server);
   await owner.patch("", { phone: "+385 1 5550 142" });
   await owner.patch(`/sites/${site.id}`, {
-    accessNotes: "Side door by the garage, code 4719. Supplies are in room 3.04.",
+    accessNotes:
+      "Side door by the garage, code 4719. Supplies are in room 3.04.",
     instructions: "Start with the kitchen. Don’t move papers on the desks.",
-    checklist: ["Kitchen and dishwasher", "Meeting rooms", "Washrooms", "Desks and bins", "Vacuum and mop floors"],
-    photoIds: await Promise.all(["room-kitchen", "room-office", "room-supplies"].map((name) => uploadDrawing(owner, name))),
+    checklist: [
+      "Kitchen and dishwasher",
+      "Meeting rooms",
+      "Washrooms",
+      "Desks and bins",
+      "Vacuum and mop floors",
+    ],
+    photoIds: await Promise.all(
+      ["room-kitchen", "room-office", "room-supplies"].map((name) =>
+        uploadDrawing(owner, name),
+      ),
+    ),
   });
-  const clinic = await createTestSite(owner, client, { name: "Vita Clinic", photoIds: [await uploadDrawing(owner, "site-clinic")] });
+  const clinic = await createTestSite(owner, client, {
+    name: "Vita Clinic",
+    photoIds: [await uploadDrawing(owner, "site-clinic")],
+  });
   const teammate = await createTestMember(owner, { name: "Sunita Rai" });
   const shifts = [];
   for (const date of [WEDNESDAY, "2027-01-14", "2027-01-15", "2027-01-18"]) {
-    shifts.push(await createTestShift(owner, site, [cleaner, teammate], { start: toBerlinInstant("08:00", date), end: toBerlinInstant("11:00", date) }));
+    shifts.push(
+      await createTestShift(owner, site, [cleaner, teammate], {
+        start: toBerlinInstant("08:00", date),
+        end: toBerlinInstant("11:00", date),
+      }),
+    );
   }
   for (const date of [WEDNESDAY, "2027-01-15"]) {
-    await createTestShift(owner, clinic, [cleaner], { start: toBerlinInstant("14:00", date), end: toBerlinInstant("16:00", date) });
+    await createTestShift(owner, clinic, [cleaner], {
+      start: toBerlinInstant("14:00", date),
+      end: toBerlinInstant("16:00", date),
+    });
   }
   server.clock.setTime(toBerlinInstant("07:56", WEDNESDAY));
   return { owner, cleaner, shift: shifts[0] };
@@ -71,7 +103,10 @@ test("working a shift", async ({ server, phone, t }) => {
   await phone.waitForText(t("camera.retake"));
   await phone.capture("camera-review");
   await phone.press(t("camera.usePhoto"));
-  await phone.fill(t("reportDamage.description"), "Cracked glass panel. Meeting room 2, already like this when we arrived.");
+  await phone.fill(
+    t("reportDamage.description"),
+    "Cracked glass panel. Meeting room 2, already like this when we arrived.",
+  );
   await phone.capture("report-damage");
   await phone.press(t("reportDamage.send"));
 
@@ -87,7 +122,13 @@ test("working a shift", async ({ server, phone, t }) => {
 
 test("location and connection problems", async ({ server, phone, t }) => {
   const { owner, cleaner, shift } = await createCleanerWeek(server);
-  await phone.open(cleaner, { "location.position": offsetPosition(SITE_COORDINATES, { northMeters: -900, eastMeters: -1786 }), "camera.access": "blocked" });
+  await phone.open(cleaner, {
+    "location.position": offsetPosition(SITE_COORDINATES, {
+      northMeters: -900,
+      eastMeters: -1786,
+    }),
+    "camera.access": "blocked",
+  });
   await phone.press(t("mySchedule.nextShift"));
   for (const access of ["denied", "blocked", "approximate", "services_off"]) {
     await phone.setDeviceValue("location.access", access);
@@ -124,7 +165,9 @@ test("rejected clock-in", async ({ server, phone, t }) => {
   const { owner, cleaner, shift } = await createCleanerWeek(server);
   await phone.open(cleaner);
   await phone.waitForText("60 m");
-  await owner.patch(`/shifts/${shift.id}`, { start: toBerlinInstant("10:00", WEDNESDAY) });
+  await owner.patch(`/shifts/${shift.id}`, {
+    start: toBerlinInstant("10:00", WEDNESDAY),
+  });
   await phone.press(t("myShift.clockIn"));
   await phone.waitForText(t("errors.outside_clock_in_window"));
   await phone.press(t("common.back"));

@@ -1,5 +1,9 @@
 import { test } from "../support/browser/browser-test";
-import { createTestClient, createTestCompany, createTestSite } from "../support/scenarios";
+import {
+  createTestClient,
+  createTestCompany,
+  createTestSite,
+} from "../support/scenarios";
 
 async function openClientList(phone, t, owner) {
   await phone.open(owner);
@@ -26,8 +30,14 @@ test("new client", async ({ server, phone, t }) => {
 
 test("existing client", async ({ server, phone, t }) => {
   const { owner } = await createTestCompany(server);
-  await createTestSite(owner, await createTestClient(owner, { contactEmail: "office@lumen.example" }));
-  await createTestClient(owner, { name: "Poliklinika Vita", portalEnabled: false });
+  await createTestSite(
+    owner,
+    await createTestClient(owner, { contactEmail: "office@lumen.example" }),
+  );
+  await createTestClient(owner, {
+    name: "Poliklinika Vita",
+    portalEnabled: false,
+  });
   await openClientList(phone, t, owner);
   await phone.waitForText("Poliklinika Vita");
   await phone.capture("clients");

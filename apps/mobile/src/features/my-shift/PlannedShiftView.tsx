@@ -5,6 +5,7 @@ import type { Site } from "@tidyshift/domain/schemas/sites";
 import BanIcon from "lucide-react-native/icons/ban";
 import CircleCheckIcon from "lucide-react-native/icons/circle-check";
 import CircleXIcon from "lucide-react-native/icons/circle-x";
+import MapPinOffIcon from "lucide-react-native/icons/map-pin-off";
 import TimerIcon from "lucide-react-native/icons/timer";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -23,6 +24,7 @@ import { useRefreshControl } from "../../ui/useRefreshControl";
 import { useWatchedPosition } from "../location/DeviceLocationProvider";
 import { CallOfficeButton } from "../my-schedule/CallOfficeButton";
 import { canClockIn, getOwnStatus } from "../my-schedule/own-schedule";
+import { RejectedEventsBanner } from "../sync/SyncBanner";
 import { ClockInButton } from "./ClockInButton";
 import { DistancePill } from "./DistancePill";
 import { ReportDamageRow } from "./ReportDamageRow";
@@ -80,6 +82,15 @@ export function PlannedShiftView({
             </Text>
             <ShiftFacts shift={shift} />
           </View>
+          <RejectedEventsBanner />
+          {position?.mocked && (
+            <Banner
+              tone="warning"
+              icon={MapPinOffIcon}
+              title={t("location.mockTitle")}
+              message={t("location.mockMessage")}
+            />
+          )}
           <OwnStatusBanner shift={shift} now={now} />
           {otherRunningShift && canClockIn(shift, now) && (
             <Banner
