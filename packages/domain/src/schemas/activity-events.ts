@@ -13,6 +13,7 @@ const activityKindSchema = z.enum([
   "site",
   "client",
   "member",
+  "absence",
   "company",
 ]);
 

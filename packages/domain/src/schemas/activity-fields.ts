@@ -22,6 +22,7 @@ type ChangedValueKind =
   | "language"
   | "role"
   | "timeEntryStatus"
+  | "absenceKind"
   /** The log says that the field changed and holds neither value. */
   | "omitted";
 
@@ -80,6 +81,11 @@ export const CHANGED_FIELD_KINDS = {
   clockOutAt: "instant",
   status: "timeEntryStatus",
   breakSeconds: "seconds",
+
+  // Absence
+  absenceKind: "absenceKind",
+  from: "localDate",
+  to: "localDate",
 } as const satisfies Record<string, ChangedValueKind>;
 
 export type ChangedField = keyof typeof CHANGED_FIELD_KINDS;
