@@ -8,6 +8,13 @@ export default defineConfig({
     projects: [
       {
         test: {
+          name: "builds",
+          include: ["test/builds/*.test.ts"],
+          testTimeout: 60_000,
+        },
+      },
+      {
+        test: {
           name: "packages",
           include: ["packages/*/src/**/*.test.ts"],
           testTimeout: 60_000,

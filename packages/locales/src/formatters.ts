@@ -139,17 +139,23 @@ export function createFormatters(options: FormatterOptions): Formatters {
   }
 
   function formatLocalDate(localDate: string, style: DateStyle): string {
-    return getDateFormat({ ...DATE_STYLES[style], timeZone: "UTC" }).format(new Date(`${localDate}T00:00:00Z`));
+    return getDateFormat({ ...DATE_STYLES[style], timeZone: "UTC" }).format(
+      new Date(`${localDate}T00:00:00Z`),
+    );
   }
 
   function formatDateRange({ from, to }: DateRange): string {
-    const style = from.slice(0, 4) === to.slice(0, 4) ? "dayMonth" : "dayMonthYear";
+    const style =
+      from.slice(0, 4) === to.slice(0, 4) ? "dayMonth" : "dayMonthYear";
     const endText = formatLocalDate(to, style);
     if (from === to) {
       return endText;
     }
-    const isDayBeforeSharedMonth = from.slice(0, 7) === to.slice(0, 7) && /^\d+\.? /.test(endText);
-    return isDayBeforeSharedMonth ? `${formatLocalDate(from, "day")}–${endText}` : `${formatLocalDate(from, style)} – ${endText}`;
+    const isDayBeforeSharedMonth =
+      from.slice(0, 7) === to.slice(0, 7) && /^\d+\.? /.test(endText);
+    return isDayBeforeSharedMonth
+      ? `${formatLocalDate(from, "day")}–${endText}`
+      : `${formatLocalDate(from, style)} – ${endText}`;
   }
 
   function formatNumber(value: number, fractionDigits = 0): string {

@@ -6,7 +6,7 @@ import {
   createTestShift,
   SITE_COORDINATES,
 } from "../scenarios";
-import { createSeededRandom } from "../seeded-random";
+import { createRandom } from "../seeded-random";
 import { createSessionTokens } from "../sessions";
 import { createUnreliablePhone } from "./unreliable-phone";
 
@@ -125,7 +125,7 @@ export async function simulateOutbox(server, { shiftCount, seed }) {
   const phone = await createUnreliablePhone(
     server,
     await createSessionTokens(server, cleaner.email),
-    createSeededRandom(seed),
+    createRandom(seed),
   );
   for (const event of events) {
     server.clock.setTime(event.occurredAt);

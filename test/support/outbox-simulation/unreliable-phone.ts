@@ -15,7 +15,7 @@ import { sendEvent } from "@tidyshift/mobile/src/outbox/send-event";
 const FAULT_PROBABILITY = 0.06;
 
 /** Runs the real session and outbox in a process that is killed at random, on a network that fails at random. */
-export async function createUnreliablePhone(server, tokens, getRandom) {
+export async function createUnreliablePhone(server, tokens, random) {
   const disk = createFakeStorage();
   const queuedPhotos = createFakePhotoDirectory(disk, "photos");
   const faultCounts = {
@@ -30,7 +30,7 @@ export async function createUnreliablePhone(server, tokens, getRandom) {
   let inFlightCount = 0;
 
   function shouldInjectFault(name) {
-    const isInjected = getRandom() < FAULT_PROBABILITY;
+    const isInjected = random.pickBoolean(FAULT_PROBABILITY);
     faultCounts[name] += Number(isInjected);
     return isInjected;
   }
