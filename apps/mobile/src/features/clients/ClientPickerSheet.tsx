@@ -78,7 +78,7 @@ export function ClientPickerSheet({
   );
 }
 
-function NewClientSheet({
+export function NewClientSheet({
   onSaved,
   onClose,
 }: {

@@ -7,6 +7,7 @@ import { SegmentedControl } from "../../ui/SegmentedControl";
 import { TabHeader } from "../../ui/TabHeader";
 import { spacing } from "../../ui/tokens";
 import { ClientList } from "../clients/ClientList";
+import { SiteList } from "./SiteList";
 
 export function SitesScreen(): ReactNode {
   const { t } = useTranslation();
@@ -30,9 +31,16 @@ export function SitesScreen(): ReactNode {
         }
       />
       <View style={styles.search}>
-        <SearchField placeholder={t("common.search")} onSearch={setSearch} />
+        <SearchField
+          placeholder={t(`${listName}.search`)}
+          onSearch={setSearch}
+        />
       </View>
-      {listName === "clients" && <ClientList search={search} />}
+      {listName === "sites" ? (
+        <SiteList search={search} />
+      ) : (
+        <ClientList search={search} />
+      )}
     </Screen>
   );
 }

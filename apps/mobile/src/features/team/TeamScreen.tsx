@@ -1,11 +1,100 @@
-import type { ReactNode } from "react";
+import UserRoundXIcon from "lucide-react-native/icons/user-round-x";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useStackNavigation } from "../../navigation/routes";
+import { EmptyState } from "../../ui/EmptyState";
+import { Fab } from "../../ui/Fab";
+import { FilterChip, FilterRow } from "../../ui/FilterChip";
+import { PagedList } from "../../ui/PagedList";
 import { Screen } from "../../ui/Screen";
+import { SearchField } from "../../ui/SearchField";
 import { TabHeader } from "../../ui/TabHeader";
+import { spacing } from "../../ui/tokens";
+import { useMembers } from "./member-queries";
+import { MemberRow } from "./MemberRow";
 
 export function TeamScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const [search, setSearch] = useState("");
+  const [isActive, setIsActive] = useState(true);
+  const membersQuery = useMembers(search, { isActive });
+  const totalCount = membersQuery.data?.firstPage?.totalCount ?? 0;
+  const deactivatedCount =
+    useMembers("", { isActive: false }).data?.firstPage?.totalCount ?? 0;
+  const isOnlyMember =
+    isActive &&
+    search === "" &&
+    totalCount === 1 &&
+    !membersQuery.isPlaceholderData;
+
   return (
     <Screen>
-      <TabHeader title="Team" />
+      <TabHeader title={t("tabs.team")} />
+      <View style={styles.search}>
+        <SearchField placeholder={t("team.search")} onSearch={setSearch} />
+      </View>
+      {(deactivatedCount > 0 || !isActive) && (
+        <FilterRow>
+          <FilterChip
+            label={t("team.activeFilter")}
+            isSelected={isActive}
+            onPress={() => setIsActive(true)}
+          />
+          <FilterChip
+            label={t("team.deactivatedFilter")}
+            icon={UserRoundXIcon}
+            isSelected={!isActive}
+            onPress={() => setIsActive(false)}
+          />
+        </FilterRow>
+      )}
+      <PagedList
+        query={membersQuery}
+        search={search}
+        inset="avatar"
+        hasFab
+        header={
+          isOnlyMember ? (
+            <EmptyState
+              illustration="emptyTeam"
+              title={t("team.emptyTitle")}
+              message={t("team.emptyMessage")}
+            />
+          ) : undefined
+        }
+        getSection={() => ({ title: t("team.count", { count: totalCount }) })}
+        renderRow={(member) => (
+          <MemberRow
+            member={member}
+            onPress={() =>
+              navigation.navigate("MemberForm", { memberId: member.id })
+            }
+          />
+        )}
+        empty={
+          <EmptyState
+            illustration="emptyTeam"
+            title={t("team.noDeactivatedTitle")}
+            message={t("team.noDeactivatedMessage")}
+          />
+        }
+      />
+      {totalCount > 0 && isActive && (
+        <Fab
+          label={t("team.add")}
+          onPress={() => navigation.navigate("MemberForm")}
+        />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  search: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
+});

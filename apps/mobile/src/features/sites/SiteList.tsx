@@ -1,0 +1,80 @@
+import ArchiveIcon from "lucide-react-native/icons/archive";
+import PlusIcon from "lucide-react-native/icons/plus";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useMembership } from "../../auth/membership-context";
+import { useStackNavigation } from "../../navigation/routes";
+import { EmptyState } from "../../ui/EmptyState";
+import { Fab } from "../../ui/Fab";
+import { FilterChip, FilterRow } from "../../ui/FilterChip";
+import { PagedList } from "../../ui/PagedList";
+import { useSites } from "./site-queries";
+import { SiteRow } from "./SiteRow";
+
+export function SiteList({ search }: { search: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { financeAccess } = useMembership();
+  const [isArchived, setIsArchived] = useState(false);
+  const sitesQuery = useSites(search, { isArchived });
+  const totalCount = sitesQuery.data?.firstPage?.totalCount ?? 0;
+  const archivedCount =
+    useSites("", { isArchived: true }).data?.firstPage?.totalCount ?? 0;
+  const addAction = {
+    label: t("sites.add"),
+    onPress: () => navigation.navigate("SiteForm"),
+  };
+
+  return (
+    <>
+      {(archivedCount > 0 || isArchived) && (
+        <FilterRow>
+          <FilterChip
+            label={t("sites.activeFilter")}
+            isSelected={!isArchived}
+            onPress={() => setIsArchived(false)}
+          />
+          <FilterChip
+            label={t("sites.archivedFilter")}
+            icon={ArchiveIcon}
+            isSelected={isArchived}
+            onPress={() => setIsArchived(true)}
+          />
+        </FilterRow>
+      )}
+      <PagedList
+        query={sitesQuery}
+        search={search}
+        inset="thumbnail"
+        hasFab
+        getSection={() => ({
+          title: t("clients.siteCount", { count: totalCount }),
+          detail: financeAccess ? t("sites.price") : undefined,
+        })}
+        renderRow={(site) => (
+          <SiteRow
+            site={site}
+            onPress={() => navigation.navigate("SiteForm", { siteId: site.id })}
+          />
+        )}
+        empty={
+          isArchived ? (
+            <EmptyState
+              illustration="emptySites"
+              title={t("sites.noArchivedTitle")}
+              message={t("sites.noArchivedMessage")}
+            />
+          ) : (
+            <EmptyState
+              illustration="emptySites"
+              title={t("sites.emptyTitle")}
+              message={t("sites.emptyMessage")}
+              action={{ ...addAction, icon: PlusIcon }}
+            />
+          )
+        }
+      />
+      {totalCount > 0 && !isArchived && <Fab {...addAction} />}
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import type { Site } from "@tidyshift/domain/schemas/sites";
+import MapPinOffIcon from "lucide-react-native/icons/map-pin-off";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useFormatters } from "../../i18n/FormattersProvider";
+import { Chevron } from "../../ui/ListRow";
+import { PressableRow } from "../../ui/PressableRow";
+import { StatusChip } from "../../ui/StatusChip";
+import { Text } from "../../ui/Text";
+import { spacing } from "../../ui/tokens";
+import { SiteThumbnail } from "../photos/SiteThumbnail";
+
+export function SiteRow({
+  site,
+  onPress,
+}: {
+  site: Site;
+  onPress: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { formatShortMoney } = useFormatters();
+  return (
+    <PressableRow onPress={onPress}>
+      <SiteThumbnail photoId={site.thumbnailPhotoId} />
+      <View style={styles.titles}>
+        <Text variant="headline">{site.name}</Text>
+        <Text variant="bodySmall" color="textSecondary">
+          {site.address}
+        </Text>
+        {site.lat === null && (
+          <View style={styles.chip}>
+            <StatusChip
+              label={t("sites.noPin")}
+              icon={MapPinOffIcon}
+              tone="warning"
+            />
+          </View>
+        )}
+      </View>
+      {site.pricePerVisit ? (
+        <Text variant="label" isTabular>
+          {formatShortMoney(site.pricePerVisit)}
+        </Text>
+      ) : null}
+      <Chevron />
+    </PressableRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  titles: { flex: 1 },
+  chip: { flexDirection: "row", marginTop: spacing.xs },
+});
