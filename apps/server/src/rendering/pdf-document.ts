@@ -1,5 +1,5 @@
 import { createRequire } from "node:module";
-import { buffer } from "node:stream/consumers";
+import { finished } from "node:stream/promises";
 import { setImmediate } from "node:timers/promises";
 import type { Language } from "@tidyshift/domain/languages";
 import PdfKitDocument from "pdfkit";
@@ -109,7 +109,8 @@ export async function renderPdf(
   sections: Iterable<PdfSection> | AsyncIterable<PdfSection>,
 ): Promise<Buffer> {
   const document = createDocument(metadata);
-  const content = buffer(document);
+  const chunks: Uint8Array[] = [];
+  document.on("data", (chunk: Uint8Array) => chunks.push(chunk));
   for await (const section of sections) {
     document.addPage();
     await section.draw(document);
@@ -118,5 +119,6 @@ export async function renderPdf(
     await setImmediate();
   }
   document.end();
-  return content;
+  await finished(document);
+  return Buffer.concat(chunks);
 }

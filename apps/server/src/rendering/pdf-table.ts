@@ -1,4 +1,5 @@
 import { setImmediate } from "node:timers/promises";
+import { sumField } from "@tidyshift/domain/rules/aggregates";
 import { drawSeparator } from "./pdf-blocks";
 import {
   applyTextStyle,
@@ -20,8 +21,8 @@ const CELL_PADDING_Y = 4;
 const ROW_RADIUS = 4;
 /** A longer cell ends in an ellipsis, so that every row fits on one page. */
 const MAX_CELL_HEIGHT = 400;
-/** A note up to this height stays on its row's page. A longer one continues on the next. */
-const MAX_UNBROKEN_NOTE_HEIGHT = 60;
+/** Up to this height, a block of rows stays on one page with its notes. */
+const MAX_UNBROKEN_HEIGHT = 250;
 
 export interface TableColumn {
   title: string;
@@ -32,7 +33,7 @@ export interface TableColumn {
 
 export interface TableRow {
   cells: string[];
-  variant?: "muted" | "subtotal" | "total";
+  variant?: keyof typeof ROW_STYLES;
   /** Highlighted text below the cells, from the second column to the right edge. */
   note?: string;
 }
@@ -48,10 +49,19 @@ interface RowStyle {
   fill?: string;
 }
 
-const HEAD_STYLE: RowStyle = { text: TEXT_STYLES.caption };
+interface MeasuredRow extends TableRow {
+  style: RowStyle;
+  cellHeight: number;
+  /** Includes the note. */
+  height: number;
+}
+
+const NOTE_STYLE: TextStyle = { ...TEXT_STYLES.caption, color: "warning" };
 const ROW_STYLES = {
+  head: { text: TEXT_STYLES.caption },
   body: { text: TEXT_STYLES.cell },
   muted: { text: { ...TEXT_STYLES.cell, color: "textSecondary" } },
+  strong: { text: { ...TEXT_STYLES.cell, font: "semibold" } },
   subtotal: {
     text: { ...TEXT_STYLES.cell, font: "semibold" },
     fill: PDF_COLORS.background,
@@ -122,14 +132,12 @@ function drawCell(
 function drawCells(
   document: PdfDocument,
   boxes: CellBox[],
-  cells: string[],
-  style: RowStyle,
+  { cells, style, cellHeight }: MeasuredRow,
 ): void {
   const top = document.y;
-  const height = measureCells(document, boxes, cells, style);
   if (style.fill) {
     document
-      .roundedRect(PAGE_MARGIN, top, CONTENT_WIDTH, height, ROW_RADIUS)
+      .roundedRect(PAGE_MARGIN, top, CONTENT_WIDTH, cellHeight, ROW_RADIUS)
       .fill(style.fill);
   }
   applyTextStyle(document, style.text);
@@ -139,58 +147,82 @@ function drawCells(
       drawCell(document, text, box, top + CELL_PADDING_Y);
     }
   }
-  document.y = top + height;
+  document.y = top + cellHeight;
 }
 
-/** Breaks across pages and repeats the head on each. Yields to the event loop once per page. */
+function getNoteBox(boxes: CellBox[]): CellBox {
+  const left = boxes[1]?.left ?? PAGE_MARGIN;
+  return { left, width: PAGE_MARGIN + CONTENT_WIDTH - CELL_PADDING_X - left };
+}
+
+function measureRow(
+  document: PdfDocument,
+  boxes: CellBox[],
+  row: TableRow,
+): MeasuredRow {
+  const style = ROW_STYLES[row.variant ?? "body"];
+  const cellHeight = measureCells(document, boxes, row.cells, style);
+  const noteHeight = row.note
+    ? measureTextHeight(document, row.note, NOTE_STYLE, getNoteBox(boxes).width)
+    : 0;
+  return { ...row, style, cellHeight, height: cellHeight + noteHeight };
+}
+
+function drawRow(
+  document: PdfDocument,
+  boxes: CellBox[],
+  row: MeasuredRow,
+): void {
+  drawCells(document, boxes, row);
+  if (row.note) {
+    const { left, width } = getNoteBox(boxes);
+    const top = document.y - CELL_PADDING_Y / 2;
+    applyTextStyle(document, NOTE_STYLE).text(row.note, left, top, { width });
+  }
+  if (row.note || row.style.fill) {
+    document.y += CELL_PADDING_Y;
+  }
+}
+
+/**
+ * Breaks across pages and repeats the head on each. The rows of a nested array form one block,
+ * without separators. Yields to the event loop after each block.
+ */
 export async function drawTable(
   document: PdfDocument,
   columns: TableColumn[],
-  rows: TableRow[],
+  blocks: (TableRow | TableRow[])[],
 ): Promise<void> {
   const boxes = calculateCellBoxes(columns);
-  const titles = columns.map(({ title }) => title);
-  const headHeight = measureCells(document, boxes, titles, HEAD_STYLE);
-  const noteLeft = boxes[1]?.left ?? PAGE_MARGIN;
-  const noteWidth = PAGE_MARGIN + CONTENT_WIDTH - CELL_PADDING_X - noteLeft;
-  const noteStyle: TextStyle = { ...TEXT_STYLES.caption, color: "warning" };
+  const head = measureRow(document, boxes, {
+    cells: columns.map(({ title }) => title),
+    variant: "head",
+  });
   let pageWithHead: PdfDocument["page"] | undefined;
-  let isBelowFill = false;
+  let previousRow = head;
 
-  for (const { cells, variant = "body", note = "" } of rows) {
-    const style: RowStyle = ROW_STYLES[variant];
-    const noteHeight = note
-      ? measureTextHeight(document, note, noteStyle, noteWidth)
-      : 0;
+  for (const block of blocks) {
+    const rows = [block].flat().map((row) => measureRow(document, boxes, row));
     ensureSpace(
       document,
-      (document.page === pageWithHead ? 0 : headHeight) +
-        measureCells(document, boxes, cells, style) +
-        Math.min(noteHeight, MAX_UNBROKEN_NOTE_HEIGHT),
+      Math.min(sumField(rows, "height"), MAX_UNBROKEN_HEIGHT),
     );
-    if (document.page !== pageWithHead) {
-      await setImmediate();
-      drawCells(document, boxes, titles, HEAD_STYLE);
-      pageWithHead = document.page;
-      isBelowFill = false;
+    for (const [index, row] of rows.entries()) {
+      const headHeight = document.page === pageWithHead ? 0 : head.height;
+      ensureSpace(document, headHeight + row.cellHeight);
+      if (document.page !== pageWithHead) {
+        drawRow(document, boxes, head);
+        drawSeparator(document);
+        pageWithHead = document.page;
+      } else if (index > 0) {
+        document.y -= CELL_PADDING_Y;
+      } else if (!row.style.fill && !previousRow.style.fill) {
+        drawSeparator(document);
+      }
+      drawRow(document, boxes, row);
+      previousRow = row;
     }
-
-    if (!style.fill && !isBelowFill) {
-      drawSeparator(document);
-    }
-    drawCells(document, boxes, cells, style);
-    if (note) {
-      applyTextStyle(document, noteStyle).text(
-        note,
-        noteLeft,
-        document.y - CELL_PADDING_Y / 2,
-        { width: noteWidth },
-      );
-    }
-    isBelowFill = style.fill !== undefined;
-    if (note || isBelowFill) {
-      document.y += CELL_PADDING_Y;
-    }
+    await setImmediate();
   }
   document.y += BLOCK_GAP;
 }

@@ -1,0 +1,30 @@
+import type { DateRange } from "@tidyshift/domain/rules/calendar";
+import type {
+  Timesheet,
+  TimesheetSummary,
+} from "@tidyshift/domain/schemas/timesheets";
+import type { Localization } from "../../rendering/localization";
+import type { CompanyRow } from "../companies/companies.repository";
+
+/** Everything that rendering needs, so that it can run after the transaction has ended. */
+export interface TimesheetExport {
+  /** Parses one timesheet at a time. Each call starts again with the first. */
+  readTimesheets: () => Iterable<Timesheet>;
+  summaries: TimesheetSummary[];
+  hasVoidedEntries: boolean;
+  /** Null in an export of the whole team. */
+  memberName: string | null;
+  range: DateRange;
+  company: CompanyRow;
+  localization: Localization;
+  createdAt: Date;
+}
+
+/** The hour columns of every exported table, in order. */
+export const TOTAL_FIELDS = [
+  { field: "workedSeconds", titleKey: "report.worked" },
+  { field: "breakSeconds", titleKey: "timesheet.breaks" },
+  { field: "nightSeconds", titleKey: "timesheet.night" },
+  { field: "sundaySeconds", titleKey: "timesheet.sunday" },
+  { field: "travelSeconds", titleKey: "timesheet.travel" },
+] as const;

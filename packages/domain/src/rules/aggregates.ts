@@ -1,0 +1,21 @@
+export function sumField<Field extends string>(
+  rows: Record<Field, number>[],
+  field: Field,
+): number {
+  return rows.reduce((sum, row) => sum + row[field], 0);
+}
+
+/** Map.groupBy, which Hermes and Node 20 lack. */
+export function groupBy<Row>(
+  rows: Row[],
+  getKey: (row: Row) => string,
+): Map<string, Row[]> {
+  const groups = new Map<string, Row[]>();
+  for (const row of rows) {
+    const key = getKey(row);
+    const group = groups.get(key) ?? [];
+    group.push(row);
+    groups.set(key, group);
+  }
+  return groups;
+}
