@@ -4,8 +4,10 @@ import { createCurrentShift } from "../../support/scenarios";
 import { test } from "../../support/server-test";
 import {
   buildQueuedEvent,
+  correctEntry,
   createOpenEntry,
   createPricedShift,
+  getDayTotals,
   runJobsAt,
   syncOfflineEntry,
 } from "../../support/time-entries";
@@ -84,6 +86,17 @@ test("completes a missed shift at its queued clock-out", async ({ server }) => {
   });
 });
 
+test("counts 116 minutes and the price of a shift synced after it was missed", async ({
+  server,
+}) => {
+  const { owner } = await syncAfterMissed(server);
+
+  expect(await getDayTotals(owner)).toMatchObject({
+    workedSeconds: 116 * 60,
+    revenue: "80.00",
+  });
+});
+
 test("stores work synced after 24 hours as pending with its device times", async ({
   server,
 }) => {
@@ -96,6 +109,22 @@ test("stores work synced after 24 hours as pending with its device times", async
     clockInAt: shift.start,
     clockOutAt: shift.end,
   });
+});
+
+test("counts no hours for a pending entry", async ({ server }) => {
+  const { owner } = await syncFridayEntryOnMonday(server);
+
+  expect((await getDayTotals(owner, FRIDAY)).workedSeconds).toBe(0);
+});
+
+test("counts an approved entry on the day that it was worked", async ({
+  server,
+}) => {
+  const { owner, timeEntry } = await syncFridayEntryOnMonday(server);
+
+  await correctEntry(owner, timeEntry, { status: "accepted" });
+
+  expect((await getDayTotals(owner, FRIDAY)).workedSeconds).toBe(7200);
 });
 
 test.for([

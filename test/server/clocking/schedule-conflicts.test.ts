@@ -2,9 +2,11 @@ import { expect } from "vitest";
 import { createCurrentShift, createTestShift } from "../../support/scenarios";
 import { test } from "../../support/server-test";
 import {
+  correctEntry,
   createManualEntry,
   createOpenEntry,
   createPricedShift,
+  getDayTotals,
   syncOfflineEntry,
 } from "../../support/time-entries";
 import { toBerlinInstant } from "../../support/times";
@@ -52,6 +54,22 @@ test.for([
     expect(timeEntry).toMatchObject(PENDING_CONFLICT);
   },
 );
+
+test("counts the cost but no revenue for approved work on a canceled shift", async ({
+  server,
+}) => {
+  const { owner, timeEntry } = await syncAfterScheduleChange(
+    server,
+    cancelShift,
+  );
+
+  await correctEntry(owner, timeEntry, { status: "accepted" });
+
+  expect(await getDayTotals(owner)).toMatchObject({
+    cost: "30.00",
+    revenue: "0.00",
+  });
+});
 
 test("stores a clock-in queued before the member's deactivation as pending", async ({
   server,

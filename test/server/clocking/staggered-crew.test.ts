@@ -1,7 +1,7 @@
 import { expect } from "vitest";
 import { completeShift, signInAsCleaner } from "../../support/scenarios";
 import { test } from "../../support/server-test";
-import { createPricedShift } from "../../support/time-entries";
+import { createPricedShift, getDayTotals } from "../../support/time-entries";
 import { toBerlinInstant } from "../../support/times";
 
 /** The first cleaner works from 06:00 to 07:00, and the teammate clocks in at 07:10. */
@@ -40,4 +40,14 @@ test("completes a reopened shift at the last clock-out", async ({ server }) => {
   await teammate.clockOut(timeEntry.id);
 
   expect((await owner.get(`/shifts/${shift.id}`)).completedAt).toBe(shift.end);
+});
+
+test("counts the price of a reopened shift once", async ({ server }) => {
+  const { owner, teammate, shift, timeEntry } =
+    await createReopenedShift(server);
+  server.clock.setTime(shift.end);
+
+  await teammate.clockOut(timeEntry.id);
+
+  expect((await getDayTotals(owner)).revenue).toBe("80.00");
 });
