@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 /** A PNG of 8 × 6 pixels. */
-const TEST_PHOTO_BYTES = Buffer.from(
+export const TEST_PHOTO_BYTES = Buffer.from(
   "iVBORw0KGgoAAAANSUhEUgAAAAgAAAAGCAIAAABxZ0isAAAACXBIWXMAAAPoAAAD6AG1e1JrAAAAEElEQVQImWNgaGjAjgZSAgD5WTAB5jQfiAAAAABJRU5ErkJggg==",
   "base64",
 );
