@@ -24,6 +24,7 @@ interface CleanerPickerSheetProps {
   interval: Pick<AvailabilityQuery, "start" | "end" | "excludeShiftId">;
   role: "radio" | "checkbox";
   selectedIds: string[];
+  disabledIds?: string[];
   onPress: (member: MemberAvailability) => void;
   footer: ReactNode;
   onClose: () => void;
@@ -34,6 +35,7 @@ export function CleanerPickerSheet({
   interval,
   role,
   selectedIds,
+  disabledIds = [],
   onPress,
   ...sheetProps
 }: CleanerPickerSheetProps): ReactNode {
@@ -50,6 +52,7 @@ export function CleanerPickerSheet({
           member={member}
           role={role}
           isChecked={selectedIds.includes(member.id)}
+          isDisabled={disabledIds.includes(member.id)}
           onPress={() => onPress(member)}
         />
       )}
@@ -62,6 +65,7 @@ interface AvailabilityRowProps {
   member: MemberAvailability;
   role: "radio" | "checkbox";
   isChecked: boolean;
+  isDisabled: boolean;
   onPress: () => void;
 }
 
@@ -69,6 +73,7 @@ function AvailabilityRow({
   member,
   role,
   isChecked,
+  isDisabled,
   onPress,
 }: AvailabilityRowProps): ReactNode {
   const { t } = useTranslation();
@@ -77,7 +82,12 @@ function AvailabilityRow({
   const { id, name } = member;
 
   return (
-    <PressableRow role={role} aria-checked={isChecked} onPress={handlePress}>
+    <PressableRow
+      role={role}
+      aria-checked={isChecked}
+      disabled={isDisabled}
+      onPress={handlePress}
+    >
       <Avatar name={name} />
       <View style={styles.titles}>
         <Text variant="headline">
@@ -85,7 +95,7 @@ function AvailabilityRow({
         </Text>
         <AvailabilityText member={member} />
       </View>
-      <CheckMark isChecked={isChecked} />
+      {!isDisabled && <CheckMark isChecked={isChecked} />}
     </PressableRow>
   );
 }

@@ -60,5 +60,5 @@ export function ScopeButtons({
 }
 
 const styles = StyleSheet.create({
-  buttons: { gap: spacing.sm },
+  buttons: { gap: spacing.sm, marginTop: spacing.xs },
 });

@@ -1,11 +1,17 @@
+import { CommonActions } from "@react-navigation/native";
 import type { Shift } from "@tidyshift/domain/schemas/shifts";
 import LockIcon from "lucide-react-native/icons/lock";
 import { useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View, type LayoutChangeEvent } from "react-native";
+import {
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from "react-native";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { FormScreen } from "../../../forms/FormScreen";
 import { TimezoneNote } from "../../../i18n/TimezoneNote";
+import { useStackNavigation } from "../../../navigation/routes";
 import { Banner } from "../../../ui/Banner";
 import { BottomSheet } from "../../../ui/BottomSheet";
 import { Button } from "../../../ui/Button";
@@ -18,8 +24,8 @@ import { RepeatFields } from "./RepeatFields";
 import { countPlannedShifts, type ShiftPrefill } from "./shift-form-values";
 import { ShiftFields } from "./ShiftFields";
 import { useShiftForm, type ShiftFormState } from "./useShiftForm";
-// Keeps the time fields visible above the overlap banner.
-const TIME_FIELDS_CLEARANCE = 88;
+// The part of the window, below the navigation bar, that the footer never covers.
+const VISIBLE_BODY_FRACTION = 0.55;
 
 export function ShiftForm({
   shift,
@@ -29,7 +35,18 @@ export function ShiftForm({
   prefill?: ShiftPrefill;
 }): ReactNode {
   const { t } = useTranslation();
-  const form = useShiftForm(shift, prefill);
+  const navigation = useStackNavigation();
+  const form = useShiftForm(shift, prefill, (savedShift) => {
+    // An edit of the series can remove the occurrence that the overview below shows.
+    const previousRoute = navigation.getState().routes.at(-2);
+    if (shift && previousRoute?.name === "ShiftOverview") {
+      navigation.dispatch({
+        ...CommonActions.setParams({ shiftId: savedShift.id }),
+        source: previousRoute.key,
+      });
+    }
+  });
+  const { height: windowHeight } = useWindowDimensions();
   const scopeSheet = useDisclosure();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { values, overlap } = form;
@@ -51,9 +68,12 @@ export function ShiftForm({
     }
   }
 
-  function scrollToBanner({ nativeEvent }: LayoutChangeEvent): void {
+  function scrollToBanner({
+    nativeEvent: { layout },
+  }: LayoutChangeEvent): void {
+    const visibleHeight = windowHeight * VISIBLE_BODY_FRACTION;
     scrollRef.current?.scrollTo({
-      y: Math.max(0, nativeEvent.layout.y - TIME_FIELDS_CLEARANCE),
+      y: Math.max(0, layout.y + layout.height - visibleHeight),
     });
   }
 

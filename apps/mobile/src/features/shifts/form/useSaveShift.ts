@@ -18,7 +18,7 @@ import { countPlannedShifts, type ShiftFormValues } from "./shift-form-values";
 export function useSaveShift(
   shift: Shift | undefined,
   initialValues: ShiftFormValues,
-): (values: ShiftFormValues, scope: ShiftScope) => Promise<void> {
+): (values: ShiftFormValues, scope: ShiftScope) => Promise<Shift> {
   const { t } = useTranslation();
   const { generateId } = usePorts();
   const { timezone } = useMembership().company;
@@ -42,13 +42,14 @@ export function useSaveShift(
         scope,
       });
       toast.success(describeShiftChange(t, "updated", result));
-      return;
+      return result;
     }
 
     const input = buildShiftInput(values, timezone);
-    await saveNewShift(input, input);
+    const firstShift = await saveNewShift(input, input);
     toast.success(
       t("shifts.result.created", { count: countPlannedShifts(values) }),
     );
+    return firstShift;
   };
 }

@@ -52,6 +52,7 @@ export interface ShiftFormState {
 export function useShiftForm(
   shift: Shift | undefined,
   prefill: ShiftPrefill,
+  onSaved: (savedShift: Shift) => void,
 ): ShiftFormState {
   const { clock, haptics } = usePorts();
   const { timezone } = useMembership().company;
@@ -113,7 +114,7 @@ export function useShiftForm(
   ): Promise<void> {
     try {
       if (isNew || isDirty) {
-        await saveShift(validValues, scope);
+        onSaved(await saveShift(validValues, scope));
       }
       setIsSaved(true);
     } catch (error) {
