@@ -5,7 +5,7 @@ import { searchQuerySchema } from "./pagination";
 import { reportRule } from "./validation-rules";
 
 /** An entity type, or "edits" for the events of any type that list changed fields. */
-const activityKindSchema = z.enum([
+export const activityKindSchema = z.enum([
   "edits",
   "shift",
   "time_entry",

@@ -1,5 +1,5 @@
 /** How to format the `before` and `after` of a change. Either may be null, for "not set". */
-type ChangedValueKind =
+export type ChangedValueKind =
   | "text"
   /** An array of people's names. */
   | "names"

@@ -9,6 +9,7 @@ import type {
   TimeEntryFlag,
 } from "@tidyshift/domain/schemas/time-entries";
 import { formatDuration, type Formatters } from "@tidyshift/locales/formatters";
+import type { TFunction } from "i18next";
 import type { LucideIcon } from "lucide-react-native";
 import BanIcon from "lucide-react-native/icons/ban";
 import CalendarClockIcon from "lucide-react-native/icons/calendar-clock";
@@ -30,7 +31,10 @@ import { useFormatters } from "../../i18n/FormattersProvider";
 import { StatusChip } from "../../ui/StatusChip";
 import { spacing, type Tone } from "../../ui/tokens";
 
-const FLAG_STYLES: Record<TimeEntryFlag, { icon: LucideIcon; tone: Tone }> = {
+export const FLAG_STYLES: Record<
+  TimeEntryFlag,
+  { icon: LucideIcon; tone: Tone }
+> = {
   outside_fence: { icon: MapPinOffIcon, tone: "warning" },
   no_location: { icon: LocateOffIcon, tone: "warning" },
   no_site_pin: { icon: MapPinIcon, tone: "neutral" },
@@ -76,6 +80,17 @@ function formatFlagDetail(
       : undefined;
   }
   return undefined;
+}
+
+export function formatFlagLabel(
+  t: TFunction,
+  formatters: Formatters,
+  flag: TimeEntryFlag,
+  entry: FlaggedEntry,
+): string {
+  const name = t(`attendance.flags.${flag}`);
+  const detail = formatFlagDetail(flag, entry, formatters);
+  return detail === undefined ? name : `${name} · ${detail}`;
 }
 
 /** Omits `outside_fence` beside `no_location`: nobody knows where that clock-in was. */
@@ -124,12 +139,7 @@ export function TimeEntryFlagChips({
       {listVisibleFlags(flags).map((flag) => (
         <StatusChip
           key={flag}
-          label={[
-            t(`attendance.flags.${flag}`),
-            formatFlagDetail(flag, entry, formatters),
-          ]
-            .filter(Boolean)
-            .join(" · ")}
+          label={formatFlagLabel(t, formatters, flag, entry)}
           {...FLAG_STYLES[flag]}
         />
       ))}

@@ -7,7 +7,6 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useMembership } from "../../auth/membership-context";
-import { useFormatters } from "../../i18n/FormattersProvider";
 import { useFormatDay } from "../../i18n/useFormatDay";
 import { useStackNavigation } from "../../navigation/routes";
 import { Avatar } from "../../ui/Avatar";
@@ -16,19 +15,17 @@ import { PressableRow } from "../../ui/PressableRow";
 import { Text } from "../../ui/Text";
 import { spacing } from "../../ui/tokens";
 import { TimeEntryFlagChips } from "./TimeEntryFlagChips";
+import { useFormatTimeSpan } from "./useFormatTimeSpan";
 
 /** A row for a group with the inset "avatar". It opens the entry. */
 export function TimeEntryRow({ entry }: { entry: AttendanceEntry }): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { timezone } = useMembership().company;
-  const { formatTime, formatTimeRange } = useFormatters();
+  const formatTimeSpan = useFormatTimeSpan();
   const formatDay = useFormatDay();
   const { clockInAt, clockOutAt } = entry;
-  const times =
-    clockOutAt === null
-      ? t("attendance.since", { time: formatTime(clockInAt) })
-      : formatTimeRange(clockInAt, clockOutAt);
+  const times = formatTimeSpan(clockInAt, clockOutAt);
 
   return (
     <PressableRow

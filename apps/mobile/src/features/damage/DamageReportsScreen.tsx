@@ -1,11 +1,83 @@
-import type { ReactNode } from "react";
+import type { DamageStatus } from "@tidyshift/domain/schemas/damage-reports";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useFormatters } from "../../i18n/FormattersProvider";
+import type { ScreenProps } from "../../navigation/routes";
+import { ConnectionNotice } from "../../ui/ConnectionNotice";
+import { EmptyState } from "../../ui/EmptyState";
+import { FilterChip, FilterRow } from "../../ui/FilterChip";
+import { NavBar } from "../../ui/NavBar";
+import { PagedList } from "../../ui/PagedList";
 import { Screen } from "../../ui/Screen";
-import { TabHeader } from "../../ui/TabHeader";
+import { spacing } from "../../ui/tokens";
+import { SiteFilterChip } from "../filters/RecordFilterChips";
+import { useDamageReports } from "./damage-queries";
+import { DamageReportRow } from "./DamageReportRow";
 
-export function DamageReportsScreen(): ReactNode {
+const STATUSES = ["open", "resolved"] as const;
+
+export function DamageReportsScreen({
+  navigation,
+}: ScreenProps<"DamageReports">): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const [status, setStatus] = useState<DamageStatus>("open");
+  const [siteId, setSiteId] = useState<string>();
+  const query = useDamageReports(status, siteId);
+  const counts = query.data?.firstPage?.counts;
+
+  function getFilterLabel(filterStatus: DamageStatus): string {
+    const name = t(`damage.filters.${filterStatus}`);
+    return counts ? `${name} ${formatNumber(counts[filterStatus])}` : name;
+  }
+
   return (
     <Screen>
-      <TabHeader title="DamageReports" />
+      <NavBar
+        title={t("more.damageReports")}
+        onBack={() => navigation.goBack()}
+      />
+      <FilterRow>
+        {STATUSES.map((filterStatus) => (
+          <FilterChip
+            key={filterStatus}
+            label={getFilterLabel(filterStatus)}
+            isSelected={filterStatus === status}
+            onPress={() => setStatus(filterStatus)}
+          />
+        ))}
+        <SiteFilterChip selectedId={siteId} onChange={setSiteId} />
+      </FilterRow>
+      <View style={styles.notice}>
+        <ConnectionNotice />
+      </View>
+      <PagedList
+        key={[status, siteId].join()}
+        query={query}
+        inset="thumbnail"
+        renderRow={(report) => (
+          <DamageReportRow
+            report={report}
+            onPress={() =>
+              navigation.navigate("DamageReportDetail", {
+                damageReportId: report.id,
+              })
+            }
+          />
+        )}
+        empty={
+          <EmptyState
+            illustration="emptyDamage"
+            title={t(`damage.empty.${status}.title`)}
+            message={t(`damage.empty.${status}.message`)}
+          />
+        }
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+});

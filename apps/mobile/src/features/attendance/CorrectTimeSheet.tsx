@@ -1,0 +1,144 @@
+import { findEntryTimesIssue } from "@tidyshift/domain/rules/entry-times";
+import {
+  toEntryTimestamps,
+  toLocalEntryTimes,
+  type EntryTimestamps,
+} from "@tidyshift/domain/rules/local-entry-times";
+import type {
+  AttendanceEntry,
+  CorrectTimeEntryInput,
+} from "@tidyshift/domain/schemas/attendance";
+import CalendarClockIcon from "lucide-react-native/icons/calendar-clock";
+import { useState, type ReactNode } from "react";
+import { useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { toast } from "sonner-native";
+import { z } from "zod";
+import { useMembership } from "../../auth/membership-context";
+import { FormSheet } from "../../forms/FormSheet";
+import { useZodForm } from "../../forms/useZodForm";
+import { usePorts } from "../../ports/ports";
+import { Banner } from "../../ui/Banner";
+import { Button } from "../../ui/Button";
+import { BreakFields } from "./BreakFields";
+import { EditReasonField } from "./EditReasonField";
+import {
+  editReasonFieldSchema,
+  EMPTY_EDIT_REASON,
+  useEntryFormSubmit,
+  useEntryTimesSchema,
+} from "./entry-form";
+import { EntryChangeList } from "./EntryChangeList";
+import { EntryOverlapBanner } from "./EntryOverlapBanner";
+import { EntryTimesField } from "./EntryTimesField";
+import { useCorrectTimeEntry } from "./time-entry-queries";
+import { TimeEntryHeader } from "./TimeEntryHeader";
+
+/** Omits what is unchanged, so that a correction does not overwrite an event that arrived in the meantime. */
+function pickChangedTimes(
+  stored: EntryTimestamps,
+  { clockInAt, clockOutAt, breaks }: EntryTimestamps,
+): Omit<CorrectTimeEntryInput, "editReason"> {
+  return {
+    ...(clockInAt !== stored.clockInAt && { clockInAt }),
+    ...(clockOutAt !== null &&
+      clockOutAt !== stored.clockOutAt && { clockOutAt }),
+    ...(JSON.stringify(breaks) !== JSON.stringify(stored.breaks) && { breaks }),
+  };
+}
+
+/** Saving also approves an entry that does not count yet. */
+export function CorrectTimeSheet({
+  entry: latestEntry,
+  onClose,
+}: {
+  entry: AttendanceEntry;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { clock } = usePorts();
+  const { timezone } = useMembership().company;
+  // The edits are relative to the entry as it was when the sheet opened.
+  const [entry] = useState(latestEntry);
+  const isApproval = entry.status !== "accepted";
+  const correctEntry = useCorrectTimeEntry(entry.id);
+  const form = useZodForm(
+    z.object({
+      times: useEntryTimesSchema(entry),
+      reason: editReasonFieldSchema,
+    }),
+    { times: toLocalEntryTimes(entry, timezone), reason: EMPTY_EDIT_REASON },
+  );
+  const { field: times } = useController({
+    control: form.control,
+    name: "times",
+  });
+  const { field: reason } = useController({
+    control: form.control,
+    name: "reason",
+  });
+  const { errors, isDirty, isSubmitting } = form.formState;
+
+  const { submitForm, overlap } = useEntryFormSubmit(form, async (values) => {
+    await correctEntry.mutateAsync({
+      ...pickChangedTimes(entry, values.times),
+      status: isApproval ? "accepted" : undefined,
+      editReason: values.reason,
+    });
+    onClose();
+    toast.success(t("attendance.correctionSaved"));
+  });
+
+  return (
+    <FormSheet
+      title={t("attendance.correct")}
+      isDirty={isDirty}
+      onClose={onClose}
+      footer={
+        <>
+          {overlap && <EntryOverlapBanner overlap={overlap} />}
+          <Button
+            label={t(
+              isApproval
+                ? "attendance.saveAndApprove"
+                : "attendance.saveCorrection",
+            )}
+            isLoading={isSubmitting}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <TimeEntryHeader entry={entry} />
+      {isApproval && findEntryTimesIssue(entry, clock.now()) && (
+        <Banner
+          tone="warning"
+          icon={CalendarClockIcon}
+          title={t("attendance.correctBeforeApproval")}
+        />
+      )}
+      <EntryTimesField
+        value={times.value}
+        onChange={times.onChange}
+        error={errors.times?.message}
+        isOutlined
+      />
+      <BreakFields value={times.value} onChange={times.onChange} />
+      <EntryChangeList
+        before={entry}
+        after={{
+          ...toEntryTimestamps(times.value, timezone, entry),
+          status: entry.status,
+        }}
+      />
+      <EditReasonField
+        presets={[
+          t("attendance.reasons.forgotClockOut"),
+          t("attendance.reasons.noPhone"),
+        ]}
+        {...reason}
+        error={errors.reason?.message}
+      />
+    </FormSheet>
+  );
+}

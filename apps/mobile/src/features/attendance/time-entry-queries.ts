@@ -1,0 +1,107 @@
+import type { UseMutationResult, UseQueryResult } from "@tanstack/react-query";
+import type { DateRange } from "@tidyshift/domain/rules/calendar";
+import type {
+  AttendancePage,
+  AttendanceQuery,
+  CorrectTimeEntryInput,
+  CreateTimeEntryInput,
+  TimeEntryDetail,
+} from "@tidyshift/domain/schemas/attendance";
+import { useTranslation } from "react-i18next";
+import { toast } from "sonner-native";
+import type { ApiResult } from "../../api/api-client";
+import {
+  getSearchOptions,
+  useCompanyAction,
+  useCompanyList,
+  useCompanyMutation,
+  useCompanyQuery,
+  type CompanyAction,
+  type CompanyApi,
+  type PagedQuery,
+} from "../../api/company-queries";
+
+export type AttendanceFilters = Pick<
+  AttendanceQuery,
+  "filter" | "memberId" | "siteId"
+> &
+  DateRange & { search: string };
+
+export function useAttendance(
+  filters: AttendanceFilters,
+): PagedQuery<AttendancePage> {
+  return useCompanyList(
+    ["attendance", filters],
+    ({ api, companyId }, cursor) =>
+      api.GET("/v1/companies/{companyId}/time-entries", {
+        params: { path: { companyId }, query: { ...filters, cursor } },
+      }),
+    getSearchOptions(filters.search),
+  );
+}
+
+export function useTimeEntry(id: string): UseQueryResult<TimeEntryDetail> {
+  return useCompanyQuery(["timeEntry", id], ({ api, companyId }) =>
+    api.GET("/v1/companies/{companyId}/time-entries/{id}", {
+      params: { path: { companyId, id } },
+    }),
+  );
+}
+
+export function useCreateTimeEntry(): UseMutationResult<
+  TimeEntryDetail,
+  Error,
+  CreateTimeEntryInput
+> {
+  return useCompanyMutation(({ api, companyId }, body: CreateTimeEntryInput) =>
+    api.POST("/v1/companies/{companyId}/time-entries", {
+      params: { path: { companyId } },
+      body,
+    }),
+  );
+}
+
+function sendCorrection(
+  { api, companyId }: CompanyApi,
+  id: string,
+  body: CorrectTimeEntryInput,
+): Promise<ApiResult<TimeEntryDetail>> {
+  return api.PATCH("/v1/companies/{companyId}/time-entries/{id}", {
+    params: { path: { companyId, id } },
+    body,
+  });
+}
+
+export function useCorrectTimeEntry(
+  id: string,
+): UseMutationResult<TimeEntryDetail, Error, CorrectTimeEntryInput> {
+  return useCompanyMutation((companyApi, body: CorrectTimeEntryInput) =>
+    sendCorrection(companyApi, id, body),
+  );
+}
+
+export function useAcceptClockOut(
+  id: string,
+  clockOutAt: string,
+): CompanyAction {
+  const { t } = useTranslation();
+  return useCompanyAction(
+    (companyApi) =>
+      sendCorrection(companyApi, id, {
+        clockOutAt,
+        editReason: t("attendance.proposal.reason"),
+      }),
+    () => toast.success(t("attendance.correctionSaved")),
+  );
+}
+
+export function useReviewTimeEntry(id: string): CompanyAction {
+  const { t } = useTranslation();
+  return useCompanyAction(
+    ({ api, companyId }) =>
+      api.POST("/v1/companies/{companyId}/time-entries/{id}/review", {
+        params: { path: { companyId, id } },
+      }),
+    () => toast.success(t("attendance.markedReviewed")),
+  );
+}

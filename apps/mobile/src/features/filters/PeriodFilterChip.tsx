@@ -1,0 +1,62 @@
+import ChevronDownIcon from "lucide-react-native/icons/chevron-down";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useFormatters } from "../../i18n/FormattersProvider";
+import { DateRangeSheet } from "../../ui/DateRangeSheet";
+import { FilterChip } from "../../ui/FilterChip";
+import { OptionSheet } from "../../ui/OptionSheet";
+import { useDisclosure } from "../../ui/useDisclosure";
+import { useToday } from "../../ui/useNow";
+import { PERIOD_PRESETS, resolvePeriod, type Period } from "./period";
+
+export function PeriodFilterChip({
+  value,
+  onChange,
+}: {
+  value: Period;
+  onChange: (period: Period) => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { formatDateRange } = useFormatters();
+  const today = useToday();
+  const presetSheet = useDisclosure();
+  const customSheet = useDisclosure();
+  const isPreset = typeof value === "string";
+  const options = [
+    ...PERIOD_PRESETS.map((preset) => ({
+      value: preset,
+      label: t(`filters.periods.${preset}`),
+    })),
+    { value: "custom" as const, label: t("period.custom") },
+  ];
+
+  return (
+    <>
+      <FilterChip
+        label={
+          isPreset ? t(`filters.periods.${value}`) : formatDateRange(value)
+        }
+        trailingIcon={ChevronDownIcon}
+        onPress={presetSheet.open}
+      />
+      {presetSheet.isOpen && (
+        <OptionSheet
+          title={t("filters.period")}
+          options={options}
+          value={isPreset ? value : "custom"}
+          onChange={(option) =>
+            option === "custom" ? customSheet.open() : onChange(option)
+          }
+          onClose={presetSheet.close}
+        />
+      )}
+      {customSheet.isOpen && (
+        <DateRangeSheet
+          initialRange={resolvePeriod(value, today)}
+          onChange={onChange}
+          onClose={customSheet.close}
+        />
+      )}
+    </>
+  );
+}
