@@ -110,7 +110,7 @@ test("links to the system settings when location access is blocked", async () =>
   device.location.access.set("blocked");
 
   await pressButton("Use my position");
-  await pressButton("Open settings");
+  await pressButton("Open phone settings");
 
   expect(device.links.openedUrl.get()).toBe("app-settings:");
 });

@@ -12,6 +12,8 @@ import {
   pressControl,
 } from "../support/mobile/interactions";
 import {
+  addFirstClient,
+  adjustRadius,
   openNewSiteForm,
   openSiteForm,
   openSiteList,
@@ -80,14 +82,6 @@ describe("list", () => {
     ]);
   });
 });
-
-async function addFirstClient() {
-  await pressButton("Client");
-  await fillField("Client name", "Vita d.o.o.");
-  await fillField("Email", "office@vita.example");
-  await pressButton("Save client");
-  await screen.findByText("Vita d.o.o.");
-}
 
 describe("form", () => {
   test("creates the first site together with the first client", async () => {
@@ -169,14 +163,6 @@ describe("form", () => {
     expect(await saveSite(owner)).toMatchObject({ geofenceMeters: 500 });
   });
 });
-
-function adjustRadius(actionName) {
-  fireEvent(
-    screen.getByRole("adjustable", { name: "Clock-in radius" }),
-    "accessibilityAction",
-    { nativeEvent: { actionName } },
-  );
-}
 
 describe("photos", () => {
   test("takes up to five photos and uploads them on saving", async () => {

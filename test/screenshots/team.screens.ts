@@ -38,7 +38,10 @@ test("existing members", async ({ server, phone, t }) => {
     financeAccess: true,
   });
   await signInAsCleaner(server, owner, { name: "Ivan Babić" });
-  await createTestMember(owner, { name: "Sunita Rai" });
+  await createTestMember(owner, {
+    name: "Sunita Rai",
+    email: "sunita@blistavo.example",
+  });
   const formerMember = await createTestMember(owner, { name: "Luka Marić" });
   await owner.delete(`/members/${formerMember.id}`);
   await openTeam(phone, t, owner);

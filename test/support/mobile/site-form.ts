@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import {
   createTestClient,
   createTestCompany,
@@ -44,4 +44,20 @@ export async function saveSite(owner) {
   await screen.findByText("Site saved");
   const { items } = await owner.get("/sites");
   return owner.get(`/sites/${items[0].id}`);
+}
+
+export async function addFirstClient() {
+  await pressButton("Client");
+  await fillField("Client name", "Vita d.o.o.");
+  await fillField("Email", "office@vita.example");
+  await pressButton("Save client");
+  await screen.findByText("Vita d.o.o.");
+}
+
+export function adjustRadius(actionName) {
+  fireEvent(
+    screen.getByRole("adjustable", { name: "Clock-in radius" }),
+    "accessibilityAction",
+    { nativeEvent: { actionName } },
+  );
 }

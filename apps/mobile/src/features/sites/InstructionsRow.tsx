@@ -78,7 +78,7 @@ export function InstructionsRow({
               title={t("sites.photos.deniedTitle")}
               message={t("sites.photos.deniedMessage")}
               action={{
-                label: t("sites.openSettings"),
+                label: t("location.openSettings"),
                 onPress: () => void links.openSettings(),
               }}
             />

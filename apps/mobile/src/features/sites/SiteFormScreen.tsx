@@ -2,9 +2,10 @@ import type { Client } from "@tidyshift/domain/schemas/clients";
 import type { Site } from "@tidyshift/domain/schemas/sites";
 import ArchiveIcon from "lucide-react-native/icons/archive";
 import BanknoteIcon from "lucide-react-native/icons/banknote";
-import { useState, type ReactNode } from "react";
+import { useEffect, useRef, useState, type ReactNode } from "react";
 import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { useMembership } from "../../auth/membership-context";
 import { FormTextRow, getNextFieldProps } from "../../forms/FormFields";
 import { FormLoader } from "../../forms/FormLoader";
@@ -73,13 +74,24 @@ function SiteEditor({
     submitForm,
     submitAndRestore,
   } = useSiteForm(site, initialClient?.id, () => setIsDone(true));
-  const { isDirty } = form.formState;
+  const { isDirty, errors } = form.formState;
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+
+  // These appear at the top of the form and have no input whose focus would scroll to them.
+  const topNotice = errors.clientId ?? errors.pin ?? pinControls.notice;
+  const isArchived = site?.archived;
+  useEffect(() => {
+    if (topNotice || isArchived) {
+      scrollRef.current?.scrollTo({ y: 0 });
+    }
+  }, [topNotice, isArchived]);
 
   return (
     <FormScreen
       title={t(site ? "sites.editTitle" : "sites.newTitle")}
       isDirty={isDirty}
       isDone={isDone}
+      scrollRef={scrollRef}
       navBarAction={
         // A form with unsaved edits stays open after archiving.
         site?.archived === false && (
@@ -97,7 +109,7 @@ function SiteEditor({
         />
       }
     >
-      {site?.archived && (
+      {isArchived && (
         <Banner
           tone="neutral"
           icon={ArchiveIcon}
@@ -134,7 +146,6 @@ function SiteEditor({
       <ListGroup inset="icon">
         <InstructionsRow form={form} photoPicker={photoPicker} />
         <AccessNotesRow form={form} />
-        <ChecklistRow form={form} />
         {financeAccess && (
           <Controller
             control={form.control}
@@ -151,6 +162,7 @@ function SiteEditor({
             )}
           />
         )}
+        <ChecklistRow form={form} />
       </ListGroup>
     </FormScreen>
   );

@@ -3,30 +3,21 @@ import UserRoundCheckIcon from "lucide-react-native/icons/user-round-check";
 import UserRoundXIcon from "lucide-react-native/icons/user-round-x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { toast } from "sonner-native";
 import { Button } from "../../ui/Button";
-import { ConfirmSheet } from "../../ui/ConfirmSheet";
 import { ListGroup } from "../../ui/ListGroup";
 import { ListRow } from "../../ui/ListRow";
 import { Text } from "../../ui/Text";
 import { useDisclosure } from "../../ui/useDisclosure";
-import { useDeactivateMember, useReactivateMember } from "./member-queries";
+import { DeactivateMemberSheet } from "./DeactivateMemberSheet";
+import { useReactivateMember } from "./member-queries";
 
 /** Deactivates or reactivates a member. The form stays open, so its unsaved edits are kept. */
-export function MemberActivation({
-  member: { id, name, active, futureShiftCount = 0 },
-}: {
-  member: Member;
-}): ReactNode {
+export function MemberActivation({ member }: { member: Member }): ReactNode {
   const { t } = useTranslation();
   const sheet = useDisclosure();
-  const reactivateAction = useReactivateMember(id);
-  const deactivateAction = useDeactivateMember(id, () => {
-    sheet.close();
-    toast.success(t("team.deactivated"));
-  });
+  const reactivateAction = useReactivateMember(member.id);
 
-  if (!active) {
+  if (!member.active) {
     return (
       <Button
         label={t("team.reactivate")}
@@ -51,19 +42,7 @@ export function MemberActivation({
         {t("team.historyKept")}
       </Text>
       {sheet.isOpen && (
-        <ConfirmSheet
-          title={t("team.deactivateTitle", { name })}
-          message={
-            futureShiftCount > 0
-              ? `${t("team.deactivateShifts", { count: futureShiftCount })} ${t("team.deactivateMessage")}`
-              : t("team.deactivateMessage")
-          }
-          confirmLabel={t("team.deactivateConfirm")}
-          isDestructive
-          isLoading={deactivateAction.isPending}
-          onConfirm={deactivateAction.run}
-          onClose={sheet.close}
-        />
+        <DeactivateMemberSheet member={member} onClose={sheet.close} />
       )}
     </>
   );

@@ -2,22 +2,21 @@ import CloudOffIcon from "lucide-react-native/icons/cloud-off";
 import MapPinIcon from "lucide-react-native/icons/map-pin";
 import MapPinOffIcon from "lucide-react-native/icons/map-pin-off";
 import type { ReactNode } from "react";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useFormatters } from "../../../i18n/FormattersProvider";
 import { Banner } from "../../../ui/Banner";
 import { ListGroup } from "../../../ui/ListGroup";
 import { ListRow } from "../../../ui/ListRow";
 import { SectionHeader } from "../../../ui/SectionHeader";
-import type { PinControls } from "./usePinControls";
+import type { PinEditorProps } from "./PinEditor";
 
-export function AddressNotice({
-  controls,
-}: {
-  controls: PinControls;
-}): ReactNode {
+export function AddressNotice({ form, controls }: PinEditorProps): ReactNode {
   const { notice, placePin, selectSuggestion, retryLookup } = controls;
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
+  const pin = useWatch({ control: form.control, name: "pin" });
+  const pinPrompt = t(pin ? "sites.lookup.checkPin" : "sites.lookup.placePin");
 
   switch (notice?.kind) {
     case undefined:
@@ -28,7 +27,7 @@ export function AddressNotice({
           tone="warning"
           icon={MapPinOffIcon}
           title={t("sites.lookup.notFound")}
-          message={t("sites.lookup.placePin")}
+          message={pinPrompt}
         />
       );
     case "failed":
@@ -37,7 +36,7 @@ export function AddressNotice({
           tone="warning"
           icon={CloudOffIcon}
           title={t("sites.lookup.failed")}
-          message={t("sites.lookup.placePin")}
+          message={pinPrompt}
           action={{ label: t("sites.lookup.retry"), onPress: retryLookup }}
         />
       );

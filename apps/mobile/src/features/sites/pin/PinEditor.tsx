@@ -1,4 +1,3 @@
-import type { Coordinates } from "@tidyshift/domain/schemas/fields";
 import LocateFixedIcon from "lucide-react-native/icons/locate-fixed";
 import LocateOffIcon from "lucide-react-native/icons/locate-off";
 import Maximize2Icon from "lucide-react-native/icons/maximize-2";
@@ -15,9 +14,8 @@ import type { SiteForm } from "../site-form-schema";
 import { MapHint, type MapHintKind } from "./MapHint";
 import { RadiusField } from "./RadiusField";
 import type { PinControls } from "./usePinControls";
-import { usePositionRequest } from "./usePositionRequest";
 
-const INLINE_MAP_HEIGHT = 208;
+const INLINE_MAP_HEIGHT = 184;
 const MAP_INSETS = { top: 40, bottom: 0 };
 
 export interface PinEditorProps {
@@ -38,8 +36,7 @@ export function PinEditor({
     control: form.control,
     name: ["pin", "geofenceMeters"],
   });
-  const { isLocating, failure, requestPosition, cancelRequest } =
-    usePositionRequest(controls.placePin);
+  const { isLocating, failure, requestPosition } = controls.positionRequest;
 
   function getHintKind(): MapHintKind {
     if (isLocating) {
@@ -51,11 +48,6 @@ export function PinEditor({
     return pin ? "drag" : "tap";
   }
 
-  function movePin(coordinates: Coordinates): void {
-    cancelRequest();
-    controls.placePin(coordinates);
-  }
-
   return (
     <>
       <View style={[styles.map, onExpand ? styles.inlineMap : styles.largeMap]}>
@@ -63,7 +55,7 @@ export function PinEditor({
           pin={pin}
           geofenceMeters={geofenceMeters}
           insets={MAP_INSETS}
-          onMovePin={movePin}
+          onMovePin={controls.placePin}
         />
         <View style={styles.hint}>
           <MapHint kind={getHintKind()} />
@@ -96,7 +88,7 @@ export function PinEditor({
             action={
               failure === "denied" || failure === "approximate"
                 ? {
-                    label: t("sites.openSettings"),
+                    label: t("location.openSettings"),
                     onPress: () => void links.openSettings(),
                   }
                 : { label: t("common.retry"), onPress: requestPosition }

@@ -15,7 +15,7 @@ export function PinSection(props: PinEditorProps): ReactNode {
   const mapSheet = useDisclosure();
   return (
     <>
-      <AddressNotice controls={props.controls} />
+      <AddressNotice {...props} />
       {errors.pin && <FieldError message={t("sites.pinRequired")} />}
       <ListGroup>
         <PinEditor {...props} onExpand={mapSheet.open} />

@@ -13,6 +13,7 @@ import {
   getLookupNotice,
   type LookupNotice,
 } from "./address-lookup";
+import { usePositionRequest, type PositionRequest } from "./usePositionRequest";
 
 const LOOKUP_DELAY_MILLISECONDS = 700;
 
@@ -25,6 +26,7 @@ export interface PinControls {
   /** Looks up the typed address unless that is done. Resolves to true if it led to a new notice. */
   lookUpAddress: () => Promise<boolean>;
   retryLookup: () => void;
+  positionRequest: PositionRequest;
 }
 
 interface Lookup {
@@ -52,7 +54,9 @@ export function usePinControls(form: SiteForm): PinControls {
 
   function setPin(pin: Coordinates | null): void {
     form.setValue("pin", pin, { shouldDirty: true });
-    form.clearErrors("pin");
+    if (pin !== null) {
+      form.clearErrors("pin");
+    }
   }
 
   function finishLookup(address: string, newNotice: LookupNotice | null): void {
@@ -90,10 +94,17 @@ export function usePinControls(form: SiteForm): PinControls {
     return latestLookupRef.current.completion ?? Promise.resolve(false);
   }
 
-  function placePin({ lat, lng }: Coordinates): void {
+  function applyUserPin({ lat, lng }: Coordinates): void {
     isPlacedByUserRef.current = true;
     setPin({ lat, lng });
     finishLookup(getAddress(), null);
+  }
+
+  const positionRequest = usePositionRequest(applyUserPin);
+
+  function placePin(coordinates: Coordinates): void {
+    positionRequest.cancelRequest();
+    applyUserPin(coordinates);
   }
 
   function selectSuggestion(suggestion: AddressSuggestion): void {
@@ -117,6 +128,7 @@ export function usePinControls(form: SiteForm): PinControls {
     placePin,
     selectSuggestion,
     lookUpAddress,
+    positionRequest,
     retryLookup: () => startLookup(getAddress()),
   };
 }

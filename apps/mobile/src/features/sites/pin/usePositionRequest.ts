@@ -11,7 +11,7 @@ const FAILURES_BY_ACCESS = {
   services_off: "servicesOff",
 } as const;
 
-interface PositionRequest {
+export interface PositionRequest {
   isLocating: boolean;
   failure: "denied" | "approximate" | "servicesOff" | "timeout" | null;
   requestPosition: () => void;
