@@ -34,6 +34,8 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    // The path of the Firebase project's google-services.json. Without it Android gets no push token.
+    googleServicesFile: environment.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
       monochromeImage: "./assets/adaptive-icon.png",

@@ -3,6 +3,8 @@ import { useEffect, useRef, useState, type ReactNode } from "react";
 import { DeviceSection } from "./panel/DeviceSection";
 import { EmailSection } from "./panel/EmailSection";
 import { LocationSection } from "./panel/LocationSection";
+import { PermissionSection } from "./panel/PermissionSection";
+import { PushSection } from "./panel/PushSection";
 import { UserSection } from "./panel/UserSection";
 import type { PhoneControls } from "./phone-controls";
 import { PHONE_READY_EVENT } from "./PhoneApp";
@@ -36,6 +38,8 @@ export function PreviewPage(): ReactNode {
             <UserSection phone={phone} />
             <DeviceSection phone={phone} />
             <LocationSection phone={phone} />
+            <PermissionSection phone={phone} />
+            <PushSection phone={phone} />
             <EmailSection phone={phone} />
           </QueryClientProvider>
         )}

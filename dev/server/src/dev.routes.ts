@@ -9,16 +9,24 @@ import type { DevDependencies } from "./dev-dependencies";
 const LISTED_ITEM_COUNT = 30;
 const DEV_ROUTE_SCHEMA = { hide: true, response: { 200: z.unknown() } };
 
+function listLatestItems<Item>(items: Item[]): (Item & { index: number })[] {
+  return items
+    .map((item, index) => ({ ...item, index }))
+    .slice(-LISTED_ITEM_COUNT)
+    .reverse();
+}
+
 /** The routes behind the dev panel. */
 export function registerDevRoutes(
   router: Router,
-  { database, authKeys, clock, mailer }: DevDependencies,
+  { database, authKeys, clock, mailer, pushSender }: DevDependencies,
 ): void {
   router.get("/dev/emails", { schema: DEV_ROUTE_SCHEMA }, () =>
-    mailer.sentEmails
-      .map((email, index) => ({ ...email, index }))
-      .slice(-LISTED_ITEM_COUNT)
-      .reverse(),
+    listLatestItems(mailer.sentEmails),
+  );
+
+  router.get("/dev/pushes", { schema: DEV_ROUTE_SCHEMA }, () =>
+    listLatestItems(pushSender.sentMessages),
   );
 
   router.get("/dev/sites", { schema: DEV_ROUTE_SCHEMA }, () =>

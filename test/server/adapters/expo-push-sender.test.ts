@@ -35,7 +35,14 @@ test("posts a message with its time to live, high priority and the access token"
     {
       path: "/--/api/v2/push/send",
       headers: { authorization: "Bearer test-token" },
-      body: [{ ...expectedFields, ttl: ttlSeconds, priority: "high" }],
+      body: [
+        {
+          ...expectedFields,
+          ttl: ttlSeconds,
+          priority: "high",
+          channelId: "default",
+        },
+      ],
     },
   ]);
 });

@@ -1,3 +1,4 @@
+import { PUSH_CHANNEL_ID } from "@tidyshift/domain/schemas/notifications";
 import Constants from "expo-constants";
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
@@ -20,7 +21,7 @@ const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
 /** Android 13 prompts for the permission only once a channel exists. */
 async function createAndroidChannel(): Promise<void> {
   if (Platform.OS === "android") {
-    await Notifications.setNotificationChannelAsync("default", {
+    await Notifications.setNotificationChannelAsync(PUSH_CHANNEL_ID, {
       name: "Tidyshift",
       importance: Notifications.AndroidImportance.HIGH,
     });

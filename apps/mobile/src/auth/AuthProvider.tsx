@@ -9,6 +9,7 @@ import { CrashScreen } from "../ui/ErrorBoundary";
 import { AuthContext } from "./auth-context";
 import { SELECTED_COMPANY_KEY } from "./membership-context";
 import { createSession, type Session } from "./session";
+import { startRevocationRetries } from "./session-revocation";
 import { loadTokens, removeTokens, saveTokens } from "./token-storage";
 
 export function AuthProvider({ children }: { children: ReactNode }): ReactNode {
@@ -29,6 +30,7 @@ export function AuthProvider({ children }: { children: ReactNode }): ReactNode {
   function closeSession(endedSession: Session): void {
     setSession(null);
     void removeTokens(ports);
+    void ports.push.unregister();
     removeUserData(endedSession);
   }
 
@@ -73,6 +75,8 @@ export function AuthProvider({ children }: { children: ReactNode }): ReactNode {
         .catch(() => setRestoreStatus("failed"));
     }
   }, [ports, restoreStatus]);
+
+  useEffect(() => startRevocationRetries(ports), [ports]);
 
   useEffect(
     () =>

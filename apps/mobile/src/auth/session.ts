@@ -10,6 +10,7 @@ import {
 import { hasErrorCode, NetworkError } from "../api/api-error";
 import type { Fetch } from "../ports/http";
 import type { Ports } from "../ports/ports";
+import { revokeSession } from "./session-revocation";
 import { saveTokens, type TokenStoragePorts } from "./token-storage";
 
 const MAX_RESEND_DELAY_SECONDS = 10;
@@ -122,12 +123,7 @@ export function createSession(
     isActive: () => isActive,
     end() {
       isActive = false;
-      // Signing out works offline too; the unused session then expires on the server.
-      anonymousApi
-        .POST("/v1/auth/sign-out", {
-          body: { refreshToken: tokens.refreshToken },
-        })
-        .catch(() => undefined);
+      revokeSession(ports, tokens.refreshToken);
     },
   };
   return session;

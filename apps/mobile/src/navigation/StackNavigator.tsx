@@ -8,7 +8,9 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from "@react-navigation/native-stack";
-import type { ReactNode } from "react";
+import { useContext, type ReactNode } from "react";
+import { CompanySelectionContext } from "../auth/membership-context";
+import { PushNotifications } from "../features/notifications/PushNotifications";
 import { useColors, useIsDarkTheme } from "../ui/theme";
 import { useHideSplashScreen } from "../ui/useHideSplashScreen";
 import type { StackRoutes, TabRoutes } from "./routes";
@@ -31,6 +33,7 @@ export function StackNavigator({
 }): ReactNode {
   const { background, primary } = useColors();
   const baseTheme = useIsDarkTheme() ? DarkTheme : DefaultTheme;
+  const isSignedIn = useContext(CompanySelectionContext) !== null;
   useHideSplashScreen();
   return (
     <NavigationContainer
@@ -39,7 +42,20 @@ export function StackNavigator({
         colors: { ...baseTheme.colors, background, primary },
       }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        layout={({ state, navigation, children: screens }) => (
+          <>
+            {screens}
+            {isSignedIn && (
+              <PushNotifications
+                screenName={state.routes[state.index]?.name}
+                dispatch={(action) => navigation.dispatch(action)}
+              />
+            )}
+          </>
+        )}
+      >
         {children}
       </Stack.Navigator>
     </NavigationContainer>

@@ -19,7 +19,7 @@ export type TabRoutes = Routes<{
   MoreTab: undefined;
   MyScheduleTab: undefined;
   HoursTab: undefined;
-  VisitsTab: { siteId?: string } | undefined;
+  VisitsTab: { site?: { id: string; name: string } } | undefined;
   PortalDamageTab: undefined;
   PortalSitesTab: undefined;
   SettingsTab: undefined;

@@ -1,3 +1,4 @@
+import { PUSH_CHANNEL_ID } from "@tidyshift/domain/schemas/notifications";
 import { z } from "zod";
 import type {
   PushFailure,
@@ -90,6 +91,7 @@ function toExpoMessage({
     ttl: ttlSeconds,
     priority: "high",
     sound: "default",
+    channelId: PUSH_CHANNEL_ID,
   };
 }
 

@@ -62,12 +62,12 @@ function decodeCursor(
   }
 }
 
-/** Runs `query` with keyset pagination, so a late page costs the same as the first. */
-export async function fetchPage<Tables, TableName extends keyof Tables, Row>(
+/** Sorts `query` and keeps the `limit` + 1 rows after `cursor`. The extra row shows that another page follows. */
+export function limitToPage<Tables, TableName extends keyof Tables, Row>(
   query: SelectQueryBuilder<Tables, TableName, Row>,
   sortOrder: SortOrder<NoInfer<Row>>,
   { limit, cursor }: PageQuery,
-): Promise<Page<Row>> {
+): SelectQueryBuilder<Tables, TableName, Row> {
   const columns = sortOrder.columns.map((column) => sql.ref(column));
   let pageQuery = query.limit(limit + 1);
   for (const column of columns) {
@@ -80,8 +80,21 @@ export async function fetchPage<Tables, TableName extends keyof Tables, Row>(
       sql<SqlBool>`(${sql.join(columns)}) ${operator} (${sql.join(cursorValues)})`,
     );
   }
+  return pageQuery;
+}
 
-  const rows = (await pageQuery.execute()) as Row[];
+/** Runs `query` with keyset pagination, so a late page costs the same as the first. */
+export async function fetchPage<Tables, TableName extends keyof Tables, Row>(
+  query: SelectQueryBuilder<Tables, TableName, Row>,
+  sortOrder: SortOrder<NoInfer<Row>>,
+  pageQuery: PageQuery,
+): Promise<Page<Row>> {
+  const { limit } = pageQuery;
+  const rows = (await limitToPage(
+    query,
+    sortOrder,
+    pageQuery,
+  ).execute()) as Row[];
   const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
   return {
     items: rows.slice(0, limit),

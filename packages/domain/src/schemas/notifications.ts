@@ -35,6 +35,9 @@ export type UpdateNotificationPreferencesInput = z.infer<
   typeof updateNotificationPreferencesSchema
 >;
 
+/** The Android notification channel that the app creates and each push message names. */
+export const PUSH_CHANNEL_ID = "default";
+
 export const pushDeviceSchema = z.object({
   pushToken: z.string().regex(/^Expo(nent)?PushToken\[[!-~]{1,200}\]$/),
 });

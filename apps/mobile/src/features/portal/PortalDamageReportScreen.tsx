@@ -1,11 +1,61 @@
+import PhoneIcon from "lucide-react-native/icons/phone";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useMembership } from "../../auth/membership-context";
+import type { ScreenProps } from "../../navigation/routes";
+import { Button } from "../../ui/Button";
+import { NavBar } from "../../ui/NavBar";
+import { QueryView } from "../../ui/QueryView";
 import { Screen } from "../../ui/Screen";
-import { TabHeader } from "../../ui/TabHeader";
+import { ScreenBody } from "../../ui/ScreenBody";
+import { StickyFooter } from "../../ui/StickyFooter";
+import { useOpenUrl } from "../../ui/useOpenUrl";
+import {
+  DamageReportSkeleton,
+  DamageReportView,
+} from "../damage/DamageReportView";
+import { usePortalDamageReport } from "./portal-queries";
+import { SharePdfButton } from "./SharePdfButton";
 
-export function PortalDamageReportScreen(): ReactNode {
+export function PortalDamageReportScreen({
+  route,
+  navigation,
+}: ScreenProps<"PortalDamageReport">): ReactNode {
+  const { t } = useTranslation();
+  const { name: companyName, phone } = useMembership().company;
+  const openUrl = useOpenUrl();
+  const { damageReportId } = route.params;
+  const reportQuery = usePortalDamageReport(damageReportId);
+
   return (
     <Screen>
-      <TabHeader title="PortalDamageReport" />
+      <NavBar
+        title={t("damage.detailTitle")}
+        action={
+          reportQuery.data && (
+            <SharePdfButton collection="damage-reports" id={damageReportId} />
+          )
+        }
+        onBack={() => navigation.goBack()}
+      />
+      <QueryView query={reportQuery} skeleton={<DamageReportSkeleton />}>
+        {(report) => (
+          <>
+            <ScreenBody isRefreshable>
+              <DamageReportView report={report} />
+            </ScreenBody>
+            {phone !== null && (
+              <StickyFooter>
+                <Button
+                  label={t("portal.damage.call", { companyName })}
+                  icon={PhoneIcon}
+                  onPress={() => openUrl(`tel:${phone}`)}
+                />
+              </StickyFooter>
+            )}
+          </>
+        )}
+      </QueryView>
     </Screen>
   );
 }

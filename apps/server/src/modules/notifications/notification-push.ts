@@ -23,10 +23,12 @@ function toPushData(
   companyId: string,
   { kind, payload }: NoticeMessage,
 ): PushData {
+  // A member can no longer open a shift that was taken from them.
+  const isUnassigned = "change" in payload && payload.change === "unassigned";
   return {
     kind,
     companyId,
-    shiftId: payload.shiftId ?? undefined,
+    shiftId: isUnassigned ? undefined : (payload.shiftId ?? undefined),
     damageReportId:
       "damageReportId" in payload ? payload.damageReportId : undefined,
   };

@@ -5,7 +5,7 @@ import type { TimeEntry } from "@tidyshift/domain/schemas/time-entries";
 import { sql, type NotNull, type SelectQueryBuilder } from "kysely";
 import { isAnyOf } from "../../db/conditions";
 import type { Transaction } from "../../db/database";
-import { fetchPage, sortByTime } from "../../db/pagination";
+import { fetchPage, limitToPage, sortByTime } from "../../db/pagination";
 import type { DB } from "../../db/schema.generated";
 import type { PhotoRow } from "../photos/photos.repository";
 import {
@@ -68,24 +68,35 @@ export function findVisit(
     .executeTakeFirst();
 }
 
-/** The ids are paged first: for several clients, PostgreSQL sorts all their visits, which is fast only from the index alone. */
+/** Reads one page of ids per client from the index and merges them, so no client's whole history is sorted. */
 export async function findVisitPage(
   transaction: Transaction,
   clientIds: string[],
   query: PortalVisitQuery,
 ): Promise<Page<VisitRow>> {
-  let visits = transaction
-    .selectFrom("shift")
-    .select(["shift.id", "shift.completedAt"])
-    .where("shift.clientId", "in", clientIds)
-    .where("shift.completedAt", "is not", null)
-    .$narrowType<{ completedAt: NotNull }>();
-  if (query.siteId !== undefined) {
-    visits = visits.where("shift.siteId", "=", query.siteId);
-  }
+  const visits = transaction
+    .selectFrom("client")
+    .crossJoinLateral((builder) => {
+      let clientVisits = builder
+        .selectFrom("shift")
+        .select(["shift.id", "shift.completedAt"])
+        .whereRef("shift.clientId", "=", "client.id")
+        .where("shift.completedAt", "is not", null)
+        .$narrowType<{ completedAt: NotNull }>();
+      if (query.siteId !== undefined) {
+        clientVisits = clientVisits.where("shift.siteId", "=", query.siteId);
+      }
+      return limitToPage(
+        clientVisits,
+        sortByTime("shift", "completedAt", "desc"),
+        query,
+      ).as("visit");
+    })
+    .selectAll("visit")
+    .where("client.id", "in", clientIds);
   const page = await fetchPage(
     visits,
-    sortByTime("shift", "completedAt", "desc"),
+    sortByTime("visit", "completedAt", "desc"),
     query,
   );
 
