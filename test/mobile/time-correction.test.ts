@@ -15,7 +15,7 @@ import {
   createOpenEntry,
   syncOfflineEntry,
 } from "../support/time-entries";
-import { TEST_DATE, toBerlinInstant } from "../support/times";
+import { toBerlinInstant } from "../support/times";
 
 async function openCorrectionSheet(server, owner, rowName = /Ana Horvat/) {
   await openMoreMenuItem(server, owner, "Attendance");
@@ -60,7 +60,7 @@ test("closes an open entry on the next day at a time after midnight", async () =
   });
 });
 
-test("approves an entry from 1970 once its date is corrected", async () => {
+test("offers the shift's date when an entry from 1970 is approved", async () => {
   const server = await createTestServer();
   const { owner, cleaner, shift } = await createCurrentShift(server);
   server.clock.setTime(toBerlinInstant("12:00"));
@@ -73,12 +73,24 @@ test("approves an entry from 1970 once its date is corrected", async () => {
   await pressButton(/Ana Horvat/);
 
   await pressButton("Approve");
-  await pickDateOrTime(/^Date/, TEST_DATE);
 
   expect(await saveCorrection(owner, timeEntry)).toMatchObject({
     status: "accepted",
     clockInAt: shift.start,
     clockOutAt: shift.end,
+  });
+});
+
+test("moves both times when the date is corrected", async () => {
+  const server = await createTestServer();
+  const { owner, timeEntry } = await createClosedEntry(server);
+  await openCorrectionSheet(server, owner);
+
+  await pickDateOrTime(/^Date/, "2027-01-10");
+
+  expect(await saveCorrection(owner, timeEntry)).toMatchObject({
+    clockInAt: toBerlinInstant("06:00", "2027-01-10"),
+    clockOutAt: toBerlinInstant("08:00", "2027-01-10"),
   });
 });
 

@@ -1,8 +1,10 @@
+import { toLocalDate } from "@tidyshift/domain/rules/calendar";
 import { findEntryTimesIssue } from "@tidyshift/domain/rules/entry-times";
 import {
   toEntryTimestamps,
   toLocalEntryTimes,
   type EntryTimestamps,
+  type LocalEntryTimes,
 } from "@tidyshift/domain/rules/local-entry-times";
 import type {
   AttendanceEntry,
@@ -29,7 +31,7 @@ import {
   useEntryTimesSchema,
 } from "./entry-form";
 import { EntryChangeList } from "./EntryChangeList";
-import { EntryOverlapBanner } from "./EntryOverlapBanner";
+import { EntryErrorBanner } from "./EntryErrorBanner";
 import { EntryTimesField } from "./EntryTimesField";
 import { useCorrectTimeEntry } from "./time-entry-queries";
 import { TimeEntryHeader } from "./TimeEntryHeader";
@@ -47,6 +49,18 @@ function pickChangedTimes(
   };
 }
 
+/** The date of a phone whose clock was reset can be decades away from the shift in the date picker. */
+function moveToShiftDate(
+  entry: AttendanceEntry,
+  timezone: string,
+): LocalEntryTimes {
+  return {
+    ...toLocalEntryTimes(entry, timezone),
+    clockInDate: toLocalDate(entry.shiftStart, timezone),
+    clockOutDate: null,
+  };
+}
+
 /** Saving also approves an entry that does not count yet. */
 export function CorrectTimeSheet({
   entry: latestEntry,
@@ -61,13 +75,20 @@ export function CorrectTimeSheet({
   // The edits are relative to the entry as it was when the sheet opened.
   const [entry] = useState(latestEntry);
   const isApproval = entry.status !== "accepted";
+  const issue = isApproval ? findEntryTimesIssue(entry, clock.now()) : null;
   const correctEntry = useCorrectTimeEntry(entry.id);
   const form = useZodForm(
     z.object({
       times: useEntryTimesSchema(entry),
       reason: editReasonFieldSchema,
     }),
-    { times: toLocalEntryTimes(entry, timezone), reason: EMPTY_EDIT_REASON },
+    {
+      times:
+        issue?.field === "clockInAt"
+          ? moveToShiftDate(entry, timezone)
+          : toLocalEntryTimes(entry, timezone),
+      reason: EMPTY_EDIT_REASON,
+    },
   );
   const { field: times } = useController({
     control: form.control,
@@ -96,7 +117,10 @@ export function CorrectTimeSheet({
       onClose={onClose}
       footer={
         <>
-          {overlap && <EntryOverlapBanner overlap={overlap} />}
+          <EntryErrorBanner
+            timesError={errors.times?.message}
+            overlap={overlap}
+          />
           <Button
             label={t(
               isApproval
@@ -110,7 +134,7 @@ export function CorrectTimeSheet({
       }
     >
       <TimeEntryHeader entry={entry} />
-      {isApproval && findEntryTimesIssue(entry, clock.now()) && (
+      {issue && (
         <Banner
           tone="warning"
           icon={CalendarClockIcon}
@@ -120,7 +144,7 @@ export function CorrectTimeSheet({
       <EntryTimesField
         value={times.value}
         onChange={times.onChange}
-        error={errors.times?.message}
+        hasError={errors.times !== undefined}
         isOutlined
       />
       <BreakFields value={times.value} onChange={times.onChange} />

@@ -14,7 +14,7 @@ import {
   EMPTY_EDIT_REASON,
   useEntryFormSubmit,
 } from "./entry-form";
-import { EntryOverlapBanner } from "./EntryOverlapBanner";
+import { EntryErrorBanner } from "./EntryErrorBanner";
 import { useCorrectTimeEntry } from "./time-entry-queries";
 import { TimeEntryHeader } from "./TimeEntryHeader";
 
@@ -60,7 +60,7 @@ export function EntryStatusSheet({
       onClose={onClose}
       footer={
         <>
-          {overlap && <EntryOverlapBanner overlap={overlap} />}
+          <EntryErrorBanner overlap={overlap} />
           <Button
             label={t(`attendance.setStatus.${status}.confirm`)}
             variant={status === "voided" ? "danger" : "primary"}

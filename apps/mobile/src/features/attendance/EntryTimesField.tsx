@@ -8,7 +8,6 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { DateRow } from "../../ui/DateRow";
-import { FieldError } from "../../ui/FieldError";
 import { ListGroup } from "../../ui/ListGroup";
 import { TimeField } from "../../ui/TimeField";
 import { spacing } from "../../ui/tokens";
@@ -17,7 +16,7 @@ import { OptionalTimeField } from "./OptionalTimeField";
 interface EntryTimesFieldProps {
   value: LocalEntryTimes;
   onChange: (times: LocalEntryTimes) => void;
-  error: string | undefined;
+  hasError: boolean;
   isOutlined?: boolean;
 }
 
@@ -25,7 +24,7 @@ interface EntryTimesFieldProps {
 export function EntryTimesField({
   value,
   onChange,
-  error,
+  hasError,
   isOutlined,
 }: EntryTimesFieldProps): ReactNode {
   const { t } = useTranslation();
@@ -43,7 +42,7 @@ export function EntryTimesField({
         <TimeField
           label={t("attendance.clockIn")}
           value={clockInTime}
-          hasError={error !== undefined}
+          hasError={hasError}
           onChange={(time) => onChange(setClockInTime(value, time))}
         />
         <OptionalTimeField
@@ -55,13 +54,12 @@ export function EntryTimesField({
               : undefined
           }
           value={clockOutTime}
-          hasError={error !== undefined}
+          hasError={hasError}
           onChange={(time) =>
             onChange({ ...value, clockOutTime: time, clockOutDate: null })
           }
         />
       </View>
-      <FieldError message={error} />
       <ListGroup isOutlined={isOutlined}>
         <DateRow
           label={t("attendance.date")}

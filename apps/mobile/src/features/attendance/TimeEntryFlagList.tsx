@@ -1,14 +1,17 @@
 import type { AttendanceEntry } from "@tidyshift/domain/schemas/attendance";
+import type { LucideIcon } from "lucide-react-native";
 import CheckIcon from "lucide-react-native/icons/check";
 import CloudOffIcon from "lucide-react-native/icons/cloud-off";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { useFormatters } from "../../i18n/FormattersProvider";
 import { IconTile } from "../../ui/IconTile";
 import { ListGroup } from "../../ui/ListGroup";
 import { ListRow } from "../../ui/ListRow";
 import { SectionHeader } from "../../ui/SectionHeader";
 import { StatusChip } from "../../ui/StatusChip";
+import { spacing, type Tone } from "../../ui/tokens";
 import {
   FLAG_STYLES,
   formatFlagLabel,
@@ -40,16 +43,17 @@ export function TimeEntryFlagList({
       </SectionHeader>
       <ListGroup inset="avatar">
         {listVisibleFlags(entry.flags).map((flag) => (
-          <ListRow
+          <FlagRow
             key={flag}
-            leading={<IconTile {...FLAG_STYLES[flag]} />}
+            {...FLAG_STYLES[flag]}
             title={formatFlagLabel(t, formatters, flag, entry)}
             subtitle={t(`attendance.flagHints.${flag}`)}
           />
         ))}
         {entry.offlineQueued && (
-          <ListRow
-            leading={<IconTile icon={CloudOffIcon} tone="neutral" />}
+          <FlagRow
+            icon={CloudOffIcon}
+            tone="neutral"
             title={t("attendance.offline")}
             subtitle={t("attendance.offlineHint")}
           />
@@ -58,3 +62,24 @@ export function TimeEntryFlagList({
     </>
   );
 }
+
+function FlagRow({
+  icon,
+  tone,
+  ...texts
+}: {
+  icon: LucideIcon;
+  tone: Tone;
+  title: string;
+  subtitle: string;
+}): ReactNode {
+  return (
+    <View style={styles.row}>
+      <ListRow leading={<IconTile icon={icon} tone={tone} />} {...texts} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.xs },
+});

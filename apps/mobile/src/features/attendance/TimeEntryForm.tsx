@@ -29,7 +29,7 @@ import {
   useEntryFormSubmit,
   useEntryTimesSchema,
 } from "./entry-form";
-import { EntryOverlapBanner } from "./EntryOverlapBanner";
+import { EntryErrorBanner } from "./EntryErrorBanner";
 import { EntryTimesField } from "./EntryTimesField";
 import { ShiftPickerSheet } from "./ShiftPickerSheet";
 import { useCorrectTimeEntry, useCreateTimeEntry } from "./time-entry-queries";
@@ -160,7 +160,10 @@ export function TimeEntryForm({
       isDone={isSaved}
       footer={
         <>
-          {overlap && <EntryOverlapBanner overlap={overlap} />}
+          <EntryErrorBanner
+            timesError={errors.times?.message}
+            overlap={overlap}
+          />
           <Button
             label={t("attendance.saveEntry")}
             isLoading={isSubmitting}
@@ -191,7 +194,7 @@ export function TimeEntryForm({
           <EntryTimesField
             value={times.value}
             onChange={times.onChange}
-            error={errors.times?.message}
+            hasError={errors.times !== undefined}
           />
           <TimezoneNote />
         </>

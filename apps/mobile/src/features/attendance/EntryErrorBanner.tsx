@@ -6,15 +6,27 @@ import { useFormatters } from "../../i18n/FormattersProvider";
 import { Banner } from "../../ui/Banner";
 import { useFormatTimeSpan } from "./useFormatTimeSpan";
 
-export function EntryOverlapBanner({
-  overlap: { siteName, clockInAt, clockOutAt },
-}: {
-  overlap: EntryOverlapDetails;
-}): ReactNode {
+interface EntryErrorBannerProps {
+  timesError?: string;
+  overlap: EntryOverlapDetails | null;
+}
+
+/** Says why the times were refused. It sits above the submit button, because the time fields may be scrolled out of view. */
+export function EntryErrorBanner({
+  timesError,
+  overlap,
+}: EntryErrorBannerProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const formatTimeSpan = useFormatTimeSpan();
 
+  if (timesError !== undefined) {
+    return <Banner tone="danger" icon={CircleAlertIcon} title={timesError} />;
+  }
+  if (overlap === null) {
+    return null;
+  }
+  const { siteName, clockInAt, clockOutAt } = overlap;
   return (
     <Banner
       tone="danger"
