@@ -126,6 +126,22 @@ test("leaves started, canceled and individually edited occurrences alone and cou
   ]);
 });
 
+test("keeps the weekdays that a moved weekday passes in its first week", async ({
+  server,
+}) => {
+  const { owner, shiftsByDay } = await createFebruarySeries(server);
+
+  await editFutureShifts(
+    owner,
+    shiftsByDay[15],
+    buildTimes("06:00", "08:00", "2027-02-18"),
+  );
+
+  expect((await listShifts(owner)).map(getDayOfMonth)).toEqual([
+    1, 3, 8, 10, 17, 18, 24, 25,
+  ]);
+});
+
 test("does not recreate the date of an occurrence that was moved to another day", async ({
   server,
 }) => {

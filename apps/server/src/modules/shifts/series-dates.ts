@@ -1,5 +1,6 @@
 import {
   addDays,
+  getEnclosingRange,
   toInstant,
   toLocalDate,
 } from "@tidyshift/domain/rules/calendar";
@@ -69,7 +70,12 @@ export function planDates({
     edit.weekdays !== undefined ||
     edit.intervalWeeks !== undefined
   ) {
-    rule.startDate = isDateChanged ? newDate : chosen.occurrenceDate;
+    // A weekday that moves later in its week must not remove the other weekdays that it passes.
+    const keepsStartDate =
+      !isDateChanged ||
+      (edit.weekdays === undefined &&
+        isLaterInSameWeek(newDate, chosen.occurrenceDate));
+    rule.startDate = keepsStartDate ? chosen.occurrenceDate : newDate;
     const requiredDates = requireOccurrenceDates(rule);
     return {
       rule,
@@ -107,4 +113,10 @@ export function planDates({
     ),
     isDateRemoved: (date) => date > rule.untilDate,
   };
+}
+
+function isLaterInSameWeek(date: string, referenceDate: string): boolean {
+  return (
+    date > referenceDate && date <= getEnclosingRange(referenceDate, "week").to
+  );
 }
