@@ -51,7 +51,13 @@ export function WeekBlock({
         pressed && pressedStyle,
       ]}
     >
-      <View style={[styles.block, appearance.frameStyle]}>
+      <View
+        style={[
+          styles.block,
+          isNarrow && styles.narrowBlock,
+          appearance.frameStyle,
+        ]}
+      >
         <GridText
           variant="captionStrong"
           style={[isNarrow && styles.narrowTitle, appearance.titleStyle]}
@@ -92,6 +98,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.sm,
   },
+  narrowBlock: { justifyContent: "flex-start", paddingTop: 2 },
   narrowTitle: { fontSize: typography.micro.fontSize, letterSpacing: -0.2 },
   detail: {
     flexDirection: "row",

@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useShareDocument } from "../../../api/useShareDocument";
+import { useLanguage } from "../../../i18n/language";
 import { useStackNavigation } from "../../../navigation/routes";
 import { Button } from "../../../ui/Button";
 import { ListGroup } from "../../../ui/ListGroup";
@@ -68,9 +69,10 @@ export function ShiftReport({
 
 function ShareVisitButton({ shiftId }: { shiftId: string }): ReactNode {
   const { t } = useTranslation();
+  const { language } = useLanguage();
   const { share, isPending } = useShareDocument(({ api, companyId }) =>
     api.GET("/v1/companies/{companyId}/portal/visits/{id}/pdf", {
-      params: { path: { companyId, id: shiftId } },
+      params: { path: { companyId, id: shiftId }, query: { language } },
       parseAs: "arrayBuffer",
     }),
   );
