@@ -32,3 +32,11 @@ export const MAX_SITE_PHOTOS = 5;
 export const MAX_FINISH_PHOTOS = 5;
 export const MAX_DAMAGE_PHOTOS = 3;
 export const MAX_CHECKLIST_ITEMS = 50;
+
+export const MAX_IMPORT_BYTES = 5 * 1024 * 1024;
+export const MAX_IMPORT_UNPACKED_BYTES = 50 * 1024 * 1024;
+export const MAX_IMPORT_ROWS = 10_000;
+/** In all worksheets, including the empty cells above and to the left of the last value. */
+export const MAX_IMPORT_CELLS = 5_000_000;
+/** A shift counts once per cleaner. */
+export const MAX_IMPORT_SHIFTS = 120_000;

@@ -67,6 +67,7 @@ export type UpdateSiteInput = z.infer<typeof updateSiteSchema>;
 
 export const siteQuerySchema = searchQuerySchema.extend({
   archived: z.stringbool().optional(),
+  needsPin: z.stringbool().optional(),
   clientId: idSchema.optional(),
   /** The sites where this member has an upcoming or recently ended shift. A cleaner always gets their own. */
   cleanerId: idSchema.optional(),

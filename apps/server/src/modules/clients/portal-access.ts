@@ -8,13 +8,14 @@ import { findPortalUserId, updateClientRow } from "./clients.repository";
 export async function grantPortalAccess(
   context: RequestContext,
   { id, contactEmail }: { id: string; contactEmail: string },
+  createInvite: typeof sendInvite = sendInvite,
 ): Promise<void> {
   const { transaction } = context;
   await requireEmailAvailable(context, contactEmail, "portalContact");
 
   const portalUserId = await findPortalUserId(transaction, contactEmail);
   if (portalUserId === null) {
-    await sendInvite(context, { type: "client", id }, contactEmail);
+    await createInvite(context, { type: "client", id }, contactEmail);
     return;
   }
   await deleteInvite(transaction, { type: "client", id });

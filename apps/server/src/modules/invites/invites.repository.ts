@@ -86,12 +86,12 @@ export async function lockInvite(
     .execute();
 }
 
-/** Builds a subquery for the time of the open invite of the outer query's member or client. */
+/** Builds a subquery for the time at which the open invite of the outer query's member or client was sent. */
 export function selectInvitedAt(
   inviteeType: Recipient["type"],
 ): RawBuilder<Date | null> {
   const inviteeIdColumn = sql.ref(`invite.${inviteeType}Id`);
-  return sql`(SELECT invite.created_at FROM invite WHERE ${inviteeIdColumn} = ${sql.table(inviteeType)}.id)`;
+  return sql`(SELECT invite.created_at FROM invite WHERE ${inviteeIdColumn} = ${sql.table(inviteeType)}.id AND NOT invite.is_deferred)`;
 }
 
 export async function insertInvite(

@@ -1,23 +1,51 @@
-import { randomInt } from "node:crypto";
 import {
   INVITE_CODE_ALPHABET,
   INVITE_CODE_LENGTH,
 } from "@tidyshift/domain/rules/invite-code";
 import { getInviteExpiry } from "@tidyshift/domain/rules/invite-state";
+import type { Insertable } from "kysely";
+import { randomInt } from "node:crypto";
 import { enterCompanyScope, type Transaction } from "../../db/database";
+import type { Invite } from "../../db/schema.generated";
 import type { CompanyContext, UserContext } from "../../http/context";
 import { recordJoinEvent } from "../activity/activity-events.service";
 import { hashSecret, type AuthKeys } from "../auth/auth-keys";
 import { updateClientRow } from "../clients/clients.repository";
 import { updateMemberRow } from "../members/members.repository";
-import type { Recipient } from "../notifications/notification-types";
 import { queueNotifications } from "../notifications/notification-queue";
+import type { Recipient } from "../notifications/notification-types";
 import {
   deleteInvite,
   insertInvite,
   setInviteCodeHash,
   type InviteRow,
 } from "./invites.repository";
+
+export function buildInvite(
+  invitee: Recipient,
+  email: string,
+  now: Date,
+): Insertable<Invite> {
+  return {
+    [`${invitee.type}Id`]: invitee.id,
+    email,
+    createdAt: now,
+    expiresAt: getInviteExpiry(now),
+  };
+}
+
+/** Like `sendInvite`, but sends no email. The invitee can still join by signing in with `email`. */
+export async function deferInvite(
+  { transaction, now }: CompanyContext,
+  invitee: Recipient,
+  email: string,
+): Promise<void> {
+  await deleteInvite(transaction, invitee);
+  await insertInvite(transaction, {
+    ...buildInvite(invitee, email, now),
+    isDeferred: true,
+  });
+}
 
 /** Voids the invitee's earlier invite and queues an email with a new code. */
 export async function sendInvite(
@@ -26,12 +54,10 @@ export async function sendInvite(
   email: string,
 ): Promise<void> {
   await deleteInvite(context.transaction, invitee);
-  const inviteId = await insertInvite(context.transaction, {
-    [`${invitee.type}Id`]: invitee.id,
-    email,
-    createdAt: context.now,
-    expiresAt: getInviteExpiry(context.now),
-  });
+  const inviteId = await insertInvite(
+    context.transaction,
+    buildInvite(invitee, email, context.now),
+  );
   await queueNotifications(context, [invitee], {
     kind: "invite",
     payload: { inviteId },

@@ -1,6 +1,9 @@
+import { toLocalDate } from "@tidyshift/domain/rules/calendar";
 import type { Rate } from "@tidyshift/domain/schemas/rates";
 import { sql, type Expression, type RawBuilder } from "kysely";
+import { splitIntoBatches } from "../../batches";
 import type { Transaction } from "../../db/database";
+import type { CompanyContext } from "../../http/context";
 
 const RATE_TABLES = {
   sitePrice: {
@@ -77,6 +80,24 @@ export async function upsertRate(
     INSERT INTO ${table} (${idColumn}, effective_from, amount) VALUES (${recordId}, ${effectiveFrom}, ${amount})
     ON CONFLICT (company_id, ${idColumn}, effective_from) DO UPDATE SET amount = excluded.amount
   `.execute(transaction);
+}
+
+/** Sets the rates of many sites or members. A record's first rate has no start date, so that it covers all earlier work. */
+export async function upsertRatesFromToday(
+  { transaction, company, now }: CompanyContext,
+  kind: RateKind,
+  rates: { id: string; amount: string }[],
+): Promise<void> {
+  const { table, idColumn } = RATE_TABLES[kind];
+  const today = toLocalDate(now, company.timezone);
+  for (const batch of splitIntoBatches(rates)) {
+    await sql`
+      INSERT INTO ${table} (${idColumn}, effective_from, amount)
+      SELECT id, (SELECT ${today}::date FROM ${table} WHERE ${idColumn} = rate.id LIMIT 1), amount
+      FROM json_to_recordset(${JSON.stringify(batch)}) AS rate (id uuid, amount numeric)
+      ON CONFLICT (company_id, ${idColumn}, effective_from) DO UPDATE SET amount = excluded.amount
+    `.execute(transaction);
+  }
 }
 
 export async function deleteRate(

@@ -1,12 +1,13 @@
-import { randomUUID } from "node:crypto";
-import { setImmediate } from "node:timers/promises";
 import { createIntervalResolver } from "@tidyshift/domain/rules/recurrence";
 import type { RecurrenceRule } from "@tidyshift/domain/schemas/recurrence";
 import type { CreateShiftInput, Shift } from "@tidyshift/domain/schemas/shifts";
+import { randomUUID } from "node:crypto";
+import { setImmediate } from "node:timers/promises";
 import { MANAGING_ROLES, requireRole } from "../../http/authorization";
 import type { CompanyContext, RequestContext } from "../../http/context";
 import {
   planNewShift,
+  type PlannedShift,
   type PlannedSite,
   type ShiftChange,
 } from "./planned-shift";
@@ -27,7 +28,27 @@ interface CreationPlan {
   changes: ShiftChange[];
 }
 
-/** The first occurrence of a series takes `input.id`. */
+/** The first occurrence takes `id`. */
+export function planNewSeries(
+  { id, site, cleanerIds }: Pick<PlannedShift, "id" | "site" | "cleanerIds">,
+  rule: RecurrenceRule,
+  timezone: string,
+): CreationPlan {
+  const recurrence = { ...rule, id: randomUUID() };
+  const resolveInterval = createIntervalResolver(rule, timezone);
+  const changes = requireOccurrenceDates(rule).map((date, index) =>
+    planNewShift({
+      id: index === 0 ? id : randomUUID(),
+      site,
+      cleanerIds,
+      recurrenceId: recurrence.id,
+      occurrenceDate: date,
+      ...resolveInterval(date),
+    }),
+  );
+  return { recurrence, changes };
+}
+
 function planCreation(
   input: CreateShiftInput,
   site: PlannedSite,
@@ -41,26 +62,11 @@ function planCreation(
 
   const { date: startDate, ...times } = toSeriesTimes(interval, timezone);
   const { weekdays, untilDate, intervalWeeks = 1 } = input.recurrence;
-  const recurrence = {
-    id: randomUUID(),
-    weekdays,
-    intervalWeeks,
-    startDate,
-    untilDate,
-    ...times,
-  };
-  const resolveInterval = createIntervalResolver(times, timezone);
-  const changes = requireOccurrenceDates(recurrence).map((date, index) =>
-    planNewShift({
-      id: index === 0 ? id : randomUUID(),
-      site,
-      cleanerIds,
-      recurrenceId: recurrence.id,
-      occurrenceDate: date,
-      ...resolveInterval(date),
-    }),
+  return planNewSeries(
+    { id, site, cleanerIds },
+    { weekdays, intervalWeeks, startDate, untilDate, ...times },
+    timezone,
   );
-  return { recurrence, changes };
 }
 
 /** Creates any number of shifts and series as one operation. Returns the number of shifts. */

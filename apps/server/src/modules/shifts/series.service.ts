@@ -71,13 +71,18 @@ function getResultShiftId({ chosen }: Series, changes: ShiftChange[]): string {
   return isChosenRemoved && replacement ? replacement.id : chosen.id;
 }
 
-export async function updateSeries(
-  context: RequestContext,
+interface SeriesUpdate {
+  rule: RecurrenceRule;
+  changes: ShiftChange[];
+}
+
+type SeriesAction = "shift.updated" | "shift.series_extended";
+
+export async function planSeriesUpdate(
+  { transaction, company, now }: RequestContext,
   series: Series,
   edit: SeriesEdit,
-  action: "shift.updated" | "shift.series_extended",
-): Promise<ChangedShift> {
-  const { transaction, company, now } = context;
+): Promise<SeriesUpdate & { skippedCount: number }> {
   const { rule, updates, creations, skippedCount } = planSeriesEdit({
     series,
     edit,
@@ -85,19 +90,41 @@ export async function updateSeries(
     now,
     deactivatedMemberIds: await listDeactivatedMemberIds(transaction, series),
   });
-  const changes = await applyShiftChanges(context, [
-    ...updates,
-    ...(await refreshSites(transaction, creations)),
-  ]);
+  const changes = [...updates, ...(await refreshSites(transaction, creations))];
+  return { rule, changes, skippedCount };
+}
 
+/** Saves the rule and records the activity event, once `changes` have been saved. */
+export async function recordSeriesUpdate(
+  context: RequestContext,
+  series: Series,
+  { rule, changes }: SeriesUpdate,
+  action: SeriesAction,
+): Promise<void> {
   const ruleChanges = listRuleChanges(series.rule, rule);
   if (changes.length > 0 || ruleChanges.length > 0) {
-    await saveRule(transaction, series, rule);
+    await saveRule(context.transaction, series, rule);
     // A rule can change without any shift changing; the event is then about the chosen occurrence.
     const loggedChanges =
       changes.length > 0 ? changes : [planShiftUpdate(series.chosen, {})];
     await recordShiftActivity(context, action, loggedChanges, ruleChanges);
   }
+}
+
+export async function updateSeries(
+  context: RequestContext,
+  series: Series,
+  edit: SeriesEdit,
+  action: SeriesAction,
+): Promise<ChangedShift> {
+  const {
+    rule,
+    changes: plannedChanges,
+    skippedCount,
+  } = await planSeriesUpdate(context, series, edit);
+  const changes = await applyShiftChanges(context, plannedChanges);
+  await recordSeriesUpdate(context, series, { rule, changes }, action);
+
   return {
     ...(await getShift(context, getResultShiftId(series, changes))),
     changedCount: changes.length,

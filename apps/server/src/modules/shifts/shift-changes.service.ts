@@ -1,3 +1,4 @@
+import { splitIntoBatches } from "../../batches";
 import { ApiError, requireRecord } from "../../http/api-error";
 import type { CompanyContext } from "../../http/context";
 import { lockMembers } from "../members/members.repository";
@@ -71,11 +72,11 @@ async function saveExistingShifts(
 }
 
 /**
- * The one write path of the schedule: validates and saves any number of changes as a whole, and queues one
- * notice per affected cleaner. The caller holds `lockSchedule`, has read each `before` with `lockPlannedShifts`,
- * and records the activity event. Returns the changes that had an effect, by start.
+ * The one write path of the schedule: validates and saves any number of changes as a whole.
+ * The caller holds `lockSchedule`, has read each `before` with `lockPlannedShifts`, and records the
+ * activity event. Returns the changes that had an effect, by start.
  */
-export async function applyShiftChanges(
+export async function saveShiftChanges(
   context: CompanyContext,
   plannedChanges: ShiftChange[],
 ): Promise<ShiftChange[]> {
@@ -96,9 +97,19 @@ export async function applyShiftChanges(
   // In this order, no intermediate state violates the exclusion constraint.
   await unassignRemovedCleaners(transaction, changes, now);
   await saveExistingShifts(context, changes);
-  await saveNewShifts(context, changes);
-  await assignAddedCleaners(transaction, changes, now);
+  for (const batch of splitIntoBatches(changes)) {
+    await saveNewShifts(context, batch);
+    await assignAddedCleaners(transaction, batch, now);
+  }
+  return changes;
+}
 
+/** Like `saveShiftChanges`, and queues one notice per affected cleaner. */
+export async function applyShiftChanges(
+  context: CompanyContext,
+  plannedChanges: ShiftChange[],
+): Promise<ShiftChange[]> {
+  const changes = await saveShiftChanges(context, plannedChanges);
   await queueShiftNotices(context, changes);
   return changes;
 }

@@ -63,6 +63,13 @@ export function findVisibleSitePage(
   if (query.archived !== undefined) {
     matchingSites = matchingSites.where("site.archived", "=", query.archived);
   }
+  if (query.needsPin !== undefined) {
+    matchingSites = matchingSites.where(
+      "site.lat",
+      query.needsPin ? "is" : "is not",
+      null,
+    );
+  }
   if (query.clientId !== undefined) {
     matchingSites = matchingSites.where("site.clientId", "=", query.clientId);
   }

@@ -1,0 +1,96 @@
+import { LANGUAGES } from "@tidyshift/domain/languages";
+import { MAX_NAME_LENGTH } from "@tidyshift/domain/limits";
+import { normalizeSearchText } from "@tidyshift/domain/rules/names";
+import {
+  listImportFields,
+  type ImportColumn,
+  type ImportField,
+  type ImportKind,
+} from "@tidyshift/domain/schemas/imports";
+import { appMessages } from "@tidyshift/locales/app-messages.generated";
+import { parseTimeCell } from "../cells/time-cells";
+import { HEADER_ALIASES } from "./header-aliases";
+import type { SourceCell, SourceRow } from "./source-sheet";
+
+/** The header is among this many non-empty rows at the top of a sheet. */
+export const HEADER_SEARCH_ROW_COUNT = 30;
+
+/** Ignores letter case, diacritics, punctuation, a currency and a remark in brackets. */
+function toHeaderKey(header: SourceCell): string {
+  return normalizeSearchText(String(header).slice(0, MAX_NAME_LENGTH))
+    .replace(
+      /\(.*\)|\[.*\]|\b((in|en|em) )?(eur|chf|gbp|usd)\b|\b(in|en|em) [€$£]/g,
+      "",
+    )
+    .replace(/[^\p{L}\p{N}]/gu, "");
+}
+
+function listHeaders(field: ImportField): string[] {
+  return [
+    ...LANGUAGES.map((language) => appMessages[language].import.fields[field]),
+    ...HEADER_ALIASES[field].split(", "),
+    ...(field === "contactEmail" ? listHeaders("email") : []),
+  ];
+}
+
+/** Finds the first row with the most recognized headers. With fewer than two, it is the first with the most cells. */
+export function findHeader<Candidate extends { rows: SourceRow[] }>(
+  sheets: Candidate[],
+  kind: ImportKind,
+): { sheet: Candidate; header: SourceRow } | undefined {
+  const knownKeys = new Set(
+    listImportFields(kind).flatMap(listHeaders).map(toHeaderKey),
+  );
+  const candidates = sheets.flatMap((sheet) =>
+    sheet.rows.slice(0, HEADER_SEARCH_ROW_COUNT).map((header) => {
+      const keys = header.cells.filter((cell) => cell !== "").map(toHeaderKey);
+      const knownCount = new Set(keys.filter((key) => knownKeys.has(key))).size;
+      // A title or a value can equal one header by coincidence.
+      return {
+        sheet,
+        header,
+        score: knownCount > 1 ? knownCount : 0,
+        cellCount: keys.length,
+      };
+    }),
+  );
+  return candidates.sort(
+    (first, second) =>
+      second.score - first.score || second.cellCount - first.cellCount,
+  )[0];
+}
+
+/** "From" and "To" head the times of day in one file and the dates in another. */
+function resolveTimeField(field: ImportField, sample: string): ImportField {
+  if (
+    (field !== "from" && field !== "until") ||
+    "code" in parseTimeCell(sample)
+  ) {
+    return field;
+  }
+  return field === "from" ? "start" : "end";
+}
+
+/** Returns the field of each column, or null. Columns with the same header get the same field. */
+export function recognizeColumns(
+  columns: Omit<ImportColumn, "field">[],
+  kind: ImportKind,
+): (ImportField | null)[] {
+  const columnKeys = new Set(columns.map(({ header }) => toHeaderKey(header)));
+  const fieldsByKey = new Map<string, ImportField>();
+  for (const field of listImportFields(kind)) {
+    const key = listHeaders(field)
+      .map(toHeaderKey)
+      .find(
+        (candidate) => columnKeys.has(candidate) && !fieldsByKey.has(candidate),
+      );
+    if (key !== undefined) {
+      fieldsByKey.set(key, field);
+    }
+  }
+
+  return columns.map(({ header, sample }) => {
+    const field = fieldsByKey.get(toHeaderKey(header));
+    return field ? resolveTimeField(field, sample) : null;
+  });
+}
