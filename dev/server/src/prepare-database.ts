@@ -1,5 +1,7 @@
-// Creates and migrates the development database. With --reset it first deletes the existing data.
+// Creates, migrates and seeds the development database. With --reset it first deletes the existing data.
 import { rm } from "node:fs/promises";
+import { createDirectoryPhotoStore } from "@tidyshift/server/adapters/directory-photo-store";
+import { systemClock } from "@tidyshift/server/adapters/system-clock";
 import { ConfigError } from "@tidyshift/server/config";
 import { openDatabase } from "@tidyshift/server/db/open-database";
 import { createLogger } from "@tidyshift/server/logger";
@@ -8,6 +10,7 @@ import {
   dropDatabase,
   getDevDatabaseUrl,
 } from "./database-admin";
+import { hasDemoCompany, seedDemoCompany } from "./demo/seed-demo-company";
 import { devSettings } from "./dev-settings";
 
 async function main(): Promise<void> {
@@ -18,6 +21,14 @@ async function main(): Promise<void> {
   }
   await createDatabaseIfMissing(databaseUrl);
   const database = await openDatabase(databaseUrl, createLogger("error"));
+  if (!(await hasDemoCompany(database))) {
+    console.log("Creating the demo company…");
+    await seedDemoCompany({
+      database,
+      clock: systemClock,
+      photoStore: createDirectoryPhotoStore(devSettings.photoDirectory),
+    });
+  }
   await database.destroy();
 }
 
