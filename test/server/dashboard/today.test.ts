@@ -115,3 +115,17 @@ test("is forbidden to a cleaner", async ({ server }) => {
     status: 403,
   });
 });
+
+test("counts a shift that is still running from yesterday", async ({
+  server,
+}) => {
+  const { owner, cleaner, shift } = await createCurrentShift(server, {
+    shift: buildTimes("22:00", "07:00", "2027-01-10", "2027-01-11"),
+  });
+  await cleaner.clockIn(shift.id);
+
+  expect(await owner.get("/dashboard")).toMatchObject({
+    overnightShiftCount: 1,
+    progress: { totalCount: 0 },
+  });
+});

@@ -14,6 +14,7 @@ import { ClosureFormScreen } from "../features/closures/ClosureFormScreen";
 import { FindCoverScreen } from "../features/cover/FindCoverScreen";
 import { DamageReportDetailScreen } from "../features/damage/DamageReportDetailScreen";
 import { DamageReportsScreen } from "../features/damage/DamageReportsScreen";
+import { AttentionScreen } from "../features/dashboard/attention/AttentionScreen";
 import { DashboardScreen } from "../features/dashboard/DashboardScreen";
 import { TodayShiftsScreen } from "../features/dashboard/TodayShiftsScreen";
 import { DeleteCompanyScreen } from "../features/deletion/DeleteCompanyScreen";
@@ -84,6 +85,7 @@ export function ManagerNavigator(): ReactNode {
       {memberScreens}
       <Stack.Screen name="MySchedule" component={MyScheduleScreen} />
       <Stack.Screen name="TodayShifts" component={TodayShiftsScreen} />
+      <Stack.Screen name="Attention" component={AttentionScreen} />
       <Stack.Screen name="ShiftOverview" component={ShiftOverviewScreen} />
       <Stack.Screen
         name="ShiftForm"

@@ -6,6 +6,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from "@react-navigation/native-stack";
+import type { AttentionKind } from "@tidyshift/domain/schemas/dashboard";
 import type { Position } from "@tidyshift/domain/schemas/fields";
 
 // React Navigation requires types with an implicit index signature, which an interface lacks.
@@ -45,6 +46,7 @@ export type StackRoutes = Routes<{
   MemberForm: { memberId?: string } | undefined;
 
   TodayShifts: undefined;
+  Attention: { kind: AttentionKind };
   ShiftOverview: { shiftId: string };
   ShiftForm:
     | {

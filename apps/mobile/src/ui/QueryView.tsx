@@ -23,6 +23,8 @@ interface QueryViewProps<Data> {
   /** Repeats the layout of the loaded screen. Defaults to a list. */
   skeleton?: ReactNode;
   errorTitle?: string;
+  /** A sentence that follows the description of the error. */
+  errorHint?: string;
   children: (data: Data) => ReactNode;
 }
 
@@ -31,6 +33,7 @@ export function QueryView<Data>({
   query,
   skeleton = <SkeletonList />,
   errorTitle,
+  errorHint,
   children,
 }: QueryViewProps<Data>): ReactNode {
   const { t } = useTranslation();
@@ -61,7 +64,9 @@ export function QueryView<Data>({
         <EmptyState
           illustration={isWithdrawn ? "noResults" : "loadError"}
           title={errorTitle ?? t("common.loadErrorTitle")}
-          message={describeError(t, query.error)}
+          message={[describeError(t, query.error), errorHint]
+            .filter(Boolean)
+            .join(" ")}
         />
       </ScreenBody>
       <StickyFooter variant="plain">

@@ -101,6 +101,9 @@ const attentionSchema = z.object({
   ),
 });
 export type Attention = z.infer<typeof attentionSchema>;
+export type AttentionKind = keyof Attention;
+export type AttentionItem<Kind extends AttentionKind> =
+  Attention[Kind]["items"][number];
 
 export const dashboardSchema = z
   .object({
@@ -108,6 +111,8 @@ export const dashboardSchema = z
     /** Today in the company's time zone. */
     date: z.iso.date(),
     progress: dayProgressSchema,
+    /** Shifts that started yesterday and are still in progress. `progress`, `revenue` and `shifts` omit them. */
+    overnightShiftCount: z.int(),
     revenue: dayRevenueSchema.optional(),
     attention: attentionSchema,
     /** The first page of `GET /shifts` for `date`. */

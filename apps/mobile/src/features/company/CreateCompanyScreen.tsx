@@ -1,25 +1,21 @@
 import type { ReactNode } from "react";
-import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useAuth } from "../../auth/auth-context";
-import { FormTextField, getNextFieldProps } from "../../forms/FormFields";
 import { DiscardSheet } from "../../forms/FormScreen";
 import { Button } from "../../ui/Button";
-import { inputKinds } from "../../ui/Input";
 import { Logo } from "../../ui/Logo";
 import { NavBar } from "../../ui/NavBar";
 import { PageIntro } from "../../ui/PageIntro";
 import { Screen } from "../../ui/Screen";
 import { ScreenBody } from "../../ui/ScreenBody";
-import { SectionHeader } from "../../ui/SectionHeader";
 import { StickyFooter } from "../../ui/StickyFooter";
 import { Text } from "../../ui/Text";
 import { createThemedStyles } from "../../ui/theme";
 import { radii, spacing } from "../../ui/tokens";
 import { useDisclosure } from "../../ui/useDisclosure";
 import { useHideSplashScreen } from "../../ui/useHideSplashScreen";
-import { RegionFields } from "./RegionFields";
+import { CreateCompanyFields } from "./CreateCompanyFields";
 import { useCreateCompanyForm } from "./useCreateCompanyForm";
 
 export function CreateCompanyScreen(): ReactNode {
@@ -27,7 +23,7 @@ export function CreateCompanyScreen(): ReactNode {
   const styles = useStyles();
   const { signOut, setInviteCode } = useAuth();
   const { form, submitForm } = useCreateCompanyForm();
-  const { isDirty, isSubmitting, dirtyFields } = form.formState;
+  const { isDirty, isSubmitting } = form.formState;
   const discardSheet = useDisclosure();
   useHideSplashScreen();
 
@@ -38,37 +34,7 @@ export function CreateCompanyScreen(): ReactNode {
         <PageIntro title={t("company.createTitle")}>
           {t("company.createHint")}
         </PageIntro>
-        <FormTextField
-          control={form.control}
-          name="name"
-          label={t("company.name")}
-          {...inputKinds.name}
-          autoComplete="organization"
-          {...getNextFieldProps(form, "ownerName")}
-        />
-        <FormTextField
-          control={form.control}
-          name="ownerName"
-          label={t("company.ownerName")}
-          {...inputKinds.name}
-          autoComplete="name"
-          enterKeyHint="done"
-        />
-        <SectionHeader
-          variant="label"
-          title={t("company.region")}
-          detail={dirtyFields.region ? undefined : t("company.fromPhone")}
-        />
-        <Controller
-          control={form.control}
-          name="region"
-          render={({ field }) => (
-            <RegionFields value={field.value} onChange={field.onChange} />
-          )}
-        />
-        <Text variant="bodySmall" color="textSecondary">
-          {t("company.changeLater")}
-        </Text>
+        <CreateCompanyFields form={form} />
         <View style={styles.plan}>
           <Logo />
           <View style={styles.planText}>

@@ -22,9 +22,11 @@ export type Region = Pick<Company, "currency" | "timezone" | "defaultLanguage">;
 /** A company's currency, time zone and language, each with its picker. */
 export function RegionFields({
   value,
+  isOutlined,
   onChange,
 }: {
   value: Region;
+  isOutlined?: boolean;
   onChange: (region: Region) => void;
 }): ReactNode {
   const { t } = useTranslation();
@@ -35,7 +37,7 @@ export function RegionFields({
 
   return (
     <>
-      <ListGroup inset="icon">
+      <ListGroup inset="icon" isOutlined={isOutlined}>
         <ListRow
           icon={BanknoteIcon}
           title={t("company.currency")}

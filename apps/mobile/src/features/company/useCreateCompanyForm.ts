@@ -25,10 +25,18 @@ const formSchema = z.object({
     defaultLanguage: true,
   }),
 });
-type FormValues = z.infer<typeof formSchema>;
+export type CreateCompanyValues = z.infer<typeof formSchema>;
 
-export function useCreateCompanyForm(): {
-  form: UseFormReturn<FormValues>;
+interface CreateCompanyOptions {
+  ownerName?: string;
+  onCreated?: (companyId: string) => void;
+}
+
+export function useCreateCompanyForm({
+  ownerName = "",
+  onCreated,
+}: CreateCompanyOptions = {}): {
+  form: UseFormReturn<CreateCompanyValues>;
   submitForm: () => void;
 } {
   const { generateId, getDeviceLocale } = usePorts();
@@ -40,7 +48,7 @@ export function useCreateCompanyForm(): {
 
   const form = useZodForm(formSchema, {
     name: "",
-    ownerName: "",
+    ownerName,
     region: {
       currency: currency ?? DEFAULT_CURRENCY,
       timezone: timezoneSchema.safeParse(timezone).data ?? "UTC",
@@ -59,6 +67,7 @@ export function useCreateCompanyForm(): {
       ACCOUNT_QUERY_KEY,
       await readResponse(api.GET("/v1/me")),
     );
+    onCreated?.(id);
   });
   return { form, submitForm };
 }

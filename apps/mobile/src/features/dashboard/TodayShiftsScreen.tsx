@@ -1,11 +1,49 @@
+import { capitalizeText } from "@tidyshift/locales/formatters";
+import PlusIcon from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useFormatters } from "../../i18n/FormattersProvider";
+import type { ScreenProps } from "../../navigation/routes";
+import { EmptyState } from "../../ui/EmptyState";
+import { NavBar } from "../../ui/NavBar";
+import { PagedList } from "../../ui/PagedList";
 import { Screen } from "../../ui/Screen";
-import { TabHeader } from "../../ui/TabHeader";
+import { useToday } from "../../ui/useNow";
+import { ShiftRow } from "../shifts/ShiftRow";
+import { useDayShifts } from "./dashboard-queries";
 
-export function TodayShiftsScreen(): ReactNode {
+export function TodayShiftsScreen({
+  navigation,
+}: ScreenProps<"TodayShifts">): ReactNode {
+  const { t } = useTranslation();
+  const { formatLocalDate } = useFormatters();
+  const date = useToday();
+  const section = { title: capitalizeText(formatLocalDate(date, "long")) };
+
   return (
     <Screen>
-      <TabHeader title="TodayShifts" />
+      <NavBar
+        title={t("dashboard.todayShifts")}
+        onBack={() => navigation.goBack()}
+      />
+      <PagedList
+        query={useDayShifts(date)}
+        inset="avatar"
+        getSection={() => section}
+        renderRow={(shift) => <ShiftRow shift={shift} />}
+        empty={
+          <EmptyState
+            illustration="emptySchedule"
+            title={t("dashboard.noShiftsTitle")}
+            message={t("dashboard.setup.shift.message")}
+            action={{
+              label: t("dashboard.setup.shift.action"),
+              icon: PlusIcon,
+              onPress: () => navigation.navigate("ShiftForm", { date }),
+            }}
+          />
+        }
+      />
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import CalendarXIcon from "lucide-react-native/icons/calendar-x";
 import ChartLineIcon from "lucide-react-native/icons/chart-line";
 import ClockIcon from "lucide-react-native/icons/clock";
 import FileTextIcon from "lucide-react-native/icons/file-text";
@@ -33,7 +34,13 @@ export function MoreScreen(): ReactNode {
         </ListGroup>
         <ReviewSection />
         <ReportsSection />
-        <ListGroup>
+        <SectionHeader title={t("settings.company")} />
+        <ListGroup inset="avatar">
+          <ListRow
+            leading={<IconTile icon={CalendarXIcon} tone="neutral" />}
+            title={t("closures.title")}
+            onPress={() => navigation.navigate("ClosureForm")}
+          />
           <ListRow
             leading={<IconTile icon={SettingsIcon} tone="neutral" />}
             title={t("tabs.settings")}

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useMembership } from "../../auth/membership-context";
 import { Avatar } from "../../ui/Avatar";
 import { ListRow } from "../../ui/ListRow";
+import { formatRole } from "./format-role";
 
 /** The user's name, role and company. Without `onPress` the row is static. */
 export function ProfileRow({ onPress }: { onPress?: () => void }): ReactNode {
@@ -13,7 +14,7 @@ export function ProfileRow({ onPress }: { onPress?: () => void }): ReactNode {
     <ListRow
       leading={<Avatar name={name} />}
       title={name}
-      subtitle={`${t(`settings.roles.${role}`)} · ${company.name}`}
+      subtitle={`${formatRole(t, role)} · ${company.name}`}
       onPress={onPress}
     />
   );

@@ -1,4 +1,8 @@
-import { toInterval, toLocalDate } from "@tidyshift/domain/rules/calendar";
+import {
+  addDays,
+  toInterval,
+  toLocalDate,
+} from "@tidyshift/domain/rules/calendar";
 import type { Interval } from "@tidyshift/domain/rules/instants";
 import type { Attention, Dashboard } from "@tidyshift/domain/schemas/dashboard";
 import {
@@ -44,6 +48,16 @@ async function getAttention(
   };
 }
 
+async function countOvernightShifts(
+  { transaction, company, now }: RequestContext,
+  today: string,
+): Promise<number> {
+  const yesterday = addDays(today, -1);
+  const day = toInterval({ from: yesterday, to: yesterday }, company.timezone);
+  const { inProgressCount } = await getDayProgress(transaction, day, now);
+  return inProgressCount;
+}
+
 export async function getDashboard(
   context: RequestContext,
   attentionLimit: number,
@@ -58,6 +72,7 @@ export async function getDashboard(
     setup: await getSetupProgress(transaction),
     date,
     progress: await getDayProgress(transaction, day, now),
+    overnightShiftCount: await countOvernightShifts(context, date),
     ...selectFinanceFields(actor, {
       revenue: await getDayRevenue(transaction, day, date),
     }),

@@ -1,11 +1,10 @@
+import { MAX_LOW_RATING_STARS } from "@tidyshift/domain/rules/low-rating";
 import type { Attention } from "@tidyshift/domain/schemas/dashboard";
 import { sql } from "kysely";
 import type { Transaction } from "../../db/database";
 import { selectPhotoIds } from "../photos/photos.repository";
 import { toShiftReference } from "../schedule/schedule.mapper";
 import { fetchAttentionList, selectShiftReferences } from "./attention-list";
-
-const MAX_LOW_RATING_STARS = 2;
 
 export function listOpenDamageReports(
   transaction: Transaction,

@@ -1,0 +1,34 @@
+import type { ReactNode } from "react";
+import { View, type ViewStyle } from "react-native";
+import { useMembership } from "../../auth/membership-context";
+import { SkeletonBlock, SkeletonList } from "../../ui/Skeleton";
+import { useColors } from "../../ui/theme";
+import { tileStyles } from "./tile-styles";
+
+export function DashboardSkeleton(): ReactNode {
+  const { financeAccess } = useMembership();
+
+  return (
+    <>
+      <View style={tileStyles.row}>
+        <SkeletonTile style={tileStyles.progress} />
+        {financeAccess && <SkeletonTile style={tileStyles.revenue} />}
+      </View>
+      <SkeletonList rowCount={2} />
+      <SkeletonList />
+    </>
+  );
+}
+
+function SkeletonTile({ style }: { style: ViewStyle }): ReactNode {
+  const colors = useColors();
+
+  return (
+    <View style={[style, { backgroundColor: colors.surface }]}>
+      <SkeletonBlock width={56} height={8} />
+      <SkeletonBlock width={76} height={28} />
+      <SkeletonBlock height={8} />
+      <SkeletonBlock width="60%" height={8} />
+    </View>
+  );
+}

@@ -1,0 +1,91 @@
+import { addMonths } from "@tidyshift/domain/rules/calendar";
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { toast } from "sonner-native";
+import { useErrorToast } from "../../../api/useErrorToast";
+import { useFormatters } from "../../../i18n/FormattersProvider";
+import { BottomSheet } from "../../../ui/BottomSheet";
+import { Button } from "../../../ui/Button";
+import { CheckRow } from "../../../ui/CheckRow";
+import { ListGroup } from "../../../ui/ListGroup";
+import { findShiftOverlap, OverlapBanner } from "../../shifts/OverlapBanner";
+import { useExtendSeries } from "../dashboard-queries";
+
+const MONTH_COUNT_OPTIONS = [1, 3, 6, 12];
+const DEFAULT_MONTH_COUNT = 3;
+
+interface ExtendSeriesSheetProps {
+  shiftId: string;
+  /** The series' current end. */
+  untilDate: string;
+  onClose: () => void;
+}
+
+export function ExtendSeriesSheet({
+  shiftId,
+  untilDate,
+  onClose,
+}: ExtendSeriesSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatLocalDate } = useFormatters();
+  const showErrorToast = useErrorToast();
+  const [monthCount, setMonthCount] = useState(DEFAULT_MONTH_COUNT);
+  const { mutateAsync, isPending, error } = useExtendSeries(shiftId);
+  const overlap = findShiftOverlap(error);
+
+  function formatEndDate(addedMonthCount: number): string {
+    return formatLocalDate(
+      addMonths(untilDate, addedMonthCount),
+      "dayMonthYear",
+    );
+  }
+
+  async function extendSeries(): Promise<void> {
+    try {
+      await mutateAsync({ untilDate: addMonths(untilDate, monthCount) });
+      onClose();
+      toast.success(
+        t("dashboard.extendSheet.extended", {
+          date: formatEndDate(monthCount),
+        }),
+      );
+    } catch (requestError) {
+      if (findShiftOverlap(requestError) === undefined) {
+        showErrorToast(requestError, () => void extendSeries());
+      }
+    }
+  }
+
+  return (
+    <BottomSheet
+      title={t("dashboard.extendSheet.title")}
+      footer={
+        <Button
+          label={t("dashboard.extendSheet.confirm")}
+          isLoading={isPending}
+          onPress={() => void extendSeries()}
+        />
+      }
+      onClose={onClose}
+    >
+      {overlap && <OverlapBanner overlap={overlap} />}
+      <View role="radiogroup">
+        <ListGroup isOutlined>
+          {MONTH_COUNT_OPTIONS.map((count) => (
+            <CheckRow
+              key={count}
+              role="radio"
+              title={t("dashboard.extendSheet.monthCount", { count })}
+              subtitle={t("dashboard.extendSheet.until", {
+                date: formatEndDate(count),
+              })}
+              isChecked={count === monthCount}
+              onPress={() => setMonthCount(count)}
+            />
+          ))}
+        </ListGroup>
+      </View>
+    </BottomSheet>
+  );
+}

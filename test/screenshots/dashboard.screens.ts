@@ -1,0 +1,127 @@
+import { DEMO_USERS } from "@tidyshift/fakes/demo-users";
+import { test } from "../support/browser/browser-test";
+import { createDemoCompany } from "../support/demo-company";
+import {
+  createTestClient,
+  createTestCompany,
+  createTestShift,
+  createTestSite,
+  signIn,
+} from "../support/scenarios";
+import { buildTimes, insertAbsence } from "../support/schedule";
+import { toBerlinInstant } from "../support/times";
+
+const DEMO_DATE = "2027-01-13";
+const DASHBOARD_URL = /\/dashboard(\?|$)/;
+
+const LARGE_COMPANY_TOTALS = {
+  progress: {
+    totalCount: 3000,
+    completedCount: 1840,
+    inProgressCount: 412,
+    lateCount: 9,
+    missedCount: 3,
+    scheduledCount: 736,
+  },
+  revenue: {
+    completed: "147215.50",
+    planned: "240180.00",
+    missingPriceCount: 12,
+  },
+  overnightShiftCount: 14,
+};
+
+test("dashboard of a new company", async ({ server, phone, t }) => {
+  const { owner } = await createTestCompany(server);
+  await phone.open(owner);
+  await phone.waitForText(t("dashboard.setup.site.title"));
+  await phone.capture("dashboard-setup");
+
+  const site = await createTestSite(owner, await createTestClient(owner));
+  await phone.setTime(toBerlinInstant("06:01"));
+  await phone.waitForText(t("dashboard.setup.team.title"));
+  await phone.capture("dashboard-setup-team");
+
+  await createTestShift(
+    owner,
+    site,
+    [owner],
+    buildTimes("06:00", "08:00", "2027-01-12"),
+  );
+  await phone.setTime(toBerlinInstant("06:02"));
+  await phone.waitForText(t("dashboard.noShiftsTitle"));
+  await phone.capture("dashboard-no-shifts");
+});
+
+test("dashboard without a response", async ({ server, page, phone, t }) => {
+  const { owner } = await createTestCompany(server);
+  const firstRoute = new Promise((resolve) =>
+    page.route(DASHBOARD_URL, resolve),
+  );
+  await phone.open(owner);
+  await page.getByRole("progressbar").waitFor();
+  await phone.capture("dashboard-loading", { isLoading: true });
+
+  await page.route(DASHBOARD_URL, (route) => route.abort());
+  await (await firstRoute).abort();
+  await phone.waitForText(t("dashboard.loadError"));
+  await phone.capture("dashboard-error");
+});
+
+test("dashboard of the demo company", async ({ server, page, phone, t }) => {
+  await createDemoCompany(server, toBerlinInstant("09:20", DEMO_DATE));
+  const owner = await signIn(server, DEMO_USERS.owner.email);
+  await phone.open(owner);
+  await phone.waitForText(t("dashboard.needsAttention"));
+  await phone.capture("dashboard");
+
+  await phone.press(t("dashboard.extend"));
+  await phone.waitForText(t("dashboard.extendSheet.title"));
+  await phone.capture("dashboard-extend-series");
+
+  await phone.press(t("common.close"));
+  await phone.press(t("dashboard.seeAll", { total: 7 }));
+  await phone.capture("today-shifts");
+
+  await phone.press(t("common.back"));
+  await phone.press(t("tabs.more"), "tab");
+  await phone.waitForText(t("more.activityLog"));
+  await phone.capture("more");
+
+  await insertAbsence(server, await signIn(server, "sunita@blistavo.example"), {
+    fromDate: DEMO_DATE,
+    toDate: DEMO_DATE,
+  });
+  const { memberId } = await signIn(server, "luka@blistavo.example");
+  await owner.delete(`/members/${memberId}`);
+  const { attention, shifts } = await owner.get("/dashboard");
+  await owner.post(
+    `/time-entries/${attention.entriesToReview.items[0].id}/review`,
+  );
+  const contact = await signIn(server, DEMO_USERS.client.email);
+  await contact.put(`/portal/visits/${shifts.items[0].id}/rating`, {
+    stars: 2,
+    comment: "The bins in the break room were still full.",
+  });
+  await page.route(DASHBOARD_URL, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({
+      response,
+      json: { ...(await response.json()), ...LARGE_COMPANY_TOTALS },
+    });
+  });
+  await phone.press(t("tabs.today"), "tab");
+  await phone.setTime(toBerlinInstant("09:25", DEMO_DATE));
+  await phone.waitForText(t("dashboard.kinds.unassignedShifts"));
+  await page.getByText(t("dashboard.shiftsDone")).scrollIntoViewIfNeeded();
+  await phone.capture("dashboard-large-company");
+
+  await page
+    .getByText(t("dashboard.overnightTitle"))
+    .evaluate((element) => element.scrollIntoView(false));
+  await phone.capture("dashboard-attention");
+
+  await phone.press(t("dashboard.kinds.unassignedShifts"));
+  await phone.waitForText(t("common.tomorrow"));
+  await phone.capture("attention-list");
+});
