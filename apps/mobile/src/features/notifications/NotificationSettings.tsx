@@ -124,7 +124,7 @@ function PushAccessBanner(): ReactNode {
         canRequestAccess
           ? { label: t("notifications.turnOn"), onPress: requestAccess }
           : {
-              label: t("notifications.openSettings"),
+              label: t("location.openSettings"),
               onPress: () => void links.openSettings(),
             }
       }

@@ -2,31 +2,24 @@ import ShareIcon from "lucide-react-native/icons/share";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet } from "react-native";
-import { useShareDocument } from "../../api/useShareDocument";
-import { useLanguage } from "../../i18n/language";
 import { IconButton } from "../../ui/IconButton";
 import { useColors } from "../../ui/theme";
 import { MIN_TOUCH_SIZE } from "../../ui/tokens";
+import { useSharePortalPdf, type PdfCollection } from "./portal-queries";
 
 interface SharePdfButtonProps {
-  collection: "visits" | "damage-reports";
+  collection: PdfCollection;
   id: string;
 }
 
-/** A NavBar action that downloads the record's PDF in the app's language and opens the share sheet. */
+/** A NavBar action that shares the record's PDF. */
 export function SharePdfButton({
   collection,
   id,
 }: SharePdfButtonProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const { language } = useLanguage();
-  const { share, isPending } = useShareDocument(({ api, companyId }) =>
-    api.GET(`/v1/companies/{companyId}/portal/${collection}/{id}/pdf`, {
-      params: { path: { companyId, id }, query: { language } },
-      parseAs: "arrayBuffer",
-    }),
-  );
+  const { share, isPending } = useSharePortalPdf(collection, id);
 
   return isPending ? (
     <ActivityIndicator

@@ -15,6 +15,8 @@ import {
   useCompanyQuery,
   type PagedQuery,
 } from "../../api/company-queries";
+import { useShareDocument } from "../../api/useShareDocument";
+import { useLanguage } from "../../i18n/language";
 
 export function usePortalSites(search: string): PagedQuery<Page<PortalSite>> {
   return useCompanyList(
@@ -76,6 +78,22 @@ export function usePortalDamageReport(
   return useCompanyQuery(["portalDamageReport", id], ({ api, companyId }) =>
     api.GET("/v1/companies/{companyId}/portal/damage-reports/{id}", {
       params: { path: { companyId, id } },
+    }),
+  );
+}
+
+export type PdfCollection = "visits" | "damage-reports";
+
+/** Shares the PDF of a record in the app's language. Owners and managers get the same file as the client. */
+export function useSharePortalPdf(
+  collection: PdfCollection,
+  id: string,
+): { share: () => void; isPending: boolean } {
+  const { language } = useLanguage();
+  return useShareDocument(({ api, companyId }) =>
+    api.GET(`/v1/companies/{companyId}/portal/${collection}/{id}/pdf`, {
+      params: { path: { companyId, id }, query: { language } },
+      parseAs: "arrayBuffer",
     }),
   );
 }
