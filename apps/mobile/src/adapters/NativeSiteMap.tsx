@@ -53,6 +53,7 @@ export function NativeSiteMap(props: SiteMapProps): ReactNode {
   const colors = useColors();
   const isDarkTheme = useIsDarkTheme();
   const mapRef = useRef<MapView>(null);
+  const placedPinRef = useRef<Coordinates | null>(null);
   const [isMapReady, setIsMapReady] = useState(false);
   const viewport = getMapViewport(props);
   const {
@@ -62,7 +63,11 @@ export function NativeSiteMap(props: SiteMapProps): ReactNode {
   const isInteractive = onMovePin !== undefined;
 
   useEffect(() => {
-    if (isMapReady) {
+    // The user has panned and zoomed to where they placed the pin, so the map stays there.
+    const isPlacedByUser =
+      placedPinRef.current?.lat === lat && placedPinRef.current.lng === lng;
+    placedPinRef.current = null;
+    if (isMapReady && !isPlacedByUser) {
       mapRef.current?.animateToRegion(
         toRegion({ center: { lat, lng }, radiusMeters }),
       );
@@ -74,10 +79,9 @@ export function NativeSiteMap(props: SiteMapProps): ReactNode {
   }: {
     nativeEvent: { coordinate: LatLng };
   }): void {
-    onMovePin?.({
-      lat: nativeEvent.coordinate.latitude,
-      lng: nativeEvent.coordinate.longitude,
-    });
+    const { latitude, longitude } = nativeEvent.coordinate;
+    placedPinRef.current = { lat: latitude, lng: longitude };
+    onMovePin?.(placedPinRef.current);
   }
 
   return (
