@@ -1,4 +1,4 @@
-import type { ActivityAction } from "@tidyshift/domain/schemas/activity-details";
+import { getEntryChangeAction } from "@tidyshift/domain/rules/entry-change-action";
 import type { TimeEntrySnapshot } from "@tidyshift/domain/schemas/attendance";
 import type { CompanyContext } from "../../http/context";
 import {
@@ -15,21 +15,6 @@ interface ManagerChange {
   before: TimeEntrySnapshot | null;
   changedBy: string;
   reason: string;
-}
-
-function getChangeAction(
-  before: TimeEntrySnapshot | null,
-  after: TimeEntrySnapshot,
-): ActivityAction {
-  if (before === null) {
-    return "time_entry.created";
-  }
-  if (before.status === after.status) {
-    return "time_entry.corrected";
-  }
-  return after.status === "voided"
-    ? "time_entry.voided"
-    : "time_entry.approved";
 }
 
 /** Adds a change to the entry's history and to the activity log. `timeEntry` holds the new values. */
@@ -60,7 +45,7 @@ export async function recordTimeEntryChange(
     ["clockInAt", "clockOutAt", "status", "breakSeconds"],
   );
   await recordActivityEvent(context, {
-    action: getChangeAction(before, after),
+    action: getEntryChangeAction(before, after),
     entityId: timeEntry.id,
     details: { ...describeTimeEntry(memberName, shift), changes, reason },
   });
