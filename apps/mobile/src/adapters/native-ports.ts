@@ -4,6 +4,7 @@ import { nativeCamera } from "./native-camera";
 import { nativeConnectivity } from "./native-connectivity";
 import { getNativeDeviceLocale } from "./native-device-locale";
 import { nativeDocuments } from "./native-documents";
+import { nativeFetch } from "./native-fetch";
 import { nativeHaptics } from "./native-haptics";
 import { nativeLinks } from "./native-links";
 import { nativeLocation } from "./native-location";
@@ -19,7 +20,7 @@ export function createNativePorts(apiUrl: string): Ports {
   return {
     http: {
       apiUrl: apiUrl.replace(/\/+$/, ""),
-      fetch: (url, init) => fetch(url, init),
+      fetch: nativeFetch,
     },
     clock: { now: () => new Date() },
     generateId: randomUUID,

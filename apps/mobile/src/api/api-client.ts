@@ -1,5 +1,6 @@
 import createClient, { type Client } from "openapi-fetch";
 import type { Http } from "../ports/http";
+import type { Bytes } from "../ports/photos";
 import { ApiError, NetworkError } from "./api-error";
 import type { paths } from "./schema.generated";
 
@@ -50,4 +51,20 @@ export async function readResponse<Data>(
     throw new ApiError(response.status, error);
   }
   return data as Data;
+}
+
+/** Like `readResponse`, for a request with `parseAs: "arrayBuffer"`. */
+export async function readFileResponse(
+  request: Promise<ApiResult<ArrayBuffer>>,
+): Promise<Bytes> {
+  const bytes = new Uint8Array(await readResponse(request));
+  const { headers } = (await request).response;
+  const expectedByteCount = Number(headers.get("content-length"));
+  // On Android, Expo's fetch resolves with a partial body if the connection breaks during the download.
+  if (!headers.has("content-encoding") && bytes.length < expectedByteCount) {
+    throw new NetworkError(
+      `The response body has ${bytes.length} of ${expectedByteCount} bytes`,
+    );
+  }
+  return bytes;
 }

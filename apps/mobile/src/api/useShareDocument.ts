@@ -2,7 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useSession } from "../auth/auth-context";
 import { useMembership } from "../auth/membership-context";
 import { usePorts } from "../ports/ports";
-import { readResponse, type ApiResult } from "./api-client";
+import { readFileResponse, type ApiResult } from "./api-client";
 import type { CompanyApi } from "./company-queries";
 import { useErrorToast } from "./useErrorToast";
 
@@ -28,7 +28,7 @@ export function useShareDocument<Variables = void>(
   const { mutate, isPending } = useMutation({
     async mutationFn(variables: Variables) {
       const download = request({ api: transferApi, companyId }, variables);
-      const bytes = new Uint8Array(await readResponse(download));
+      const bytes = await readFileResponse(download);
       const { response } = await download;
       const mimeType =
         response.headers.get("content-type")?.split(";")[0] ??

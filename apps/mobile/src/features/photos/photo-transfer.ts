@@ -1,10 +1,10 @@
 import { photoSchema, type PhotoSize } from "@tidyshift/domain/schemas/photos";
 import {
-  readResponse,
+  readFileResponse,
   rejectAsRequestError,
   TRANSFER_TIMEOUT_MILLISECONDS,
 } from "../../api/api-client";
-import { ApiError } from "../../api/api-error";
+import { ApiError, NetworkError } from "../../api/api-error";
 import type { Session } from "../../auth/session";
 import type { Bytes } from "../../ports/photos";
 import type { Ports } from "../../ports/ports";
@@ -19,6 +19,10 @@ function getPhotoUrl(
   { companyId, photoId }: PhotoAddress,
 ): string {
   return `${apiUrl}/v1/companies/${companyId}/photos/${photoId}`;
+}
+
+function hasJpegEndMarker(bytes: Bytes): boolean {
+  return bytes[bytes.length - 2] === 0xff && bytes[bytes.length - 1] === 0xd9;
 }
 
 /** Repeating an upload changes nothing. */
@@ -56,11 +60,17 @@ export async function loadPhoto(
   if (existingUri !== null) {
     return existingUri;
   }
-  const content = await readResponse(
+  const bytes = await readFileResponse(
     session.transferApi.GET("/v1/companies/{companyId}/photos/{id}", {
       params: { path: { companyId, id: photoId }, query: { size } },
       parseAs: "arrayBuffer",
     }),
   );
-  return cachedPhotos.write(name, new Uint8Array(content));
+  // Photos have no Content-Length, and a partial one would stay in the cache.
+  if (!hasJpegEndMarker(bytes)) {
+    throw new NetworkError(
+      `The response for photo ${photoId} is not a complete JPEG`,
+    );
+  }
+  return cachedPhotos.write(name, bytes);
 }
