@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { createTestDamageReport } from "../support/damage-reports";
 import { createTestServer, launchApp } from "../support/mobile/app";
 import {
@@ -159,3 +159,33 @@ test.each([
     expect(screen.getByRole("tab", { name: "Schedule" })).toBeSelected();
   },
 );
+
+describe("with a sheet open", () => {
+  async function tapPushOverSheet() {
+    const server = await createTestServer();
+    const { owner, cleaner, site } = await createStaffedCompany(server);
+    const device = await openAppWithPush(server, cleaner);
+    await pressControl("tab", "Settings");
+    await pressButton(/^Language/);
+    await screen.findByText("Hrvatski");
+    await createTestShift(owner, site, [cleaner]);
+    await tapLastPush(server, device);
+    await screen.findByRole("button", { name: "Directions" });
+  }
+
+  test("hides the sheet while the message's screen is open", async () => {
+    await tapPushOverSheet();
+
+    await waitFor(() =>
+      expect(screen.queryAllByText("Hrvatski").length).toBe(0),
+    );
+  });
+
+  test("shows the sheet again on return to its screen", async () => {
+    await tapPushOverSheet();
+
+    await pressButton("Back");
+
+    expect(await screen.findByText("Hrvatski")).toBeOnTheScreen();
+  });
+});

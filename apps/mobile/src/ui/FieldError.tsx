@@ -1,6 +1,6 @@
 import CircleAlertIcon from "lucide-react-native/icons/circle-alert";
-import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useEffect, type ReactNode } from "react";
+import { AccessibilityInfo, Platform, View } from "react-native";
 import { IconText } from "./IconText";
 
 export function FieldError({
@@ -8,6 +8,13 @@ export function FieldError({
 }: {
   message: string | undefined;
 }): ReactNode {
+  // aria-live has no effect on iOS.
+  useEffect(() => {
+    if (message !== undefined && Platform.OS === "ios") {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+
   if (message === undefined) {
     return null;
   }
