@@ -69,6 +69,8 @@ function Segment({
 
 const useStyles = createThemedStyles((colors) => ({
   track: {
+    // Takes the definite height of a TabHeader's action.
+    alignSelf: "stretch",
     flexDirection: "row",
     padding: spacing.xs,
     borderRadius: radii.lg,

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { ConnectionNotice } from "./ConnectionNotice";
 import { Text } from "./Text";
-import { spacing } from "./tokens";
+import { MIN_TOUCH_SIZE, spacing } from "./tokens";
 
 interface TabHeaderProps {
   title: string;
@@ -30,7 +30,7 @@ export function TabHeader({
             {title}
           </Text>
         </View>
-        {action}
+        {action && <View style={styles.action}>{action}</View>}
       </View>
       <ConnectionNotice />
     </View>
@@ -51,4 +51,10 @@ const styles = StyleSheet.create({
     minHeight: 48,
   },
   titles: { flexGrow: 1, flexShrink: 1 },
+  // Unless its height is definite, Yoga measures a row with growing children, such as a SegmentedControl, at the full width.
+  action: {
+    flexDirection: "row",
+    alignItems: "center",
+    height: MIN_TOUCH_SIZE,
+  },
 });
