@@ -12,6 +12,10 @@ const TEXT_VARIANTS = {
   64: "title2",
 } as const;
 
+const HASH_MULTIPLIER = 31;
+// A prime, so that the color does not simply repeat with every sixth letter.
+const HASH_MODULUS = 37;
+
 /** The color depends only on the initials, so a person looks the same on every screen. */
 export function Avatar({
   name,
@@ -23,8 +27,9 @@ export function Avatar({
   const isDarkTheme = useIsDarkTheme();
   const initials = getInitials(name);
   const hash = Array.from(initials).reduce(
-    (sum, letter) => sum * 2 + letter.charCodeAt(0),
-    2,
+    (sum, letter) =>
+      (sum * HASH_MULTIPLIER + letter.charCodeAt(0)) % HASH_MODULUS,
+    0,
   );
   const { light, dark } =
     avatarColors[hash % avatarColors.length] ?? avatarColors[0];

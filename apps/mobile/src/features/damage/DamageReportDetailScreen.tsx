@@ -2,14 +2,11 @@ import type { DamageReport } from "@tidyshift/domain/schemas/damage-reports";
 import CalendarIcon from "lucide-react-native/icons/calendar";
 import CheckIcon from "lucide-react-native/icons/check";
 import RotateCcwIcon from "lucide-react-native/icons/rotate-ccw";
-import ShareIcon from "lucide-react-native/icons/share";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet } from "react-native";
 import { useStackNavigation, type ScreenProps } from "../../navigation/routes";
 import { Button } from "../../ui/Button";
 import { ConnectionNotice } from "../../ui/ConnectionNotice";
-import { IconButton } from "../../ui/IconButton";
 import { ListGroup } from "../../ui/ListGroup";
 import { ListRow } from "../../ui/ListRow";
 import { NavBar } from "../../ui/NavBar";
@@ -17,13 +14,8 @@ import { QueryView } from "../../ui/QueryView";
 import { Screen } from "../../ui/Screen";
 import { ScreenBody } from "../../ui/ScreenBody";
 import { StickyFooter } from "../../ui/StickyFooter";
-import { useColors } from "../../ui/theme";
-import { MIN_TOUCH_SIZE } from "../../ui/tokens";
-import {
-  useDamageReport,
-  useSetDamageStatus,
-  useShareDamageReport,
-} from "./damage-queries";
+import { SharePdfButton } from "../portal/SharePdfButton";
+import { useDamageReport, useSetDamageStatus } from "./damage-queries";
 import { DamageReportSkeleton, DamageReportView } from "./DamageReportView";
 
 export function DamageReportDetailScreen({
@@ -31,21 +23,18 @@ export function DamageReportDetailScreen({
   navigation,
 }: ScreenProps<"DamageReportDetail">): ReactNode {
   const { t } = useTranslation();
-  const colors = useColors();
   const { damageReportId } = route.params;
   const query = useDamageReport(damageReportId);
-  const { share, isPending } = useShareDamageReport(damageReportId);
-  const shareButton = isPending ? (
-    <ActivityIndicator color={colors.primary} style={styles.spinner} />
-  ) : (
-    <IconButton icon={ShareIcon} label={t("damage.sharePdf")} onPress={share} />
-  );
 
   return (
     <Screen>
       <NavBar
         title={t("damage.detailTitle")}
-        action={query.data && shareButton}
+        action={
+          query.data && (
+            <SharePdfButton collection="damage-reports" id={damageReportId} />
+          )
+        }
         onBack={() => navigation.goBack()}
       />
       <QueryView query={query} skeleton={<DamageReportSkeleton />}>
@@ -97,7 +86,3 @@ function LoadedDamageReport({ report }: { report: DamageReport }): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  spinner: { width: MIN_TOUCH_SIZE },
-});

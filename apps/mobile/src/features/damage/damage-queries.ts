@@ -13,8 +13,6 @@ import {
   type CompanyAction,
   type PagedQuery,
 } from "../../api/company-queries";
-import { useShareDocument } from "../../api/useShareDocument";
-import { useLanguage } from "../../i18n/language";
 
 export function useDamageReports(
   status: DamageStatus,
@@ -47,19 +45,5 @@ export function useSetDamageStatus(id: string): CompanyAction<DamageStatus> {
         body: { status },
       }),
     ({ status }) => toast.success(t(`damage.statusSaved.${status}`)),
-  );
-}
-
-/** The PDF holds only what the client may see, whoever requests it. */
-export function useShareDamageReport(id: string): {
-  share: () => void;
-  isPending: boolean;
-} {
-  const { language } = useLanguage();
-  return useShareDocument(({ api, companyId }) =>
-    api.GET("/v1/companies/{companyId}/portal/damage-reports/{id}/pdf", {
-      params: { path: { companyId, id }, query: { language } },
-      parseAs: "arrayBuffer",
-    }),
   );
 }
