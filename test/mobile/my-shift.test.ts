@@ -1,7 +1,13 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { offsetPosition } from "@tidyshift/fakes/positions";
 import { Platform } from "react-native";
-import { createTestServer, openApp, resumeApp } from "../support/mobile/app";
+import {
+  createTestServer,
+  openApp,
+  resumeApp,
+  setAirplaneMode,
+  waitForSavedText,
+} from "../support/mobile/app";
 import {
   expectServerShift,
   openCleanerSchedule,
@@ -285,3 +291,46 @@ describe("during a shift", () => {
     );
   });
 });
+
+describe.each([
+  ["slow", -27 * 60],
+  ["fast", 27 * 60],
+])(
+  "on a phone whose clock is 27 minutes %s",
+  (_direction, clockErrorSeconds) => {
+    test("enables Clock in 10 minutes before the start", async () => {
+      await openCleanerSchedule({
+        clockErrorSeconds,
+        shift: { start: toBerlinInstant("06:10") },
+      });
+
+      expect(screen.getByText("Next shift · in 10 min")).toBeOnTheScreen();
+      expect(screen.getByRole("button", { name: "Clock in" })).toBeEnabled();
+    });
+
+    test("shows the elapsed time of a clock-in that was sent at once", async () => {
+      const scenario = await openCleanerSchedule({ clockErrorSeconds });
+      await pressButton("Clock in");
+      await waitForSavedText(scenario.device, "in_progress");
+
+      scenario.server.clock.advanceSeconds(600);
+
+      expect(await screen.findByText("0:10:00")).toBeOnTheScreen();
+    });
+
+    test("shows the elapsed time of a clock-in that was made offline and sent later", async () => {
+      const { server, device } = await openCleanerSchedule({
+        clockErrorSeconds,
+      });
+      setAirplaneMode(device, true);
+      await pressButton("Clock in");
+      await screen.findByText("No connection. Keep working.");
+      setAirplaneMode(device, false);
+      await screen.findByText("Everything is sent");
+
+      server.clock.advanceSeconds(600);
+
+      expect(await screen.findByText("0:10:00")).toBeOnTheScreen();
+    });
+  },
+);

@@ -1,4 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { addSeconds } from "@tidyshift/domain/rules/instants";
 import { offsetPosition } from "@tidyshift/fakes/positions";
 import { createCurrentShift, SITE_COORDINATES } from "../scenarios";
 import { createTestDevice, createTestServer, launchApp } from "./app";
@@ -8,11 +9,14 @@ import { pressButton } from "./interactions";
 export async function openCleanerSchedule({
   distanceMeters = 60,
   locationAccess = "granted",
+  clockErrorSeconds = 0,
   ...overrides
 } = {}) {
   const server = await createTestServer();
   const scenario = await createCurrentShift(server, overrides);
-  const device = await createTestDevice(server, scenario.cleaner);
+  const device = await createTestDevice(server, scenario.cleaner, {
+    clock: { now: () => addSeconds(server.clock.now(), clockErrorSeconds) },
+  });
   device.location.access.set(locationAccess);
   device.location.position.set(
     distanceMeters === null

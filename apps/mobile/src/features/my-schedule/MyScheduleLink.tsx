@@ -6,9 +6,9 @@ import { useStackNavigation } from "../../navigation/routes";
 import { IconTile } from "../../ui/IconTile";
 import { ListGroup } from "../../ui/ListGroup";
 import { ListRow } from "../../ui/ListRow";
-import { useNow } from "../../ui/useNow";
 import { SyncBanner } from "../sync/SyncBanner";
 import { canClockIn, findNextShift, findRunningShift } from "./own-schedule";
+import { useServerNow } from "./server-time";
 import { useDescribeShiftTime } from "./useDescribeShiftTime";
 import { useOwnSchedule } from "./useOwnSchedule";
 
@@ -17,7 +17,7 @@ export function MyScheduleLink(): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const describeShiftTime = useDescribeShiftTime();
-  const now = useNow(MINUTE_SECONDS);
+  const now = useServerNow(MINUTE_SECONDS);
   const schedule = useOwnSchedule().data;
   const shift =
     schedule &&

@@ -20,7 +20,7 @@ import { SkeletonBlock, SkeletonList } from "../../ui/Skeleton";
 import { TabHeader } from "../../ui/TabHeader";
 import { radii, spacing } from "../../ui/tokens";
 import { useBottomInset } from "../../ui/useBottomInset";
-import { CLOCK_UPDATE_SECONDS, useNow, useToday } from "../../ui/useNow";
+import { CLOCK_UPDATE_SECONDS, useToday } from "../../ui/useNow";
 import { useRefreshControl } from "../../ui/useRefreshControl";
 import { ProfileButton } from "../settings/ProfileButton";
 import { SyncBanner } from "../sync/SyncBanner";
@@ -32,6 +32,7 @@ import {
 } from "./own-schedule";
 import { OwnScheduleRowView } from "./OwnScheduleRowView";
 import { listScheduleRows, sumPlannedSecondsOfWeek } from "./schedule-rows";
+import { useServerNow } from "./server-time";
 import { ShiftHeroCard } from "./ShiftHeroCard";
 import { useOwnSchedule } from "./useOwnSchedule";
 
@@ -81,7 +82,7 @@ export function MyScheduleScreen(): ReactNode {
 function OwnScheduleList({ schedule }: { schedule: OwnSchedule }): ReactNode {
   const { t } = useTranslation();
   const { timezone } = useMembership().company;
-  const now = useNow(CLOCK_UPDATE_SECONDS);
+  const now = useServerNow(CLOCK_UPDATE_SECONDS);
   const refreshControl = useRefreshControl();
   const paddingBottom = useBottomInset() + spacing.lg;
   const featuredShift =
@@ -153,6 +154,8 @@ function OwnScheduleList({ schedule }: { schedule: OwnSchedule }): ReactNode {
       }
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
+      // Otherwise the list captures the first tap in a sheet that it renders while the keyboard is open.
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
     />
   );

@@ -42,7 +42,7 @@ export function RunningShiftBar(): ReactNode {
       >
         {shift.site.name}
       </Text>
-      <ElapsedTime since={timeEntry.clockInAt} variant="headline" />
+      <ElapsedTime timeEntry={timeEntry} variant="headline" />
       <Icon icon={ChevronRightIcon} size={16} color="accent" />
     </Pressable>
   );

@@ -145,7 +145,7 @@ export function ShiftHeroCard({
 function RunningControls({ shift, timeEntry }: RunningShift): ReactNode {
   return (
     <>
-      <ElapsedTime since={timeEntry.clockInAt} variant="display" />
+      <ElapsedTime timeEntry={timeEntry} variant="display" />
       <ClockOutButton shift={shift} timeEntry={timeEntry} variant="accent" />
     </>
   );

@@ -4,7 +4,10 @@ import {
   evaluateGeofence,
   isOutsideFence,
 } from "@tidyshift/domain/rules/geofence";
-import { getSecondsBetween } from "@tidyshift/domain/rules/instants";
+import {
+  addSeconds,
+  getSecondsBetween,
+} from "@tidyshift/domain/rules/instants";
 import type { Shift } from "@tidyshift/domain/schemas/shifts";
 import type { TimeEntry } from "@tidyshift/domain/schemas/time-entries";
 import type { OutboxEvent } from "../../outbox/outbox-events";
@@ -112,12 +115,26 @@ function closeForgottenEntry(
   );
 }
 
-/** Returns the schedule as it will be once the server has accepted `event` from the member `memberId`. */
+/** An event that is sent at once takes the server's time, and one made offline keeps the phone's. */
+function predictRecordedTime(
+  { occurredAt, wasOffline }: OutboxEvent,
+  { clockOffsetSeconds }: OwnSchedule,
+): string {
+  return wasOffline
+    ? occurredAt
+    : addSeconds(occurredAt, clockOffsetSeconds).toISOString();
+}
+
+/** Returns the schedule as it will be once the server has accepted `queuedEvent` from the member `memberId`. */
 export function applyEvent(
   schedule: OwnSchedule,
-  event: OutboxEvent,
+  queuedEvent: OutboxEvent,
   memberId: string,
 ): OwnSchedule {
+  const event = {
+    ...queuedEvent,
+    occurredAt: predictRecordedTime(queuedEvent, schedule),
+  };
   const { id, shiftId, occurredAt } = event;
   switch (event.type) {
     case "clockIn":

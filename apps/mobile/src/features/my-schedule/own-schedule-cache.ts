@@ -16,10 +16,12 @@ import {
   type ApiClient,
   type ApiResult,
 } from "../../api/api-client";
+import { measureClockOffsetSeconds } from "../../api/clock-offset";
 import { getCompanyQueryKey } from "../../api/company-queries";
 import type { ReadCache } from "../../api/query-cache";
 import { ACCOUNT_QUERY_KEY } from "../../auth/account-query";
 import type { OutboxEvent } from "../../outbox/outbox-events";
+import type { Ports } from "../../ports/ports";
 import { applyEvent, applyServerEntry } from "./apply-events";
 import { SCHEDULE_DAY_COUNT, type OwnSchedule } from "./own-schedule";
 
@@ -51,10 +53,11 @@ async function fetchAllPages<Item>(
 export async function fetchOwnSchedule(
   api: ApiClient,
   { companyId, company, memberId }: Membership,
-  now: Date,
+  clock: Ports["clock"],
 ): Promise<OwnSchedule> {
+  const startedAt = clock.now();
   const path = { companyId };
-  const today = toLocalDate(now, company.timezone);
+  const today = toLocalDate(startedAt, company.timezone);
   // From a Monday, so that the week's total is complete.
   const { from } = getEnclosingRange(
     addDays(today, -RUNNING_SHIFT_LOOKBACK_DAYS),
@@ -62,6 +65,9 @@ export async function fetchOwnSchedule(
   );
   const to = addDays(today, SCHEDULE_DAY_COUNT);
 
+  const damageRequest = api.GET("/v1/companies/{companyId}/damage-reports", {
+    params: { path },
+  });
   const [shifts, sites, damageReports] = await Promise.all([
     fetchAllPages<Shift>((page) =>
       api.GET("/v1/companies/{companyId}/shifts", {
@@ -73,10 +79,9 @@ export async function fetchOwnSchedule(
         params: { path, query: { cleanerId: memberId, ...page } },
       }),
     ),
-    readResponse(
-      api.GET("/v1/companies/{companyId}/damage-reports", { params: { path } }),
-    ),
+    readResponse(damageRequest),
   ]);
+  const { response } = await damageRequest;
   const ownReports = damageReports.items.filter(
     ({ reportedBy }) => reportedBy === memberId,
   );
@@ -88,6 +93,10 @@ export async function fetchOwnSchedule(
       shiftId,
       occurredAt,
     })),
+    clockOffsetSeconds: measureClockOffsetSeconds(response, {
+      start: startedAt,
+      end: clock.now(),
+    }),
   };
 }
 

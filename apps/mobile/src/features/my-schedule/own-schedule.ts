@@ -15,6 +15,8 @@ export interface OwnSchedule {
   shifts: Shift[];
   sites: Site[];
   damageReports: Pick<DamageReport, "id" | "shiftId" | "occurredAt">[];
+  /** The server's time minus the phone's, when the schedule was fetched. */
+  clockOffsetSeconds: number;
 }
 
 export const SCHEDULE_DAY_COUNT = 14;

@@ -57,7 +57,7 @@ export function useOwnSchedule(
       const schedule = await fetchOwnSchedule(
         session.api,
         membership,
-        ports.clock.now(),
+        ports.clock,
       );
       void prefetchSitePhotos(ports, session, companyId, schedule);
       return mergeShiftsWithQueuedEvents(

@@ -1,11 +1,8 @@
-import {
-  getSecondsBetween,
-  HOUR_SECONDS,
-  MINUTE_SECONDS,
-} from "@tidyshift/domain/rules/instants";
+import { HOUR_SECONDS, MINUTE_SECONDS } from "@tidyshift/domain/rules/instants";
+import type { TimeEntry } from "@tidyshift/domain/schemas/time-entries";
 import type { ReactNode } from "react";
 import { Text } from "../../ui/Text";
-import { useNow } from "../../ui/useNow";
+import { useElapsedSeconds } from "../my-schedule/server-time";
 
 function formatElapsedTime(totalSeconds: number): string {
   const minutesAndSeconds = [
@@ -20,16 +17,13 @@ function formatElapsedTime(totalSeconds: number): string {
 
 /** A ticking timer for a brand surface. Only this component renders on a tick. */
 export function ElapsedTime({
-  since,
+  timeEntry,
   variant,
 }: {
-  since: string;
+  timeEntry: TimeEntry;
   variant: "display" | "headline";
 }): ReactNode {
-  const elapsedSeconds = Math.max(
-    0,
-    Math.floor(getSecondsBetween(since, useNow(1))),
-  );
+  const elapsedSeconds = useElapsedSeconds(timeEntry);
   return (
     <Text
       role="timer"

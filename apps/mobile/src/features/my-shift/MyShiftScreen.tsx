@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { useStackNavigation, type ScreenProps } from "../../navigation/routes";
 import { useOutboxState } from "../../outbox/OutboxProvider";
-import { CLOCK_UPDATE_SECONDS, useNow } from "../../ui/useNow";
+import { CLOCK_UPDATE_SECONDS } from "../../ui/useNow";
 import { useDeviceLocation } from "../location/DeviceLocationProvider";
 import {
   canClockIn,
@@ -12,6 +12,7 @@ import {
   findRunningShift,
   type OwnSchedule,
 } from "../my-schedule/own-schedule";
+import { useServerNow } from "../my-schedule/server-time";
 import { LocationAccessView } from "./LocationAccessView";
 import { OwnShiftLoader } from "./OwnShiftLoader";
 import { PlannedShiftView } from "./PlannedShiftView";
@@ -54,7 +55,7 @@ function MyShift({
   schedule: OwnSchedule;
 }): ReactNode {
   const { access } = useDeviceLocation();
-  const now = useNow(CLOCK_UPDATE_SECONDS);
+  const now = useServerNow(CLOCK_UPDATE_SECONDS);
   const site = schedule.sites.find(({ id }) => id === shift.siteId);
   const openEntry = findOpenEntry(shift);
   useReasonPrompt(shift.id);

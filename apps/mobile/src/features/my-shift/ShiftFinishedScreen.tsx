@@ -25,12 +25,12 @@ import { SectionHeader } from "../../ui/SectionHeader";
 import { StickyFooter } from "../../ui/StickyFooter";
 import { Text } from "../../ui/Text";
 import { fontFamilies, spacing } from "../../ui/tokens";
-import { useNow } from "../../ui/useNow";
 import {
   findNextShift,
   listCountedEntries,
   type OwnSchedule,
 } from "../my-schedule/own-schedule";
+import { useServerNow } from "../my-schedule/server-time";
 import { SiteThumbnail } from "../photos/SiteThumbnail";
 import { RejectedEventsBanner } from "../sync/SyncBanner";
 import { OwnShiftLoader } from "./OwnShiftLoader";
@@ -160,7 +160,7 @@ function NextShiftToday({ schedule }: { schedule: OwnSchedule }): ReactNode {
   const navigation = useStackNavigation();
   const { timezone } = useMembership().company;
   const { formatTime, formatTimeRange } = useFormatters();
-  const now = useNow(MINUTE_SECONDS);
+  const now = useServerNow(MINUTE_SECONDS);
   const shift = findNextShift(schedule, now);
   if (
     !shift ||

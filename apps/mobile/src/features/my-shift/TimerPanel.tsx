@@ -77,7 +77,7 @@ export function TimerPanel({
             />
           )}
         </View>
-        <ElapsedTime since={clockInAt} variant="display" />
+        <ElapsedTime timeEntry={timeEntry} variant="display" />
         <ProgressBar
           isOnBrand
           fraction={
