@@ -17,6 +17,7 @@ import {
 import { BrowserLineGraph } from "./BrowserLineGraph";
 import { downloadFile } from "./download-file";
 import { createDrawingLoader } from "./drawn-photos";
+import { pickBrowserFile } from "./pick-browser-file";
 import { getApiUrl } from "./preview-settings";
 
 /** What the dev panel and the browser tests can do to the phone, as `window.phone` of its frame. */
@@ -56,7 +57,11 @@ function createBrowserDevice(): FakeDevice {
   device.location.position.set(
     offsetPosition(DEMO_ADDRESSES.lumen, { northMeters: -36, eastMeters: -48 }),
   );
-  return { ...device, LineGraph: BrowserLineGraph };
+  return {
+    ...device,
+    documents: { ...device.documents, pick: pickBrowserFile },
+    LineGraph: BrowserLineGraph,
+  };
 }
 
 export function createPhoneControls(): PhoneControls {

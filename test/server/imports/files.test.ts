@@ -59,7 +59,8 @@ test.for([
     "Staff, by name, 2027\n\nName;Email;Hourly cost\nAna Marić;ana@example.com;15,50",
   ],
   ["empty rows", `\n,,\n${HEADER}\n , ,\n${ROW}\n,,\n`],
-  ["a repeated header", `${HEADER}\n${ROW}\n${HEADER}`],
+  ["a totals row", `${HEADER}\n${ROW}\nTotal:,,"15,50 €"`],
+["a repeated header", `${HEADER}\n${ROW}\n${HEADER}`],
   [
     "stray spaces and capitals",
     ' NAME , e-mail ,HOURLY_COST (€)\n Ana Marić\u00a0, ana@example.com , "15,50" ',

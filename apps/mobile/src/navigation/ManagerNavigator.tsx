@@ -18,7 +18,9 @@ import { AttentionScreen } from "../features/dashboard/attention/AttentionScreen
 import { DashboardScreen } from "../features/dashboard/DashboardScreen";
 import { TodayShiftsScreen } from "../features/dashboard/TodayShiftsScreen";
 import { DeleteCompanyScreen } from "../features/deletion/DeleteCompanyScreen";
+import { ImportFileScreen } from "../features/import/ImportFileScreen";
 import { ImportScreen } from "../features/import/ImportScreen";
+import { SitesWithoutPinScreen } from "../features/import/SitesWithoutPinScreen";
 import { MyScheduleScreen } from "../features/my-schedule/MyScheduleScreen";
 import { RunningShiftBar } from "../features/my-schedule/RunningShiftBar";
 import { PlanScreen } from "../features/plan/PlanScreen";
@@ -144,6 +146,8 @@ export function ManagerNavigator(): ReactNode {
         component={ImportScreen}
         options={FORM_SCREEN_OPTIONS}
       />
+      <Stack.Screen name="ImportFile" component={ImportFileScreen} />
+      <Stack.Screen name="SitesWithoutPin" component={SitesWithoutPinScreen} />
       <Stack.Screen name="Plan" component={PlanScreen} />
       <Stack.Screen
         name="DeleteCompany"

@@ -8,6 +8,7 @@ import type {
 } from "@react-navigation/native-stack";
 import type { AttentionKind } from "@tidyshift/domain/schemas/dashboard";
 import type { Position } from "@tidyshift/domain/schemas/fields";
+import type { ImportKind } from "@tidyshift/domain/schemas/imports";
 
 // React Navigation requires types with an implicit index signature, which an interface lacks.
 type Routes<Params> = { [Name in keyof Params]: Params[Name] };
@@ -37,6 +38,8 @@ export type StackRoutes = Routes<{
   CompanyForm: undefined;
   ActivityLog: undefined;
   Import: undefined;
+  ImportFile: { kind: ImportKind };
+  SitesWithoutPin: undefined;
   Plan: undefined;
   DeleteCompany: undefined;
   DeleteAccount: undefined;

@@ -24,7 +24,7 @@ const ROLE_ALIASES: Record<MemberRole, RegExp> = {
 };
 
 export function collapseSpaces(cell: SourceCell): string {
-  return String(cell).replace(/\s+/g, " ");
+  return String(cell).replace(/[\s\p{Cc}]+/gu, " ");
 }
 
 /** Names match regardless of letter case, diacritics, spacing and typographic punctuation. */

@@ -16,8 +16,10 @@ import { readCsvSheet } from "./csv-file";
 import { createFileError } from "./file-error";
 import { findHeader, recognizeColumns } from "./headers";
 import { createRowReader, toExcerpt, type RowReader } from "./row-reader";
-import type { SourceRow, SourceSheet } from "./source-sheet";
+import type { SourceCell, SourceRow, SourceSheet } from "./source-sheet";
 import { isZipArchive, readXlsxSheets } from "./xlsx-file";
+
+const TOTAL_ROW = /^((grand |sub)?total[es]?|sum|(gesamt|zwischen)?summe|gesamt|ukupno|skupaj)([\s\d:.,'’€$£-]|eur|chf){0,500}$/i;
 
 export interface ImportTable {
   sheetName: string | null;
@@ -96,6 +98,11 @@ function listExtraCellErrors(
   });
 }
 
+/** True for a row that holds only a label such as "Total" and amounts. */
+function isTotalRow(cells: SourceCell[]): boolean {
+return TOTAL_ROW.test(cells.join(" ").trim());
+}
+
 /** True for a template's second sheet, unless rows were added to its header and example. */
 function isTemplateExample({ name, rows }: SourceSheet): boolean {
   return (
@@ -127,7 +134,7 @@ export async function readImportTable(
   }
   // A list that was laid out for printing repeats its header on each page.
   const rows = rowsBelowHeader.filter(
-    ({ cells }) => !isDeepStrictEqual(cells, header.cells),
+    ({ cells }) => !isDeepStrictEqual(cells, header.cells) && !isTotalRow(cells),
   );
   if (rows.length === 0) {
     throw createFileError("no_rows");
