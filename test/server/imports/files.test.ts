@@ -59,8 +59,12 @@ test.for([
     "Staff, by name, 2027\n\nName;Email;Hourly cost\nAna Marić;ana@example.com;15,50",
   ],
   ["empty rows", `\n,,\n${HEADER}\n , ,\n${ROW}\n,,\n`],
+  [
+    "a million trailing empty rows",
+    `${HEADER}\n${ROW}${"\n,,".repeat(1_000_000)}`,
+  ],
   ["a totals row", `${HEADER}\n${ROW}\nTotal:,,"15,50 €"`],
-["a repeated header", `${HEADER}\n${ROW}\n${HEADER}`],
+  ["a repeated header", `${HEADER}\n${ROW}\n${HEADER}`],
   [
     "stray spaces and capitals",
     ' NAME , e-mail ,HOURLY_COST (€)\n Ana Marić\u00a0, ana@example.com , "15,50" ',
@@ -215,6 +219,11 @@ test.for([
     "an unclosed quote",
     () => `${HEADER}\n"Ana,ana@example.com`,
     { reason: "invalid_quotes", row: 2 },
+  ],
+  [
+    "a million empty rows before a value",
+    () => `${HEADER}${"\n".repeat(1_000_000)}${ROW}`,
+    { reason: "too_many_rows" },
   ],
   ["an empty file", () => "", { reason: "no_rows" }],
   [

@@ -70,6 +70,18 @@ test.for(["2027-01-11", "2027-02-09", "2027-03-01"])(
   },
 );
 
+test("does not bring back a canceled last shift", async ({ server }) => {
+  const { owner } = await createStaffedCompany(server);
+  await importFile(owner, "shifts", FILE);
+  const lastShift = (await listShiftsInRange(owner)).at(-1);
+  await owner.post(`/shifts/${lastShift.id}/cancel`);
+  server.clock.setTime(toBerlinInstant("12:00", "2027-02-09"));
+
+  expect(await importFile(owner, "shifts", FILE)).toMatchObject({
+    unchangedCount: 1,
+  });
+});
+
 test("creates no shifts in the past", async ({ server }) => {
   const { owner } = await createStaffedCompany(server);
 

@@ -9,7 +9,7 @@ import type { RequestContext } from "../../http/context";
 import type { Geocoder } from "../../ports/geocoder";
 import type { RowReader } from "./file/row-reader";
 
-export interface ImportPlan {
+interface ImportPlan {
   rows: ImportRow[];
   /** Writes the plan, in the transaction that built it. Is called only if no row has an error. */
   save: () => Promise<void>;

@@ -8,6 +8,9 @@ import { toSourceRow, type SourceRow, type SourceSheet } from "./source-sheet";
 const DELIMITERS = [",", ";", "\t", "|"];
 const DELIMITER_SAMPLE_LENGTH = 64 * 1024;
 
+/** Includes the empty rows. Parsing millions of them would block the process for seconds. */
+const MAX_ROW_NUMBER = 10 * MAX_IMPORT_ROWS;
+
 function decodeText(content: Buffer): string {
   try {
     return new TextDecoder("utf-8", { fatal: true }).decode(content);
@@ -25,6 +28,18 @@ function trimQuotedFields(text: string, delimiter: string): string {
   return text.replace(quotedField, "$1$2");
 }
 
+/** A spreadsheet also saves the formatted but empty rows below the data, up to a million of them. */
+function trimTrailingEmptyRows(text: string, delimiter: string): string {
+  let length = text.length;
+  while (
+    length > 0 &&
+    (text[length - 1] === "\n" || text[length - 1] === delimiter)
+  ) {
+    length -= 1;
+  }
+  return text.slice(0, length);
+}
+
 /** Stops after `maxRowCount` non-empty rows, or at the first row with invalid quotes. */
 function parseRows(
   text: string,
@@ -35,11 +50,18 @@ function parseRows(
   let rowNumber = 0;
   let invalidRowNumber: number | undefined;
 
-  Papa.parse<string[]>(trimQuotedFields(text, delimiter), {
+  const csv = trimQuotedFields(
+    trimTrailingEmptyRows(text, delimiter),
+    delimiter,
+  );
+  Papa.parse<string[]>(csv, {
     delimiter,
     newline: "\n",
     step({ data, errors }, parser) {
       rowNumber += 1;
+      if (rowNumber > MAX_ROW_NUMBER) {
+        throw createFileError("too_many_rows");
+      }
       const row = toSourceRow(rowNumber, data);
       if (errors.length > 0) {
         invalidRowNumber = rowNumber;

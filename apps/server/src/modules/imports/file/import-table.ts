@@ -19,7 +19,8 @@ import { createRowReader, toExcerpt, type RowReader } from "./row-reader";
 import type { SourceCell, SourceRow, SourceSheet } from "./source-sheet";
 import { isZipArchive, readXlsxSheets } from "./xlsx-file";
 
-const TOTAL_ROW = /^((grand |sub)?total[es]?|sum|(gesamt|zwischen)?summe|gesamt|ukupno|skupaj)([\s\d:.,'’€$£-]|eur|chf){0,500}$/i;
+const TOTAL_ROW =
+  /^((grand |sub)?total[es]?|sum|(gesamt|zwischen)?summe|gesamt|ukupno|skupaj)([\s\d:.,'’€$£-]|eur|chf){0,500}$/i;
 
 export interface ImportTable {
   sheetName: string | null;
@@ -100,7 +101,7 @@ function listExtraCellErrors(
 
 /** True for a row that holds only a label such as "Total" and amounts. */
 function isTotalRow(cells: SourceCell[]): boolean {
-return TOTAL_ROW.test(cells.join(" ").trim());
+  return TOTAL_ROW.test(cells.join(" ").trim());
 }
 
 /** True for a template's second sheet, unless rows were added to its header and example. */
@@ -134,7 +135,8 @@ export async function readImportTable(
   }
   // A list that was laid out for printing repeats its header on each page.
   const rows = rowsBelowHeader.filter(
-    ({ cells }) => !isDeepStrictEqual(cells, header.cells) && !isTotalRow(cells),
+    ({ cells }) =>
+      !isDeepStrictEqual(cells, header.cells) && !isTotalRow(cells),
   );
   if (rows.length === 0) {
     throw createFileError("no_rows");

@@ -51,11 +51,17 @@ function getFirstDate(
     : firstUpcomingDate;
 }
 
+/** Continues after `endedSeries`, so that its canceled occurrences are not created again. */
 function buildPattern(
   context: RequestContext,
   input: SeriesInput,
+  endedSeries: ExistingSeries | undefined,
 ): RecurrencePattern {
-  const startDate = getFirstDate(context, input);
+  const firstDate = getFirstDate(context, input);
+  const startDate =
+    endedSeries && endedSeries.rule.untilDate >= firstDate
+      ? addDays(endedSeries.rule.untilDate, 1)
+      : firstDate;
   const { weekdays, untilDate = addMonths(startDate, DEFAULT_SERIES_MONTHS) } =
     input;
   return { startDate, untilDate, weekdays, intervalWeeks: 1 };
@@ -154,7 +160,7 @@ export async function planSeries(
     return planUpdate(context, input, existing);
   }
 
-  const pattern = buildPattern(context, input);
+  const pattern = buildPattern(context, input, existing);
   if (
     findUntilDateViolation(pattern.startDate, pattern.untilDate) ===
     "range_too_long"
