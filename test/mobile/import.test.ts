@@ -1,11 +1,19 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { readInviteCode } from "../support/emails";
-import { importFile, MEMBER_HEADER, SHIFT_HEADER, SITE_HEADER } from "../support/imports";
+import {
+  importFile,
+  MEMBER_HEADER,
+  SHIFT_HEADER,
+  SITE_HEADER,
+} from "../support/imports";
 import { createTestServer, openApp } from "../support/mobile/app";
 import { pressButton, pressControl } from "../support/mobile/interactions";
 import { createTestCompany, signInAsManager } from "../support/scenarios";
 
-const SITE_FILE = [`${SITE_HEADER},Price`, "Vita,vita@example.com,Ward,Unknown street 1,80"];
+const SITE_FILE = [
+  `${SITE_HEADER},Price`,
+  "Vita,vita@example.com,Ward,Unknown street 1,80",
+];
 const MEMBER_FILE = [MEMBER_HEADER, "Ana Horvat,ana@example.com"];
 
 /** `prepareCompany` may return the user to sign in instead of the owner. */
@@ -19,7 +27,10 @@ async function openImport(prepareCompany) {
 }
 
 async function chooseFile(device, kindTitle, lines) {
-  device.documents.fileToPick.set({ name: "list.csv", bytes: Buffer.from(lines.join("\n"), "latin1") });
+  device.documents.fileToPick.set({
+    name: "list.csv",
+    bytes: Buffer.from(lines.join("\n"), "latin1"),
+  });
   await pressButton(kindTitle);
   await pressButton("Choose file");
 }
@@ -45,26 +56,36 @@ test("shows an error with its row and column, and offers no import", async () =>
 
 test("lets the user map a header that is not recognized", async () => {
   const { device } = await openImport();
-  await chooseFile(device, /Team members/, ["Who,Email", "Ana Horvat,ana@example.com"]);
+  await chooseFile(device, /Team members/, [
+    "Who,Email",
+    "Ana Horvat,ana@example.com",
+  ]);
 
   await pressButton(/^Name/);
   await pressControl("radio", /Who/);
   await pressButton("Show preview");
 
-  expect(await screen.findByRole("button", { name: "Import 1 row" })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole("button", { name: "Import 1 row" }),
+  ).toBeOnTheScreen();
 });
 
 test("asks how to read an ambiguous date, and imports it that way", async () => {
   const { owner, device } = await openImport(async (_server, owner) => {
     await importFile(owner, "sites", SITE_FILE);
   });
-  await chooseFile(device, /Weekly shifts/, [SHIFT_HEADER, "Ward,,Mon,6,8,01/02/2027,01/02/2027"]);
+  await chooseFile(device, /Weekly shifts/, [
+    SHIFT_HEADER,
+    "Ward,,Mon,6,8,01/02/2027,01/02/2027",
+  ]);
 
   await pressButton(/Day first/);
   await pressButton("Import 1 row");
 
   await screen.findByText("1 row imported");
-  expect((await owner.get("/shifts?from=2027-02-01&to=2027-02-01")).items).toHaveLength(1);
+  expect(
+    (await owner.get("/shifts?from=2027-02-01&to=2027-02-01")).items,
+  ).toHaveLength(1);
 });
 
 test("sends the invites when the user chooses to", async () => {
@@ -87,13 +108,18 @@ test("leaves the prices out for a manager without finance access", async () => {
   await pressButton("Import 1 row");
 
   await screen.findByText("1 row imported");
-  expect((await owner.get("/sites")).items).toMatchObject([{ pricePerVisit: null }]);
+  expect((await owner.get("/sites")).items).toMatchObject([
+    { pricePerVisit: null },
+  ]);
 });
 
 test("says how to save a file that is not UTF-8", async () => {
   const { device } = await openImport();
 
-  await chooseFile(device, /Team members/, [MEMBER_HEADER, "Jürgen,j@example.com"]);
+  await chooseFile(device, /Team members/, [
+    MEMBER_HEADER,
+    "Jürgen,j@example.com",
+  ]);
 
   expect(await screen.findByText(/XLSX or CSV UTF-8/)).toBeOnTheScreen();
 });
@@ -104,5 +130,9 @@ test("shares the template", async () => {
 
   await pressButton(/Share the template/);
 
-  await waitFor(() => expect(device.documents.sharedFile.get()?.name).toBe("Tidyshift-Team-members.xlsx"));
+  await waitFor(() =>
+    expect(device.documents.sharedFile.get()?.name).toBe(
+      "Tidyshift-Team-members.xlsx",
+    ),
+  );
 });

@@ -9,7 +9,13 @@ test("import into an empty company", async ({ server, page, phone, t }) => {
   async function chooseFile(buttonName, lines) {
     const fileChooser = page.waitForEvent("filechooser");
     await phone.press(buttonName);
-    await (await fileChooser).setFiles({ name: "Blistavo 2027.csv", mimeType: "text/csv", buffer: Buffer.from(lines.join("\n")) });
+    await (
+      await fileChooser
+    ).setFiles({
+      name: "Blistavo 2027.csv",
+      mimeType: "text/csv",
+      buffer: Buffer.from(lines.join("\n")),
+    });
   }
 
   async function saveFile(kind, buttonName) {
@@ -35,7 +41,10 @@ test("import into an empty company", async ({ server, page, phone, t }) => {
   await saveFile("sites", t("import.chooseFile"));
 
   await phone.press(t("import.kinds.members.title"));
-  await chooseFile(t("import.chooseFile"), ["Who;Email;Mobile", "Ana Horvat;ana@example.com;030 901820"]);
+  await chooseFile(t("import.chooseFile"), [
+    "Who;Email;Mobile",
+    "Ana Horvat;ana@example.com;030 901820",
+  ]);
   await phone.waitForText(t("import.mappingTitle"));
   await phone.capture("import-mapping");
   await saveFile("members", t("import.chooseAnotherFile"));
@@ -44,7 +53,11 @@ test("import into an empty company", async ({ server, page, phone, t }) => {
   await chooseFile(t("import.chooseFile"), [SHIFT_HEADER]);
   await phone.waitForText(t("import.fileErrors.no_rows"));
   await phone.capture("import-file-error");
-  await chooseFile(t("import.chooseAnotherFile"), [`${SHIFT_HEADER},Notes`, "Hotel Lipa,Cleaner 1,Mon,early,8,01/02/2027,,Lobby"]);
+  await chooseFile(t("import.chooseAnotherFile"), [
+    `${SHIFT_HEADER},Notes`,
+    "Hotel Lipa,Cleaner 1,Mon,early,8,01/02/2027,31/12/2027,Lobby",
+    "Site 1,Zoe,Tue,6,8,,12/31/2027",
+  ]);
   await phone.waitForText(t("import.dateOrderTitle"));
   await phone.capture("import-errors");
   await saveFile("shifts", t("import.chooseAnotherFile"));

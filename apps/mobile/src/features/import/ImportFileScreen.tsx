@@ -70,7 +70,7 @@ function ImportStep({
     <ScreenBody>
       <EmptyState
         illustration={
-          previewError instanceof NetworkError ? "offline" : "loadError"
+          previewError instanceof NetworkError ? "offline" : "noResults"
         }
         title={t("import.fileErrorTitle", { fileName })}
         message={describePreviewError(t, previewError)}
