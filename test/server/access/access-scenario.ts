@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { createTestAbsence } from "../../support/absences";
 import { createApiClient } from "../../support/api-client";
 import { createTestDamageReport } from "../../support/damage-reports";
 import { addFinishPhoto } from "../../support/portal";
@@ -71,6 +72,11 @@ async function createRecords(server, owner, marker) {
     comment: `${marker} comment`,
   });
 
+  const absence = await createTestAbsence(owner, cleaner, {
+    from: "2027-01-12",
+    to: "2027-01-12",
+  });
+
   const member = { id: cleaner.memberId, email: cleaner.email };
   return {
     client,
@@ -81,6 +87,7 @@ async function createRecords(server, owner, marker) {
     damageReport,
     photoId,
     breakId,
+    absence,
     cleaner,
     contact,
   };

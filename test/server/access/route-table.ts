@@ -54,6 +54,7 @@ export function buildRouteTable(records) {
     damageReport,
     photoId,
     breakId,
+    absence,
   } = records;
   const [ofClient, ofSite, ofMember, ofShift, ofEntry, ofDamage] = [
     client,
@@ -63,6 +64,9 @@ export function buildRouteTable(records) {
     timeEntry,
     damageReport,
   ].map(({ id }) => ({ params: { id } }));
+  const ofAbsence = { params: { id: absence.id } };
+  const handover = { source: { leavingMemberId: member.id }, items: [] };
+  const closure = { ...RANGE, siteIds: [site.id] };
   const ofTimesheet = { params: { memberId: member.id } };
   const ofFinishPhoto = { params: { id: shift.id, photoId } };
   const ofUnknownLink = { params: { token: "0".repeat(64), photoId } };
@@ -200,6 +204,24 @@ export function buildRouteTable(records) {
     "GET ~/schedule/unassigned": [MANAGERS, { query: RANGE }],
     "GET ~/schedule/summary": [MANAGERS, { query: RANGE }],
     "GET ~/schedule/availability": [MANAGERS, { query: EVENING }],
+
+    "GET ~/absences": [MEMBERS, { query: [{}, { memberId: member.id }] }],
+    "POST ~/absences": [
+      MEMBERS,
+      { body: withId({ ...RANGE, memberId: member.id, kind: "sick" }) },
+    ],
+    "GET ~/absences/{id}": [MEMBERS, ofAbsence],
+    "PATCH ~/absences/{id}": [MANAGERS, { ...ofAbsence, body: {} }],
+    "DELETE ~/absences/{id}": [MANAGERS, ofAbsence],
+    "GET ~/absences/{id}/substitutions": [MANAGERS, ofAbsence],
+    "POST ~/absences/{id}/substitutions": [
+      MANAGERS,
+      { ...ofAbsence, body: { items: [] } },
+    ],
+    "POST ~/substitutions/preview": [MANAGERS, { body: handover }],
+    "POST ~/substitutions": [MANAGERS, { body: handover }],
+    "POST ~/closures/preview": [MANAGERS, { body: closure }],
+    "POST ~/closures": [MANAGERS, { body: closure }],
 
     "POST ~/shifts/{id}/clock-in": [
       ["cleaner"],

@@ -23,6 +23,7 @@ test("turns everything on by default, except finished cleanings for members", as
       cleaning_finished: false,
       damage_reported: true,
       late_clock_in: true,
+      sick_reported: true,
     },
     client: { cleaning_finished: true, damage_reported: true },
   });

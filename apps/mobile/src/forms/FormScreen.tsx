@@ -19,6 +19,8 @@ interface FormScreenProps {
   isDirty: boolean;
   /** The screen closes when this becomes true. */
   isDone: boolean;
+  /** True if `children` is a virtualized list, which scrolls by itself. */
+  isList?: boolean;
   navBarAction?: ReactNode;
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   /** The submit button. */
@@ -30,6 +32,7 @@ export function FormScreen({
   title,
   isDirty,
   isDone,
+  isList = false,
   navBarAction,
   scrollRef,
   footer,
@@ -64,7 +67,11 @@ export function FormScreen({
         action={navBarAction}
         onBack={() => navigation.goBack()}
       />
-      <ScreenBody scrollRef={scrollRef}>{children}</ScreenBody>
+      {isList ? (
+        children
+      ) : (
+        <ScreenBody scrollRef={scrollRef}>{children}</ScreenBody>
+      )}
       <StickyFooter>{footer}</StickyFooter>
       {blockedAction && (
         <DiscardSheet

@@ -1,4 +1,5 @@
-import type { AbsenceKind, TimesheetTotals } from "../schemas/timesheets";
+import type { AbsenceKind } from "../schemas/absences";
+import type { TimesheetTotals } from "../schemas/timesheets";
 import { sumField } from "./aggregates";
 import type { DateRange } from "./calendar";
 import { getSecondsBetween, MINUTE_SECONDS, type Interval } from "./instants";

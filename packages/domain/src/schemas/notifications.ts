@@ -7,6 +7,7 @@ const memberPreferencesSchema = z.object({
   cleaning_finished: z.boolean(),
   damage_reported: z.boolean(),
   late_clock_in: z.boolean(),
+  sick_reported: z.boolean(),
 });
 const clientPreferencesSchema = memberPreferencesSchema.pick({
   cleaning_finished: true,
@@ -48,5 +49,6 @@ export const pushDataSchema = z.object({
   companyId: idSchema,
   shiftId: idSchema.optional(),
   damageReportId: idSchema.optional(),
+  absenceId: idSchema.optional(),
 });
 export type PushData = z.infer<typeof pushDataSchema>;

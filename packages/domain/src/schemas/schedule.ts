@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { countDays } from "../rules/calendar";
+import { absenceKindSchema } from "./absences";
 import { dateRangeSchema, idSchema, timestampSchema } from "./fields";
 import { searchQuerySchema } from "./pagination";
 import {
@@ -57,7 +58,7 @@ export type ScheduleBlock = z.infer<typeof scheduleBlockSchema>;
 
 const absencePeriodSchema = z.object({
   id: idSchema,
-  kind: z.enum(["sick", "vacation", "other"]),
+  kind: absenceKindSchema,
   from: z.iso.date(),
   to: z.iso.date(),
 });

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { absenceKindSchema } from "./absences";
 import { timeEntryChangeSchema } from "./attendance";
 import { idSchema, localDateSchema, timestampSchema } from "./fields";
 import { searchQuerySchema } from "./pagination";
@@ -13,9 +14,6 @@ export type TimesheetListQuery = z.infer<typeof timesheetListQuerySchema>;
 export const timesheetExportQuerySchema = reportRangeSchema.safeExtend({
   format: documentFormatSchema,
 });
-
-const absenceKindSchema = z.enum(["sick", "vacation", "other"]);
-export type AbsenceKind = z.infer<typeof absenceKindSchema>;
 
 const timesheetTotalsSchema = z.object({
   /** Without breaks, unless the company counts them as work. Never includes travel. */

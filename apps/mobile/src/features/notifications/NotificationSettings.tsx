@@ -7,6 +7,7 @@ import CircleCheckIcon from "lucide-react-native/icons/circle-check";
 import ClockAlertIcon from "lucide-react-native/icons/clock-alert";
 import CloudOffIcon from "lucide-react-native/icons/cloud-off";
 import RefreshCwIcon from "lucide-react-native/icons/refresh-cw";
+import ThermometerIcon from "lucide-react-native/icons/thermometer";
 import TriangleAlertIcon from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -28,6 +29,7 @@ import { usePushAccess } from "./usePushAccess";
 
 const KIND_ICONS: Record<NotificationKind, LucideIcon> = {
   late_clock_in: ClockAlertIcon,
+  sick_reported: ThermometerIcon,
   damage_reported: TriangleAlertIcon,
   cleaning_finished: CircleCheckIcon,
   shift_assigned: CalendarPlusIcon,

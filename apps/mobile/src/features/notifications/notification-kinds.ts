@@ -5,6 +5,7 @@ const CLEANER_KINDS: NotificationKind[] = ["shift_assigned", "shift_changed"];
 // Owners and managers can work shifts too.
 const MANAGER_KINDS: NotificationKind[] = [
   "late_clock_in",
+  "sick_reported",
   "damage_reported",
   "cleaning_finished",
   ...CLEANER_KINDS,

@@ -14,7 +14,7 @@ function pushScreen<Name extends keyof StackRoutes>(
 
 /** Returns null if `role` has no screen for the message, as after a change of role. */
 export function findPushAction(
-  { kind, shiftId, damageReportId }: PushData,
+  { kind, shiftId, damageReportId, absenceId }: PushData,
   role: Membership["role"],
 ): NavigationAction | null {
   if (!NOTIFICATION_KINDS_BY_ROLE[role].includes(kind)) {
@@ -25,6 +25,9 @@ export function findPushAction(
       role === "client" ? "PortalDamageReport" : "DamageReportDetail",
       { damageReportId },
     );
+  }
+  if (absenceId !== undefined) {
+    return pushScreen("FindCover", { absenceId });
   }
   if (kind === "shift_assigned" || kind === "shift_changed") {
     // A message about a shift that was taken from the member has no shiftId.

@@ -9,6 +9,7 @@ import type { ScreenProps } from "../../navigation/routes";
 import { Button } from "../../ui/Button";
 import { IconText } from "../../ui/IconText";
 import { ListGroup } from "../../ui/ListGroup";
+import { MemberAbsences } from "../absences/MemberAbsences";
 import { InviteStatusRow } from "../invites/InviteStatusRow";
 import { useMember, useSendMemberInvite } from "./member-queries";
 import { MemberActions } from "./MemberActions";
@@ -87,6 +88,7 @@ function MemberEditor({ member }: { member?: Member }): ReactNode {
         </ListGroup>
       )}
       <MemberFields form={form} member={member} />
+      {member && <MemberAbsences member={member} />}
       {member && <MemberActions member={member} />}
       {member && !isCurrentUser && <MemberActivation member={member} />}
     </FormScreen>

@@ -13,6 +13,7 @@ import { ListGroup } from "../../ui/ListGroup";
 import { NavBar } from "../../ui/NavBar";
 import { Screen } from "../../ui/Screen";
 import { ScreenBody } from "../../ui/ScreenBody";
+import { MemberAbsences } from "../absences/MemberAbsences";
 import { MemberActions } from "./MemberActions";
 import { MemberHeader } from "./MemberHeader";
 
@@ -58,6 +59,7 @@ export function ReadOnlyMember({ member }: { member: Member }): ReactNode {
           )}
         </ListGroup>
         <IconText icon={LockIcon}>{t("team.readOnlyHint")}</IconText>
+        <MemberAbsences member={member} />
         <MemberActions member={member} />
       </ScreenBody>
     </Screen>

@@ -28,9 +28,13 @@ function toPushData(
   return {
     kind,
     companyId,
-    shiftId: isUnassigned ? undefined : (payload.shiftId ?? undefined),
+    shiftId:
+      "shiftId" in payload && !isUnassigned
+        ? (payload.shiftId ?? undefined)
+        : undefined,
     damageReportId:
       "damageReportId" in payload ? payload.damageReportId : undefined,
+    absenceId: "absenceId" in payload ? payload.absenceId : undefined,
   };
 }
 

@@ -48,13 +48,23 @@ export interface DamageReportedPayload {
   reporterFirstName: string;
 }
 
+export interface SickReportedPayload {
+  absenceId: string;
+  memberName: string;
+  /** Local dates, both inclusive. */
+  from: string;
+  to: string;
+  uncoveredShiftCount: number;
+}
+
 /** A notice goes by push or email and can be turned off. To add a kind, see docs/notifications.md. */
 export type NoticeMessage =
   | { kind: "shift_assigned"; payload: ShiftNoticePayload }
   | { kind: "shift_changed"; payload: ShiftChangedPayload }
   | { kind: "cleaning_finished"; payload: CleaningFinishedPayload }
   | { kind: "damage_reported"; payload: DamageReportedPayload }
-  | { kind: "late_clock_in"; payload: LateClockInPayload };
+  | { kind: "late_clock_in"; payload: LateClockInPayload }
+  | { kind: "sick_reported"; payload: SickReportedPayload };
 
 /** An invite shares the queue, but always goes by email. */
 export type NotificationMessage =

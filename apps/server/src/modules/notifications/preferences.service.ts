@@ -18,6 +18,7 @@ const DEFAULT_PREFERENCES: NotificationPreferences = {
     cleaning_finished: false,
     damage_reported: true,
     late_clock_in: true,
+    sick_reported: true,
   },
   client: { cleaning_finished: true, damage_reported: true },
 };

@@ -5,7 +5,7 @@ import {
   type Interval,
 } from "@tidyshift/domain/rules/instants";
 import type { Page, SearchQuery } from "@tidyshift/domain/schemas/pagination";
-import type { AbsenceKind } from "@tidyshift/domain/schemas/timesheets";
+import type { AbsenceKind } from "@tidyshift/domain/schemas/absences";
 import { sql, type SelectQueryBuilder } from "kysely";
 import { isAnyOf } from "../../db/conditions";
 import type { Transaction } from "../../db/database";

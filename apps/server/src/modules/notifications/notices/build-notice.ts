@@ -5,6 +5,7 @@ import { buildDamageReportedNotice } from "./damage-reported.notice";
 import { buildLateClockInNotice } from "./late-clock-in.notice";
 import type { NoticeContent } from "./notice-content";
 import { buildShiftNotice } from "./shift.notice";
+import { buildSickReportedNotice } from "./sick-reported.notice";
 
 export function buildNotice(
   localization: Localization,
@@ -21,5 +22,7 @@ export function buildNotice(
       return buildDamageReportedNotice(localization, payload);
     case "late_clock_in":
       return buildLateClockInNotice(localization, payload);
+    case "sick_reported":
+      return buildSickReportedNotice(localization, payload);
   }
 }
