@@ -56,7 +56,9 @@ async function main(): Promise<void> {
     }
   }
 
-  const database = await openDatabase(databaseUrl, createLogger("warn"));
+  const database = await openDatabase(databaseUrl, createLogger("warn"), {
+    stallTimeoutMilliseconds: 0,
+  });
   const reports = await importAddressFiles(database, paths, {
     defaultCity,
     onProgress: printProgress,

@@ -35,3 +35,7 @@ export function isPrimaryKeyViolation(error: unknown): boolean {
     error.constraint?.endsWith("_pkey") === true
   );
 }
+
+export function isInvalidParameterValue(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === "22023";
+}

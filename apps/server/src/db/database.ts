@@ -1,3 +1,4 @@
+import { Socket } from "node:net";
 import {
   CamelCasePlugin,
   Kysely,
@@ -10,12 +11,30 @@ import type { Logger } from "pino";
 import type { DB } from "./schema.generated";
 
 const TIMEOUT_MILLISECONDS = 10_000;
+// A statement ends, and the pool closes an unused connection, after 10 s, so a working connection is never silent this long.
+const STALL_TIMEOUT_MILLISECONDS = 30_000;
 
 /** Not bound by row-level security. Only work that has no company yet uses it directly. */
 export type Database = Kysely<DB>;
 export type Transaction = KyselyTransaction<DB>;
 
-export function createDatabase(databaseUrl: string, logger: Logger): Database {
+export interface DatabaseOptions {
+  /** Both ends close a connection that is silent this long, as in a network partition. 0 is for statements without a timeout. */
+  stallTimeoutMilliseconds?: number;
+}
+
+function createSocket(timeoutMilliseconds: number): Socket {
+  const socket = new Socket();
+  return socket.setTimeout(timeoutMilliseconds, () => socket.destroy());
+}
+
+export function createDatabase(
+  databaseUrl: string,
+  logger: Logger,
+  {
+    stallTimeoutMilliseconds = STALL_TIMEOUT_MILLISECONDS,
+  }: DatabaseOptions = {},
+): Database {
   // By default pg parses a date as local midnight, which is the previous day in UTC east of Greenwich.
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.DATE, (localDate: string) => localDate);
@@ -24,6 +43,8 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
     connectionString: databaseUrl,
     connectionTimeoutMillis: TIMEOUT_MILLISECONDS,
     statement_timeout: TIMEOUT_MILLISECONDS,
+    idle_in_transaction_session_timeout: stallTimeoutMilliseconds,
+    stream: () => createSocket(stallTimeoutMilliseconds),
     // Compiling a query just in time takes longer than any request is meant to.
     options: "-c jit=off",
     types,

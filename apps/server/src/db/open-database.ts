@@ -1,6 +1,11 @@
 import type { Logger } from "pino";
 import { ConfigError } from "../config";
-import { checkConnection, createDatabase, type Database } from "./database";
+import {
+  checkConnection,
+  createDatabase,
+  type Database,
+  type DatabaseOptions,
+} from "./database";
 import { migrateDatabase } from "./migrate";
 
 /** Names the address without its credentials. */
@@ -20,13 +25,17 @@ export function createConnectionError(
 export async function openDatabase(
   databaseUrl: string,
   logger: Logger,
+  options?: DatabaseOptions,
 ): Promise<Database> {
-  const database = createDatabase(databaseUrl, logger);
+  const migrationDatabase = createDatabase(databaseUrl, logger, {
+    stallTimeoutMilliseconds: 0,
+  });
   try {
-    await checkConnection(database);
+    await checkConnection(migrationDatabase);
   } catch (error) {
     throw createConnectionError(databaseUrl, error);
   }
-  await migrateDatabase(database);
-  return database;
+  await migrateDatabase(migrationDatabase);
+  await migrationDatabase.destroy();
+  return createDatabase(databaseUrl, logger, options);
 }

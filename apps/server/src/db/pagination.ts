@@ -21,6 +21,11 @@ export interface SortOrder<Row> {
   getCursorValues: (row: Row) => unknown[];
 }
 
+/** PostgreSQL refuses some valid ISO texts, such as the year 0000, but accepts the `Date` of each. */
+export const cursorTimeSchema = timestampSchema.transform(
+  (text) => new Date(text),
+);
+
 export function sortByName(
   tableName: string,
 ): SortOrder<{ sortName: string; id: string }> {
@@ -40,7 +45,7 @@ export function sortByTime<Column extends string>(
   return {
     columns: [`${tableName}.${column}`, `${tableName}.id`],
     direction,
-    cursorSchema: z.tuple([timestampSchema, idSchema]),
+    cursorSchema: z.tuple([cursorTimeSchema, idSchema]),
     getCursorValues: (row) => [row[column], row.id],
   };
 }

@@ -11,11 +11,17 @@ export function getInitials(name: string): string {
   return `${firstInitial}${otherInitials.at(-1) ?? ""}`.toUpperCase();
 }
 
+/**
+ * Normalization takes quadratic time in a run of combining marks, which is minutes for 1 MB.
+ * No language has more than 30 in a row, so a `text` that does is returned as it is.
+ */
+export function normalizeUnicode(text: string, form: "NFC" | "NFD"): string {
+  return /\p{M}{31}/u.test(text) ? text : text.normalize(form);
+}
+
 /** Lower-cases `text` and removes its diacritics, for comparisons that ignore both. */
 export function normalizeSearchText(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize("NFD")
+  return normalizeUnicode(text.toLowerCase(), "NFD")
     .replace(/[\u0300-\u036f]/g, "")
     .replace(/đ/g, "d")
     .replace(/ß/g, "ss")

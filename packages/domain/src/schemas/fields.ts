@@ -6,6 +6,7 @@ import {
   MAX_LONG_TEXT_LENGTH,
   MAX_NAME_LENGTH,
 } from "../limits";
+import { normalizeUnicode } from "../rules/names";
 import { reportRule } from "./validation-rules";
 
 /** PostgreSQL stores neither NUL nor an unpaired surrogate. */
@@ -21,14 +22,15 @@ function hasSupportedYear(isoText: string): boolean {
   return isoText.startsWith("20");
 }
 
+/** An abbreviation is refused, because PostgreSQL reads "CET" as a fixed offset and JavaScript as a zone with summer time. */
 function isTimezoneName(name: string): boolean {
-  return /^[A-Z]/.test(name) && IANAZone.isValidZone(name);
+  return /^(UTC$|GMT$|[A-Z]\w*\/)/.test(name) && IANAZone.isValidZone(name);
 }
 
 const textSchema = z
   .string()
   .trim()
-  .normalize()
+  .overwrite((text) => normalizeUnicode(text, "NFC"))
   .refine(isStorableText, reportRule("invalid_character"));
 
 export const idSchema = z.uuid().toLowerCase();

@@ -6,6 +6,7 @@ import { reportRule } from "./validation-rules";
 const weekdaysSchema = z
   .array(z.int().min(1).max(7))
   .min(1)
+  .max(7)
   .refine(
     (weekdays) => new Set(weekdays).size === weekdays.length,
     reportRule("duplicate_value"),

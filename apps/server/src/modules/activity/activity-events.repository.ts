@@ -4,7 +4,6 @@ import type {
   ActivityDetails,
 } from "@tidyshift/domain/schemas/activity-details";
 import type { ActivityEventQuery } from "@tidyshift/domain/schemas/activity-events";
-import { instantSchema } from "@tidyshift/domain/schemas/fields";
 import type { Page } from "@tidyshift/domain/schemas/pagination";
 import {
   sql,
@@ -16,7 +15,11 @@ import {
 } from "kysely";
 import { z } from "zod";
 import type { Transaction } from "../../db/database";
-import { fetchPage, type SortOrder } from "../../db/pagination";
+import {
+  cursorTimeSchema,
+  fetchPage,
+  type SortOrder,
+} from "../../db/pagination";
 import type { ActivityEvent, DB } from "../../db/schema.generated";
 import { matchSearchText } from "../../db/search";
 import type { RequestContext } from "../../http/context";
@@ -31,7 +34,7 @@ export interface ActivityEventRow extends Selectable<ActivityEvent> {
 const NEWEST_FIRST: SortOrder<ActivityEventRow> = {
   columns: ["activityEvent.at", "activityEvent.id"],
   direction: "desc",
-  cursorSchema: z.tuple([instantSchema, z.string().regex(/^\d{1,18}$/)]),
+  cursorSchema: z.tuple([cursorTimeSchema, z.string().regex(/^\d{1,18}$/)]),
   getCursorValues: (row) => [row.at, row.id],
 };
 

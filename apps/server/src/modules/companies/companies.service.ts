@@ -26,6 +26,7 @@ import {
   updateCompanyRow,
 } from "./companies.repository";
 import { findCompanyAccess } from "./company-access.repository";
+import { requireKnownTimezone } from "./timezone-check";
 
 const TRIAL_DAYS = 30;
 
@@ -61,6 +62,7 @@ export async function createCompany(
     return toCompany(existingAccess.company);
   }
 
+  await requireKnownTimezone(transaction, input.timezone);
   const company = await insertCompany(transaction, {
     id: input.id,
     name: input.name,
@@ -103,6 +105,9 @@ export async function updateCompany(
 ): Promise<Company> {
   const { transaction, actor } = context;
   requireRole(actor, ["owner"]);
+  if (input.timezone !== undefined) {
+    await requireKnownTimezone(transaction, input.timezone);
+  }
 
   const company = toCompany(await lockCompany(transaction, context.company.id));
   const country = input.country ?? company.country;

@@ -3,7 +3,7 @@ import type {
   AttendancePage,
   AttendanceQuery,
 } from "@tidyshift/domain/schemas/attendance";
-import { idSchema, timestampSchema } from "@tidyshift/domain/schemas/fields";
+import { idSchema } from "@tidyshift/domain/schemas/fields";
 import type { Page } from "@tidyshift/domain/schemas/pagination";
 import type { SiteSummary } from "@tidyshift/domain/schemas/sites";
 import {
@@ -14,7 +14,11 @@ import {
 } from "kysely";
 import { z } from "zod";
 import type { Transaction } from "../../db/database";
-import { fetchPage, type SortOrder } from "../../db/pagination";
+import {
+  cursorTimeSchema,
+  fetchPage,
+  type SortOrder,
+} from "../../db/pagination";
 import type { DB } from "../../db/schema.generated";
 import { matchSearchText } from "../../db/search";
 import { selectSiteSummary } from "../sites/site-summary";
@@ -50,7 +54,7 @@ const FLAGGED_FIRST: SortOrder<AttendanceRow> = {
   direction: "desc",
   cursorSchema: z.tuple([
     z.literal(REVIEW_PRIORITIES_BY_FILTER.all),
-    timestampSchema,
+    cursorTimeSchema,
     idSchema,
   ]),
   getCursorValues: (row) => [row.reviewPriority, row.clockInAt, row.id],

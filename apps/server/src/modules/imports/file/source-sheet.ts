@@ -1,3 +1,4 @@
+import { normalizeUnicode } from "@tidyshift/domain/rules/names";
 import { removeUnstorableCharacters } from "@tidyshift/domain/schemas/fields";
 
 /** Columns beyond this count are not read. */
@@ -26,10 +27,10 @@ function normalizeCell(cell: SourceCell): SourceCell {
   if (typeof cell === "number") {
     return cell;
   }
-  const text = removeUnstorableCharacters(cell)
-    .replace(INVISIBLE_CHARACTERS, "")
-    .trim()
-    .normalize();
+  const text = normalizeUnicode(
+    removeUnstorableCharacters(cell).replace(INVISIBLE_CHARACTERS, "").trim(),
+    "NFC",
+  );
   return EMPTY_PLACEHOLDER.test(text) ? "" : text;
 }
 
