@@ -48,12 +48,12 @@ async function createNeighboringShifts(server, northMeters) {
   return { ...scenario, shift };
 }
 
-/** Makes the company large enough for a shortlist, and keeps sites beyond 1.2 km of `site` off it. */
-function insertNearbySites(server, site) {
+/** Makes the company large enough for a shortlist, with 100 cleaners who have no shifts. */
+function insertIdleCleaners(server, { companyId }) {
   return sql`
-    INSERT INTO site (id, company_id, client_id, name, address, lat, lng, geofence_meters, created_at)
-    SELECT gen_random_uuid(), company_id, client_id, name, address, lat + n * 0.0001, lng, geofence_meters, created_at
-    FROM site, generate_series(1, 100) AS n WHERE id = ${site.id}
+    INSERT INTO member (id, company_id, name, first_name, email, role, finance_access, language, created_at)
+    SELECT gen_random_uuid(), ${companyId}, 'Sunita Rai', 'Sunita', n || '@example.com', 'cleaner', false, 'en', now()
+    FROM generate_series(1, 100) AS n
   `.execute(server.database);
 }
 
@@ -145,17 +145,42 @@ test.for([
 );
 
 test.for([
-  { weeklyLimitSeconds: null, expectedName: "Luka Marić" },
-  { weeklyLimitSeconds: 3600, expectedName: "Petra Novak" },
+  {
+    nearbyCount: 1,
+    nearbyLimit: null,
+    distantLimit: null,
+    expectedName: "Luka Marić",
+  },
+  {
+    nearbyCount: 5,
+    nearbyLimit: 3600,
+    distantLimit: null,
+    expectedName: "Petra Novak",
+  },
+  {
+    nearbyCount: 1,
+    nearbyLimit: 3600,
+    distantLimit: 3600,
+    expectedName: "Sunita Rai",
+  },
 ])(
-  "proposes $expectedName in a large company whose nearby cleaners have the weekly limit $weeklyLimitSeconds",
-  async ({ weeklyLimitSeconds, expectedName }, { server }) => {
+  "widens the search in a large company until it finds $expectedName within the weekly limit",
+  async (
+    { nearbyCount, nearbyLimit, distantLimit, expectedName },
+    { server },
+  ) => {
     const scenario = await createNeighboringShifts(server, 9000);
-    const { owner, site } = scenario;
-    await insertNearbySites(server, site);
+    const { owner, site, substitute } = scenario;
+    await insertIdleCleaners(server, owner);
+    await owner.patch(`/members/${substitute.memberId}`, {
+      weeklyLimitSeconds: distantLimit,
+    });
     const nearbyCleaners = await Promise.all(
-      ["Luka Marić", "Sunita Rai"].map((name) =>
-        createTestMember(owner, { name, weeklyLimitSeconds }),
+      Array.from({ length: nearbyCount }, () =>
+        createTestMember(owner, {
+          name: "Luka Marić",
+          weeklyLimitSeconds: nearbyLimit,
+        }),
       ),
     );
     await createTestShift(owner, site, nearbyCleaners);

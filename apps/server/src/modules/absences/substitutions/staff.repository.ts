@@ -32,7 +32,7 @@ type ShiftTuple = [
 ];
 
 /** Covers the vacancies' weeks, and the day before and after each shift for its neighbours. */
-export function getRelevantInterval(vacancies: Vacancy[]): Interval {
+function getRelevantInterval(vacancies: Vacancy[]): Interval {
   const marginMilliseconds = DAY_SECONDS * 1000;
   const times = vacancies.flatMap(({ shifts, weeks }) => [
     shifts[0].start - marginMilliseconds,
@@ -51,19 +51,26 @@ async function getShiftsByMemberId(
   interval: Interval,
   memberIds: string[],
 ): Promise<Map<string, LocatedShift[]>> {
-  // With a join instead of the subquery, the planner scans every shift of the interval, even for a few members.
   const rows = await selectActiveAssignments(transaction)
+    // LIMIT keeps this an index lookup. With a plain join, the planner scans every shift even for a few members.
+    .crossJoinLateral((builder) =>
+      builder
+        .selectFrom("shift")
+        .select("siteId")
+        .whereRef("shift.id", "=", "shiftAssignment.shiftId")
+        .limit(1)
+        .as("shift"),
+    )
+    .innerJoin("site", "site.id", "shift.siteId")
     .select([
-      "memberId",
-      sql<ShiftTuple[]>`to_json(array_agg((
-        SELECT ARRAY[round(date_part('epoch', start_at) * 1000), round(date_part('epoch', end_at) * 1000), lat, lng]
-        FROM shift JOIN site ON site.id = shift.site_id
-        WHERE shift.id = shift_assignment.shift_id
-      )))`.as("shifts"),
+      "shiftAssignment.memberId",
+      sql<ShiftTuple[]>`to_json(array_agg(ARRAY[
+        round(date_part('epoch', start_at) * 1000), round(date_part('epoch', end_at) * 1000), site.lat, site.lng
+      ]))`.as("shifts"),
     ])
-    .where(isAnyOf("memberId", memberIds))
+    .where(isAnyOf("shiftAssignment.memberId", memberIds))
     .where(isOverlapping("shiftAssignment", interval))
-    .groupBy("memberId")
+    .groupBy("shiftAssignment.memberId")
     .execute();
   return new Map(
     rows.map(({ memberId, shifts }) => [
