@@ -2,6 +2,14 @@ import { z } from "zod";
 
 const MIN_AUTH_SECRET_LENGTH = 32;
 
+export const DEFAULT_APPLICATION_ID = "app.tidyshift.mobile";
+
+const STRIPE_SETTING_NAMES = [
+  "STRIPE_SECRET_KEY",
+  "STRIPE_WEBHOOK_SECRET",
+  "STRIPE_PRICE_ID",
+];
+
 const httpUrlSchema = z.url({
   protocol: /^https?$/,
   error: "must be an http:// or https:// URL",
@@ -40,6 +48,46 @@ const environmentSchema = z.object({
     .string()
     .regex(/^[!-~]+$/, "must contain no spaces or line breaks")
     .optional(),
+  STRIPE_SECRET_KEY: z
+    .string()
+    .regex(/^[sr]k_\S+$/, "must start with sk_ or rk_")
+    .optional(),
+  STRIPE_WEBHOOK_SECRET: z
+    .string()
+    .regex(/^whsec_\S+$/, "must start with whsec_")
+    .optional(),
+  STRIPE_PRICE_ID: z
+    .string()
+    .regex(/^price_\S+$/, "must start with price_")
+    .optional(),
+  STRIPE_API_URL: httpUrlSchema.default("https://api.stripe.com"),
+  APPLICATION_ID: z
+    .string()
+    .regex(
+      /^[a-z]\w*(\.[a-z]\w*)+$/i,
+      "must be an identifier such as com.example.app",
+    )
+    .default(DEFAULT_APPLICATION_ID),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z\d]{10}$/, "must be 10 capital letters or digits")
+    .optional(),
+  ANDROID_CERT_FINGERPRINTS: z
+    .string()
+    .transform((list) => list.split(","))
+    .pipe(
+      z.array(
+        z
+          .string()
+          .trim()
+          .toUpperCase()
+          .regex(
+            /^[\dA-F]{2}(:[\dA-F]{2}){31}$/,
+            "must be comma-separated SHA-256 fingerprints, each of 32 colon-separated hex bytes",
+          ),
+      ),
+    )
+    .optional(),
   HOST: z.string().default("127.0.0.1"),
   PORT: z.coerce
     .number("must be a port number")
@@ -72,9 +120,6 @@ export function loadConfig(environment: NodeJS.ProcessEnv): Config {
   const result = environmentSchema.safeParse(settings);
   const hasOnePhotoStore =
     Boolean(settings.PHOTO_DIRECTORY) !== Boolean(settings.S3_BUCKET);
-  if (result.success && hasOnePhotoStore) {
-    return result.data as Config;
-  }
 
   const lines = (result.error?.issues ?? []).map(({ path, message }) => {
     const name = String(path[0]);
@@ -83,5 +128,18 @@ export function loadConfig(environment: NodeJS.ProcessEnv): Config {
   if (!hasOnePhotoStore) {
     lines.push("PHOTO_DIRECTORY or S3_BUCKET is required, but not both");
   }
-  throw new ConfigError(lines.join("\n"));
+  if (STRIPE_SETTING_NAMES.some((name) => name in settings)) {
+    const missingNames = STRIPE_SETTING_NAMES.filter(
+      (name) => !(name in settings),
+    );
+    lines.push(
+      ...missingNames.map(
+        (name) => `${name} is required with the other Stripe settings`,
+      ),
+    );
+  }
+  if (lines.length > 0) {
+    throw new ConfigError(lines.join("\n"));
+  }
+  return result.data as Config;
 }

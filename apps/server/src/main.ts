@@ -3,13 +3,16 @@ import { createDirectoryPhotoStore } from "./adapters/directory-photo-store";
 import { createExpoPushSender } from "./adapters/expo-push-sender";
 import { createS3PhotoStore } from "./adapters/s3-photo-store";
 import { createSmtpMailer } from "./adapters/smtp-mailer";
+import { createStripeBilling } from "./adapters/stripe/stripe-billing";
 import { systemClock } from "./adapters/system-clock";
 import { createApp } from "./app";
 import { ConfigError, loadConfig, type Config } from "./config";
+import type { Database } from "./db/database";
 import { openDatabase } from "./db/open-database";
 import type { Dependencies } from "./dependencies";
 import { createLogger } from "./logger";
 import { deriveAuthKeys } from "./modules/auth/auth-keys";
+import type { Billing } from "./ports/billing";
 import type { PhotoStore } from "./ports/photo-store";
 import { startServer } from "./serve";
 
@@ -24,6 +27,25 @@ function createPhotoStore(config: Config): PhotoStore {
   });
 }
 
+function createBilling(config: Config, database: Database): Billing | null {
+  const {
+    STRIPE_SECRET_KEY: secretKey,
+    STRIPE_WEBHOOK_SECRET: webhookSecret,
+    STRIPE_PRICE_ID: priceId,
+  } = config;
+  if (!secretKey || !webhookSecret || !priceId) {
+    return null;
+  }
+  return createStripeBilling({
+    database,
+    clock: systemClock,
+    apiUrl: config.STRIPE_API_URL,
+    secretKey,
+    webhookSecret,
+    priceId,
+  });
+}
+
 async function main(): Promise<void> {
   const config = loadConfig(process.env);
   const logger = createLogger(config.LOG_LEVEL);
@@ -33,6 +55,11 @@ async function main(): Promise<void> {
     logger,
     authKeys: await deriveAuthKeys(config.AUTH_SECRET),
     publicUrl: config.PUBLIC_URL.replace(/\/+$/, ""),
+    appLinks: {
+      applicationId: config.APPLICATION_ID,
+      appleTeamId: config.APPLE_TEAM_ID,
+      androidFingerprints: config.ANDROID_CERT_FINGERPRINTS,
+    },
     clock: systemClock,
     mailer: createSmtpMailer({
       smtpUrl: config.SMTP_URL,
@@ -44,6 +71,7 @@ async function main(): Promise<void> {
     }),
     geocoder: createAddressGeocoder(database),
     photoStore: createPhotoStore(config),
+    billing: createBilling(config, database),
   };
 
   const app = await createApp(dependencies, {

@@ -1,5 +1,7 @@
 import type { Dependencies } from "./dependencies";
 import { deleteExpiredCredentials } from "./modules/auth/auth.jobs";
+import { syncDuePlans } from "./modules/billing/billing.jobs";
+import { purgeDeletedCompany } from "./modules/deletion/purge.jobs";
 import { deliverDueNotifications } from "./modules/notifications/notifications.jobs";
 import { checkPushReceipts } from "./modules/notifications/push-receipts.jobs";
 import {
@@ -25,6 +27,8 @@ export const SCHEDULED_JOBS: ScheduledJob[] = [
   { run: markMissedShifts, intervalSeconds: 15, maxConcurrentRuns: 1 },
   { run: closeStaleEntries, intervalSeconds: 15, maxConcurrentRuns: 1 },
   { run: checkPushReceipts, intervalSeconds: 60, maxConcurrentRuns: 1 },
+  { run: syncDuePlans, intervalSeconds: 60, maxConcurrentRuns: 1 },
+  { run: purgeDeletedCompany, intervalSeconds: 5, maxConcurrentRuns: 1 },
   // Runs overlap, so that a slow recipient does not delay the notifications queued after it.
   { run: deliverDueNotifications, intervalSeconds: 1, maxConcurrentRuns: 10 },
 ];

@@ -4,6 +4,7 @@ import { DeviceSection } from "./panel/DeviceSection";
 import { EmailSection } from "./panel/EmailSection";
 import { LocationSection } from "./panel/LocationSection";
 import { PermissionSection } from "./panel/PermissionSection";
+import { PlanSection } from "./panel/PlanSection";
 import { PushSection } from "./panel/PushSection";
 import { UserSection } from "./panel/UserSection";
 import type { PhoneControls } from "./phone-controls";
@@ -39,6 +40,7 @@ export function PreviewPage(): ReactNode {
             <DeviceSection phone={phone} />
             <LocationSection phone={phone} />
             <PermissionSection phone={phone} />
+            <PlanSection phone={phone} />
             <PushSection phone={phone} />
             <EmailSection phone={phone} />
           </QueryClientProvider>

@@ -3,11 +3,11 @@ import { requestCodeSchema } from "@tidyshift/domain/schemas/auth";
 import type { Router } from "@tidyshift/server/http/routing";
 import { findOrCreateUser } from "@tidyshift/server/modules/account/account.repository";
 import { startSession } from "@tidyshift/server/modules/auth/sessions.service";
-import { z } from "zod";
+import { registerDevBillingRoutes } from "./dev-billing.routes";
 import type { DevDependencies } from "./dev-dependencies";
+import { DEV_ROUTE_SCHEMA } from "./dev-route-schema";
 
 const LISTED_ITEM_COUNT = 30;
-const DEV_ROUTE_SCHEMA = { hide: true, response: { 200: z.unknown() } };
 
 function listLatestItems<Item>(items: Item[]): (Item & { index: number })[] {
   return items
@@ -19,8 +19,11 @@ function listLatestItems<Item>(items: Item[]): (Item & { index: number })[] {
 /** The routes behind the dev panel. */
 export function registerDevRoutes(
   router: Router,
-  { database, authKeys, clock, mailer, pushSender }: DevDependencies,
+  dependencies: DevDependencies,
 ): void {
+  const { database, authKeys, clock, mailer, pushSender } = dependencies;
+  registerDevBillingRoutes(router, dependencies);
+
   router.get("/dev/emails", { schema: DEV_ROUTE_SCHEMA }, () =>
     listLatestItems(mailer.sentEmails),
   );

@@ -7,6 +7,7 @@ import {
   SITE_COORDINATES,
 } from "../../support/scenarios";
 import { TEST_DATE, toBerlinInstant } from "../../support/times";
+import { buildAccountRoutes } from "./account-routes";
 
 // For a route whose request carries a wrong code or token.
 const NOBODY = [];
@@ -93,6 +94,7 @@ export function buildRouteTable(records) {
     "GET /shared/{token}/pdf": [NOBODY, ofUnknownLink],
     "GET /shared/{token}/photos/{photoId}": [NOBODY, ofUnknownLink],
 
+    ...buildAccountRoutes({ NOBODY, OWNERS, SIGNED_IN, ALL_CALLERS }),
     "GET /v1/me": [SIGNED_IN],
     "PATCH /v1/me": [SIGNED_IN, { body: {} }],
     "PUT /v1/me/push-device": [

@@ -2,6 +2,7 @@ import { buffer } from "node:stream/consumers";
 import { createFakePhotoStore } from "@tidyshift/fakes/server/fake-photo-store";
 import { createDirectoryPhotoStore } from "@tidyshift/server/adapters/directory-photo-store";
 import { createS3PhotoStore } from "@tidyshift/server/adapters/s3-photo-store";
+import { PhotoFileNotFoundError } from "@tidyshift/server/ports/photo-store";
 import { describe, expect, test } from "vitest";
 import { startS3Server } from "../../support/s3-server";
 import { createTemporaryDirectory } from "../../support/temporary-directory";
@@ -40,7 +41,7 @@ describe.for(Object.entries(STORE_FACTORIES))("%s store", ([, createStore]) => {
 
     await store.deleteFile(KEY);
 
-    await expect(store.openFile(KEY)).rejects.toThrow();
+    await expect(store.openFile(KEY)).rejects.toThrow(PhotoFileNotFoundError);
   });
 
   test("deletes all 60 files of a company and none of another", async () => {

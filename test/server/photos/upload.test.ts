@@ -102,7 +102,7 @@ test("stores a photo that is sent again after the photo store failed", async ({
   const id = randomUUID();
   server.photoStore.isAvailable = false;
   await expect(uploadTestPhoto(owner, { id })).rejects.toMatchObject({
-    status: 500,
+    status: 503,
   });
   server.photoStore.isAvailable = true;
 

@@ -36,6 +36,10 @@ test.for([
   ["SMTP_URL", "https://mail.example.com"],
   ["MAIL_FROM", "Tidyshift"],
   ["PORT", "http"],
+  ["STRIPE_SECRET_KEY", "pk_test_publishable"],
+  ["STRIPE_PRICE_ID", "prod_plan"],
+  ["APPLE_TEAM_ID", "team"],
+  ["ANDROID_CERT_FINGERPRINTS", "AB:CD"],
   ["S3_BUCKET", "s3://photos"],
   ["S3_ENDPOINT", "storage.example.com"],
 ])("names %s when it is %j", ([name, value]) => {
@@ -57,4 +61,30 @@ test("accepts S3_BUCKET instead of PHOTO_DIRECTORY", () => {
   expect(
     loadConfig({ ...ENVIRONMENT, PHOTO_DIRECTORY: "", S3_BUCKET: "photos" }),
   ).toMatchObject({ S3_BUCKET: "photos", S3_REGION: "us-east-1" });
+});
+
+test("names the missing setting when only some of Stripe's are set", () => {
+  expect(() =>
+    loadConfig({
+      ...ENVIRONMENT,
+      STRIPE_SECRET_KEY: "sk_test_key",
+      STRIPE_PRICE_ID: "price_plan",
+    }),
+  ).toThrow("STRIPE_WEBHOOK_SECRET is required");
+});
+
+test("reads Android fingerprints in any letter case and with spaces between them", () => {
+  const [first, second] = ["ab", "CD"].map((byte) =>
+    Array(32).fill(byte).join(":"),
+  );
+
+  const config = loadConfig({
+    ...ENVIRONMENT,
+    ANDROID_CERT_FINGERPRINTS: `${first}, ${second}`,
+  });
+
+  expect(config.ANDROID_CERT_FINGERPRINTS).toEqual([
+    first.toUpperCase(),
+    second,
+  ]);
 });

@@ -34,6 +34,8 @@ export interface Outbox {
   /** Resolves once the event is stored. Rejects, without sending it, if it could not be stored. */
   enqueue: (event: OutboxEvent) => Promise<void>;
   removeRejectedEvent: (eventId: string) => void;
+  /** Discards pending and rejected events alike. */
+  removeAllEvents: () => void;
   /** Skips the delay before the next attempt. */
   retryNow: () => void;
   getState: () => OutboxState;
@@ -192,6 +194,11 @@ export function createOutbox({
       if (mutation) {
         mutationCache.remove(mutation);
       }
+    },
+    removeAllEvents() {
+      mutationCache
+        .getAll()
+        .forEach((mutation) => mutationCache.remove(mutation));
     },
     retryNow: retryTimer.interrupt,
     getState: () => state,

@@ -1,6 +1,10 @@
 import { mkdir, open, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
-import type { PhotoKey, PhotoStore } from "../ports/photo-store";
+import {
+  PhotoFileNotFoundError,
+  type PhotoKey,
+  type PhotoStore,
+} from "../ports/photo-store";
 
 export function createDirectoryPhotoStore(rootDirectory: string): PhotoStore {
   function getFilePath({ companyId, fileName }: PhotoKey): string {
@@ -13,8 +17,13 @@ export function createDirectoryPhotoStore(rootDirectory: string): PhotoStore {
       await writeFile(getFilePath(key), bytes, { flush: true });
     },
     async openFile(key) {
-      const fileHandle = await open(getFilePath(key));
-      return fileHandle.createReadStream();
+      try {
+        const fileHandle = await open(getFilePath(key));
+        return fileHandle.createReadStream();
+      } catch (error) {
+        const { code, message } = error as NodeJS.ErrnoException;
+        throw code === "ENOENT" ? new PhotoFileNotFoundError(message) : error;
+      }
     },
     deleteFile: (key) => rm(getFilePath(key), { force: true }),
     deleteCompanyFiles: (companyId) =>

@@ -2,12 +2,17 @@ import type { Readable } from "node:stream";
 import {
   DeleteObjectCommand,
   GetObjectCommand,
+  NoSuchKey,
   paginateListObjectsV2,
   PutObjectCommand,
   S3Client,
   type S3ClientConfig,
 } from "@aws-sdk/client-s3";
-import type { PhotoKey, PhotoStore } from "../ports/photo-store";
+import {
+  PhotoFileNotFoundError,
+  type PhotoKey,
+  type PhotoStore,
+} from "../ports/photo-store";
 
 const S3_TIMEOUT_MILLISECONDS = 8000;
 // The objects of one page are deleted concurrently. The client has 50 sockets, which uploads need too.
@@ -64,11 +69,17 @@ export function createS3PhotoStore({
       );
     },
     async openFile(key) {
-      const response = await client.send(
-        new GetObjectCommand({ Bucket: bucket, Key: toObjectKey(key) }),
-      );
-      // The declared type also covers the SDK's browser build.
-      return response.Body as Readable;
+      try {
+        const response = await client.send(
+          new GetObjectCommand({ Bucket: bucket, Key: toObjectKey(key) }),
+        );
+        // The declared type also covers the SDK's browser build.
+        return response.Body as Readable;
+      } catch (error) {
+        throw error instanceof NoSuchKey
+          ? new PhotoFileNotFoundError(`No object with key ${toObjectKey(key)}`)
+          : error;
+      }
     },
     deleteFile: (key) => deleteObject(toObjectKey(key)),
     async deleteCompanyFiles(companyId) {

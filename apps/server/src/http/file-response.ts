@@ -1,3 +1,4 @@
+import type { Readable } from "node:stream";
 import { normalizeSearchText } from "@tidyshift/domain/rules/names";
 import type { FastifyReply } from "fastify";
 import { z } from "zod";
@@ -6,6 +7,7 @@ const CONTENT_TYPES = {
   csv: "text/csv; charset=utf-8",
   pdf: "application/pdf",
   xlsx: "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
+  zip: "application/zip",
 };
 
 /** File systems allow 255 bytes, and a letter takes up to 3 in all but historic scripts. */
@@ -13,11 +15,11 @@ const MAX_BASE_NAME_LENGTH = 80;
 
 type FileFormat = keyof typeof CONTENT_TYPES;
 
-export interface DownloadFile {
+export interface DownloadFile<Content = Buffer> {
   /** Any text, without the extension. Only its letters and digits reach the file name. */
   baseName: string;
   format: FileFormat;
-  content: Buffer;
+  content: Content;
 }
 
 /** Describes a download in a route's `response`. */
@@ -35,7 +37,10 @@ export function createFileResponseSchema(formats: readonly FileFormat[]): {
 }
 
 /** RFC 6266: `filename*` holds the UTF-8 name and `filename` an ASCII one for older clients. */
-function buildContentDisposition({ baseName, format }: DownloadFile): string {
+function buildContentDisposition({
+  baseName,
+  format,
+}: DownloadFile<unknown>): string {
   const words = baseName.match(/[\p{L}\p{M}\p{N}]+/gu) ?? ["Tidyshift"];
   const characters = Array.from(words.join("-")).slice(0, MAX_BASE_NAME_LENGTH);
   const fileName = `${characters.join("")}.${format}`;
@@ -45,7 +50,7 @@ function buildContentDisposition({ baseName, format }: DownloadFile): string {
 
 export function sendFile(
   reply: FastifyReply,
-  file: DownloadFile,
+  file: DownloadFile<Buffer | Readable>,
 ): FastifyReply {
   return reply
     .type(CONTENT_TYPES[file.format])

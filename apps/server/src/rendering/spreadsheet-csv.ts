@@ -7,7 +7,7 @@ import type { Cell, Sheet } from "./spreadsheet";
 const HOURS_FRACTION_DIGITS = 4;
 
 /** What a spreadsheet would evaluate. A negative number is not a formula. */
-const FORMULA_PATTERN = /^(?!-\d+[.,]\d+$)[=+\-@\t\r]/;
+const FORMULA_PATTERN = /^(?!-\d+([.,]\d+)?$)[=+\-@\t\r]/;
 
 function formatCell({ type, value }: Cell, decimalMark: string): string {
   if (value === null || value === undefined) {
@@ -22,18 +22,31 @@ function formatCell({ type, value }: Cell, decimalMark: string): string {
     : String(value);
 }
 
-export function renderCsv(sheet: Sheet, language: Language): Buffer {
+/** Every row ends with a line break, so the result can be appended to a file. */
+export function renderCsvRows(
+  rows: Iterable<Cell[]>,
+  language: Language,
+): string {
   // All other languages have a decimal comma, and their spreadsheets expect semicolons.
   const [delimiter, decimalMark] = language === "en" ? [",", "."] : [";", ","];
   const csv = Papa.unparse(
-    [
-      sheet.columns.map(({ title }) => title),
-      ...Array.from(sheet.rows, (cells) =>
-        cells.map((cell) => formatCell(cell, decimalMark)),
-      ),
-    ],
+    Array.from(rows, (cells) =>
+      cells.map((cell) => formatCell(cell, decimalMark)),
+    ),
     { delimiter, escapeFormulae: FORMULA_PATTERN },
   );
+  return csv && `${csv}\r\n`;
+}
+
+export function renderCsv(sheet: Sheet, language: Language): Buffer {
+  const titleCells = sheet.columns.map(({ title }): Cell => ({
+    type: "text",
+    value: title,
+  }));
   // Without the byte order mark, Excel does not read the file as UTF-8.
-  return Buffer.from(`${Papa.BYTE_ORDER_MARK}${csv}\r\n`);
+  return Buffer.from(
+    Papa.BYTE_ORDER_MARK +
+      renderCsvRows([titleCells], language) +
+      renderCsvRows(sheet.rows, language),
+  );
 }

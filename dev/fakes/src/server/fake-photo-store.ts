@@ -1,5 +1,9 @@
 import { Readable } from "node:stream";
-import type { PhotoKey, PhotoStore } from "@tidyshift/server/ports/photo-store";
+import {
+  PhotoFileNotFoundError,
+  type PhotoKey,
+  type PhotoStore,
+} from "@tidyshift/server/ports/photo-store";
 
 export interface FakePhotoStore extends PhotoStore {
   /** Keyed by "<companyId>/<fileName>". */
@@ -28,7 +32,9 @@ export function createFakePhotoStore(): FakePhotoStore {
       const bytes = files.get(toPath(key));
       return bytes
         ? Promise.resolve(Readable.from(bytes, { objectMode: false }))
-        : Promise.reject(new Error(`No file at ${toPath(key)}`));
+        : Promise.reject(
+            new PhotoFileNotFoundError(`No file at ${toPath(key)}`),
+          );
     },
     deleteFile(key) {
       files.delete(toPath(key));

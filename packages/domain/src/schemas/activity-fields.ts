@@ -21,6 +21,7 @@ export type ChangedValueKind =
   | "country"
   | "language"
   | "role"
+  | "planStatus"
   | "timeEntryStatus"
   | "absenceKind"
   /** The log says that the field changed and holds neither value. */
@@ -42,6 +43,7 @@ export const CHANGED_FIELD_KINDS = {
   nightStartTime: "localTime",
   nightEndTime: "localTime",
   maxTravelMinutes: "minutes",
+  planStatus: "planStatus",
 
   // Member
   firstName: "text",

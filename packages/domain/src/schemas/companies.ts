@@ -10,6 +10,7 @@ import {
   timestampSchema,
   timezoneSchema,
 } from "./fields";
+import { planStatusSchema } from "./plan";
 
 const MAX_TRAVEL_MINUTES = 480;
 
@@ -54,7 +55,7 @@ export const companySchema = z
     nightStartTime: localTimeSchema,
     nightEndTime: localTimeSchema,
     maxTravelMinutes: z.int(),
-    planStatus: z.enum(["trial", "active", "past_due", "canceled"]),
+    planStatus: planStatusSchema,
     createdAt: timestampSchema,
   })
   .meta({ id: "Company" });

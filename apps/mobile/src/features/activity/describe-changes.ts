@@ -12,6 +12,7 @@ import {
   type ChangedValueKind,
 } from "@tidyshift/domain/schemas/activity-fields";
 import type { Member } from "@tidyshift/domain/schemas/members";
+import type { PlanStatus } from "@tidyshift/domain/schemas/plan";
 import type { AbsencePeriod } from "@tidyshift/domain/schemas/schedule";
 import type { TimeEntryStatus } from "@tidyshift/domain/schemas/time-entries";
 import { formatDuration, type Formatters } from "@tidyshift/locales/formatters";
@@ -57,6 +58,7 @@ function createValueFormatters(
     country: (country) => country,
     language: (language) => LANGUAGE_NAMES[language as Language],
     role: (role) => t(`settings.roles.${role as Member["role"]}`),
+    planStatus: (status) => t(`plan.status.${status as PlanStatus}`),
     timeEntryStatus: (status) =>
       t(`attendance.status.${status as TimeEntryStatus}`),
   };

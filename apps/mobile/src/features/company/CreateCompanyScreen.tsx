@@ -15,6 +15,7 @@ import { createThemedStyles } from "../../ui/theme";
 import { radii, spacing } from "../../ui/tokens";
 import { useDisclosure } from "../../ui/useDisclosure";
 import { useHideSplashScreen } from "../../ui/useHideSplashScreen";
+import { DeleteAccountButton } from "../deletion/DeleteAccountButton";
 import { CreateCompanyFields } from "./CreateCompanyFields";
 import { useCreateCompanyForm } from "./useCreateCompanyForm";
 
@@ -50,6 +51,7 @@ export function CreateCompanyScreen(): ReactNode {
           size="small"
           onPress={() => setInviteCode("")}
         />
+        <DeleteAccountButton />
       </ScreenBody>
       <StickyFooter variant="plain">
         <Button

@@ -13,6 +13,7 @@ import { ScreenBody } from "../../ui/ScreenBody";
 import { TabHeader } from "../../ui/TabHeader";
 import { useToday } from "../../ui/useNow";
 import { MyScheduleLink } from "../my-schedule/MyScheduleLink";
+import { PlanBanner } from "../plan/PlanBanner";
 import { ProfileButton } from "../settings/ProfileButton";
 import { AttentionSection } from "./attention/AttentionSection";
 import { useDashboard } from "./dashboard-queries";
@@ -68,6 +69,7 @@ export function DashboardScreen(): ReactNode {
 function DayOverview({ dashboard }: { dashboard: Dashboard }): ReactNode {
   return (
     <ScreenBody isRefreshable>
+      <PlanBanner />
       <View style={tileStyles.row}>
         <ProgressTile progress={dashboard.progress} />
         {dashboard.revenue && <RevenueTile revenue={dashboard.revenue} />}

@@ -19,6 +19,7 @@ import { StickyFooter } from "../../ui/StickyFooter";
 import { Text } from "../../ui/Text";
 import { TextLink } from "../../ui/TextLink";
 import { spacing } from "../../ui/tokens";
+import { PlanBanner } from "../plan/PlanBanner";
 
 const STEPS = {
   site: { flag: "hasSite", illustration: "emptySites", screen: "SiteForm" },
@@ -49,6 +50,7 @@ export function SetupGuide({ setup }: { setup: SetupProgress }): ReactNode {
   return (
     <>
       <ScreenBody isRefreshable contentStyle={styles.body}>
+        <PlanBanner />
         <EmptyState
           illustration={STEPS[currentName].illustration}
           title={t(`dashboard.setup.${currentName}.title`)}

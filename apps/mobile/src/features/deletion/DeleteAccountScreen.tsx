@@ -1,11 +1,8 @@
 import type { ReactNode } from "react";
-import { Screen } from "../../ui/Screen";
-import { TabHeader } from "../../ui/TabHeader";
+import { useStackNavigation } from "../../navigation/routes";
+import { DeleteAccountView } from "./DeleteAccountView";
 
 export function DeleteAccountScreen(): ReactNode {
-  return (
-    <Screen>
-      <TabHeader title="DeleteAccount" />
-    </Screen>
-  );
+  const navigation = useStackNavigation();
+  return <DeleteAccountView onClose={() => navigation.goBack()} />;
 }

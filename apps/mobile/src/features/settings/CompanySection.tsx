@@ -14,6 +14,7 @@ import { OptionSheet } from "../../ui/OptionSheet";
 import { SectionHeader } from "../../ui/SectionHeader";
 import { useDisclosure } from "../../ui/useDisclosure";
 import { NewCompanySheet } from "../company/NewCompanySheet";
+import { ExportDataRow } from "../deletion/ExportDataRow";
 import { formatRole } from "./format-role";
 
 export function CompanySection(): ReactNode {
@@ -44,6 +45,7 @@ export function CompanySection(): ReactNode {
             onPress={() => navigation.navigate("Import")}
           />
         )}
+        {membership.role === "owner" && <ExportDataRow />}
         {account.memberships.length > 1 && (
           <ListRow
             icon={ArrowLeftRightIcon}

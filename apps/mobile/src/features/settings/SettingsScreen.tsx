@@ -8,7 +8,9 @@ import { Screen } from "../../ui/Screen";
 import { ScreenBody } from "../../ui/ScreenBody";
 import { TabHeader } from "../../ui/TabHeader";
 import { Text } from "../../ui/Text";
+import { DeletionSettings } from "../deletion/DeletionSettings";
 import { NotificationSettings } from "../notifications/NotificationSettings";
+import { PlanSettings } from "../plan/PlanSettings";
 import { AccountSection } from "./AccountSection";
 import { CompanySection } from "./CompanySection";
 import { ProfileSection } from "./ProfileSection";
@@ -30,7 +32,9 @@ export function SettingsScreen(): ReactNode {
         <ProfileSection />
         <NotificationSettings />
         <CompanySection />
+        <PlanSettings />
         <AccountSection />
+        <DeletionSettings />
         <AppVersion />
       </ScreenBody>
     </Screen>

@@ -1,10 +1,11 @@
-import { addSeconds, MINUTE_SECONDS } from "@tidyshift/domain/rules/instants";
-import { errors, jwtVerify, SignJWT } from "jose";
+import { MINUTE_SECONDS } from "@tidyshift/domain/rules/instants";
 import type { AuthKeys } from "./auth-keys";
+import { signToken, verifyToken, type TokenKind } from "./signed-token";
 
-const ALGORITHM = "HS256";
-const AUDIENCE = "tidyshift-api";
-const LIFETIME_SECONDS = 15 * MINUTE_SECONDS;
+const ACCESS_TOKEN: TokenKind = {
+  audience: "tidyshift-api",
+  lifetimeSeconds: 15 * MINUTE_SECONDS,
+};
 
 /** The token identifies the user and carries no permissions. */
 export interface AccessClaims {
@@ -13,40 +14,29 @@ export interface AccessClaims {
 }
 
 export function signAccessToken(
-  { signingKey }: AuthKeys,
-  claims: AccessClaims,
+  authKeys: AuthKeys,
+  { userId, sessionId }: AccessClaims,
   now: Date,
 ): Promise<string> {
-  return new SignJWT({ sid: claims.sessionId })
-    .setProtectedHeader({ alg: ALGORITHM })
-    .setSubject(claims.userId)
-    .setAudience(AUDIENCE)
-    .setIssuedAt(now)
-    .setExpirationTime(addSeconds(now, LIFETIME_SECONDS))
-    .sign(signingKey);
+  return signToken(
+    authKeys,
+    ACCESS_TOKEN,
+    { sub: userId, sid: sessionId },
+    now,
+  );
 }
 
 /** Returns null if `accessToken` is malformed, forged or expired. */
 export async function verifyAccessToken(
-  { signingKey }: AuthKeys,
+  authKeys: AuthKeys,
   accessToken: string,
   now: Date,
 ): Promise<AccessClaims | null> {
-  try {
-    const { payload } = await jwtVerify<{ sub: string; sid: string }>(
-      accessToken,
-      signingKey,
-      {
-        algorithms: [ALGORITHM],
-        audience: AUDIENCE,
-        currentDate: now,
-      },
-    );
-    return { userId: payload.sub, sessionId: payload.sid };
-  } catch (error) {
-    if (error instanceof errors.JOSEError) {
-      return null;
-    }
-    throw error;
-  }
+  const claims = await verifyToken<"sub" | "sid">(
+    authKeys,
+    ACCESS_TOKEN,
+    accessToken,
+    now,
+  );
+  return claims && { userId: claims.sub, sessionId: claims.sid };
 }

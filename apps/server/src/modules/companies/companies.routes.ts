@@ -13,7 +13,7 @@ import { createCompany, updateCompany } from "./companies.service";
 
 export function registerCompanyRoutes(
   router: Router,
-  { withUser, withCompany }: RouteDependencies,
+  { withUser, withCompany, billing }: RouteDependencies,
 ): void {
   router.post(
     "/companies",
@@ -25,7 +25,9 @@ export function registerCompanyRoutes(
       },
     },
     (request) =>
-      withUser(request, (context) => createCompany(context, request.body)),
+      withUser(request, (context) =>
+        createCompany(context, request.body, billing ? "trial" : "active"),
+      ),
   );
 
   router.get(

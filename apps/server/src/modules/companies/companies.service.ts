@@ -7,6 +7,7 @@ import type {
   CreateCompanyInput,
   UpdateCompanyInput,
 } from "@tidyshift/domain/schemas/companies";
+import { TRIAL_DAYS, type PlanStatus } from "@tidyshift/domain/schemas/plan";
 import { lockKey } from "../../db/locks";
 import { createFieldError } from "../../http/api-error";
 import { requireRole } from "../../http/authorization";
@@ -28,8 +29,6 @@ import {
 import { findCompanyAccess } from "./company-access.repository";
 import { requireKnownTimezone } from "./timezone-check";
 
-const TRIAL_DAYS = 30;
-
 const LOGGED_FIELDS = [
   "name",
   "phone",
@@ -46,6 +45,7 @@ const LOGGED_FIELDS = [
 export async function createCompany(
   userContext: Omit<UserContext, "sessionId">,
   input: CreateCompanyInput,
+  planStatus: PlanStatus = "active",
 ): Promise<Company> {
   const { transaction, now, user } = userContext;
 
@@ -70,7 +70,7 @@ export async function createCompany(
     timezone: input.timezone,
     country: findTimezoneCountry(input.timezone) ?? input.deviceCountry,
     defaultLanguage: input.defaultLanguage,
-    planStatus: "trial",
+    planStatus,
     trialEndsAt: addSeconds(now, TRIAL_DAYS * DAY_SECONDS),
     createdAt: now,
   });

@@ -3,7 +3,12 @@ import { randomUUID } from "node:crypto";
 import type { Readable } from "node:stream";
 import { PHOTO_SIZES, type PhotoSize } from "@tidyshift/domain/schemas/photos";
 import type { FastifyReply } from "fastify";
-import type { PhotoKey, PhotoStore } from "../../ports/photo-store";
+import { ApiError } from "../../http/api-error";
+import {
+  PhotoFileNotFoundError,
+  type PhotoKey,
+  type PhotoStore,
+} from "../../ports/photo-store";
 import type { PhotoImages } from "./photo-processing";
 import type { PhotoRow } from "./photos.repository";
 
@@ -16,6 +21,16 @@ function toPhotoKey(
   return { companyId, fileName: `${storageId}-${size}.jpg` };
 }
 
+function rethrowStoreError(error: unknown): never {
+  const { code, name } = error as NodeJS.ErrnoException;
+  throw error instanceof PhotoFileNotFoundError
+    ? error
+    : new ApiError(
+        "service_unavailable",
+        `The photo store is unavailable (${code ?? name})`,
+      );
+}
+
 export async function writePhotoFiles(
   photoStore: PhotoStore,
   companyId: string,
@@ -26,7 +41,7 @@ export async function writePhotoFiles(
     PHOTO_SIZES.map((size) =>
       photoStore.writeFile(toPhotoKey(location, size), images[size]),
     ),
-  );
+  ).catch(rethrowStoreError);
   return location;
 }
 
@@ -47,7 +62,9 @@ export function openPhoto(
   location: PhotoLocation,
   size: PhotoSize,
 ): Promise<Readable> {
-  return photoStore.openFile(toPhotoKey(location, size));
+  return photoStore
+    .openFile(toPhotoKey(location, size))
+    .catch(rethrowStoreError);
 }
 
 /** The caller must have authorized the read. */

@@ -4,6 +4,7 @@ import {
   photoSchema,
 } from "@tidyshift/domain/schemas/photos";
 import { z } from "zod";
+import { ApiError } from "../../http/api-error";
 import {
   recordParamsSchema,
   type RouteDependencies,
@@ -67,7 +68,13 @@ function registerUploadRoute(
       const location = await writePhotoFiles(photoStore, companyId, images);
       const isRecorded = await withCompanyForSync(request, (context) =>
         recordUpload(context, id, location.storageId),
-      );
+      ).catch(async (error: unknown) => {
+        // The company may have been deleted meanwhile. After any other error the commit may have succeeded.
+        if (error instanceof ApiError) {
+          await deletePhotoFiles(photoStore, location);
+        }
+        throw error;
+      });
       if (!isRecorded) {
         await deletePhotoFiles(photoStore, location);
       }

@@ -5,6 +5,7 @@ import { z } from "zod";
 import { getBrowserLanguage } from "../../http/accept-language";
 import { requireRecord } from "../../http/api-error";
 import { sendFile } from "../../http/file-response";
+import { sendPage } from "../../http/page-response";
 import type { RouteDependencies, Router } from "../../http/routing";
 import { sendPhoto } from "../photos/photo-files";
 import { renderPortalPdf } from "../portal/portal.pdf";
@@ -14,13 +15,6 @@ import { renderSharedPage, renderUnavailablePage } from "./shared-link.page";
 import type { SharedLinkRow } from "./shared-links.repository";
 
 const tokenParamsSchema = z.object({ token: z.string() });
-
-function sendPage(reply: FastifyReply, html: string): FastifyReply {
-  return reply
-    .type("text/html; charset=utf-8")
-    .header("cache-control", "no-store")
-    .send(html);
-}
 
 function sendUnavailablePage(
   reply: FastifyReply,

@@ -1,6 +1,7 @@
 import { splitIntoBatches } from "../../batches";
 import { ApiError, requireRecord } from "../../http/api-error";
 import type { CompanyContext } from "../../http/context";
+import { requireUncanceledPlan } from "../billing/plan-restrictions";
 import { lockMembers } from "../members/members.repository";
 import {
   assignAddedCleaners,
@@ -43,11 +44,12 @@ async function requireAddedCleanersActive(
 
 /** Every new shift is saved here, whether it comes from a create, a series edit or an extension. */
 async function saveNewShifts(
-  { transaction, now }: CompanyContext,
+  { transaction, company, now }: CompanyContext,
   changes: ShiftChange[],
 ): Promise<void> {
   const creations = changes.filter(({ before }) => before === null);
   if (creations.length > 0) {
+    requireUncanceledPlan(company);
     await insertPlannedShifts(transaction, creations, now);
   }
 }

@@ -1,0 +1,36 @@
+import type { LucideIcon } from "lucide-react-native";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Icon } from "../../ui/Icon";
+import { Text } from "../../ui/Text";
+import { spacing } from "../../ui/tokens";
+
+export function ConsequenceRow({
+  icon,
+  title,
+  text,
+}: {
+  icon: LucideIcon;
+  title?: string;
+  text: string;
+}): ReactNode {
+  return (
+    <View style={styles.row}>
+      <Icon icon={icon} />
+      <View style={styles.text}>
+        {title !== undefined && <Text variant="label">{title}</Text>}
+        <Text variant="bodySmall">{text}</Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  text: { flex: 1 },
+});

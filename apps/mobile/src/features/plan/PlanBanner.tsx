@@ -1,0 +1,50 @@
+import type { PlanStatus } from "@tidyshift/domain/schemas/plan";
+import CreditCardIcon from "lucide-react-native/icons/credit-card";
+import type { ComponentProps, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useMembership } from "../../auth/membership-context";
+import { useStackNavigation } from "../../navigation/routes";
+import { Banner } from "../../ui/Banner";
+
+interface PlanStatusBannerProps {
+  status: PlanStatus;
+  action?: ComponentProps<typeof Banner>["action"];
+}
+
+/** Renders nothing unless the plan needs the owner's attention. */
+export function PlanStatusBanner({
+  status,
+  action,
+}: PlanStatusBannerProps): ReactNode {
+  const { t } = useTranslation();
+  if (status === "trial" || status === "active") {
+    return null;
+  }
+  return (
+    <Banner
+      tone={status === "canceled" ? "danger" : "warning"}
+      icon={CreditCardIcon}
+      title={t(`plan.notice.${status}.title`)}
+      message={t(`plan.notice.${status}.message`)}
+      action={action}
+    />
+  );
+}
+
+/** The dashboard's notice, which only owners see. */
+export function PlanBanner(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { role, company } = useMembership();
+  return (
+    role === "owner" && (
+      <PlanStatusBanner
+        status={company.planStatus}
+        action={{
+          label: t("plan.view"),
+          onPress: () => navigation.navigate("Plan"),
+        }}
+      />
+    )
+  );
+}
