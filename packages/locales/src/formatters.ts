@@ -102,16 +102,25 @@ export function formatDuration(durationSeconds: number): string {
 
 /** Constructing an Intl formatter is far slower than using one, so each is built once per set of options. */
 function withCache<Options, Result>(
-  create: (options: Options) => Result,
-): (options: Options) => Result {
+  create: (locale: string, options: Options) => Result,
+): (locale: string, options: Options) => Result {
   const cache = new Map<string, Result>();
-  return (options) => {
-    const key = JSON.stringify(options);
-    const result = cache.get(key) ?? create(options);
+  return (locale, options) => {
+    const key = locale + JSON.stringify(options);
+    const result = cache.get(key) ?? create(locale, options);
     cache.set(key, result);
     return result;
   };
 }
+
+const getDateFormat = withCache(
+  (locale, style: Intl.DateTimeFormatOptions) =>
+    new Intl.DateTimeFormat(locale, style),
+);
+const getNumberFormat = withCache(
+  (locale, style: Intl.NumberFormatOptions) =>
+    new Intl.NumberFormat(locale, style),
+);
 
 export function createFormatters(options: FormatterOptions): Formatters {
   const {
@@ -121,27 +130,21 @@ export function createFormatters(options: FormatterOptions): Formatters {
     locale = DEFAULT_LOCALES[language],
     uses24HourClock = true,
   } = options;
-  const getDateFormat = withCache(
-    (style: Intl.DateTimeFormatOptions) =>
-      new Intl.DateTimeFormat(locale, style),
-  );
-  const getNumberFormat = withCache(
-    (style: Intl.NumberFormatOptions) => new Intl.NumberFormat(locale, style),
-  );
   const timeStyle: Intl.DateTimeFormatOptions = uses24HourClock
     ? { hour: "2-digit", minute: "2-digit", hourCycle: "h23" }
     : { hour: "numeric", minute: "2-digit", hourCycle: "h12" };
 
   function formatTime(instant: Instant): string {
-    return getDateFormat({ ...timeStyle, timeZone: timezone }).format(
+    return getDateFormat(locale, { ...timeStyle, timeZone: timezone }).format(
       new Date(instant),
     );
   }
 
   function formatLocalDate(localDate: string, style: DateStyle): string {
-    return getDateFormat({ ...DATE_STYLES[style], timeZone: "UTC" }).format(
-      new Date(`${localDate}T00:00:00Z`),
-    );
+    return getDateFormat(locale, {
+      ...DATE_STYLES[style],
+      timeZone: "UTC",
+    }).format(new Date(`${localDate}T00:00:00Z`));
   }
 
   function formatDateRange({ from, to }: DateRange): string {
@@ -159,14 +162,14 @@ export function createFormatters(options: FormatterOptions): Formatters {
   }
 
   function formatNumber(value: number, fractionDigits = 0): string {
-    return getNumberFormat({
+    return getNumberFormat(locale, {
       minimumFractionDigits: fractionDigits,
       maximumFractionDigits: fractionDigits,
     }).format(value);
   }
 
   function formatAmount(amount: string, fractionDigits: number): string {
-    return getNumberFormat({
+    return getNumberFormat(locale, {
       style: "currency",
       currency,
       minimumFractionDigits: fractionDigits,
@@ -189,14 +192,15 @@ export function createFormatters(options: FormatterOptions): Formatters {
   return {
     locale,
     formatDate: (instant, style) =>
-      getDateFormat({ ...DATE_STYLES[style], timeZone: timezone }).format(
-        new Date(instant),
-      ),
+      getDateFormat(locale, {
+        ...DATE_STYLES[style],
+        timeZone: timezone,
+      }).format(new Date(instant)),
     formatLocalDate,
     formatDateRange,
     formatTime,
     formatLocalTime: (localTime) =>
-      getDateFormat({ ...timeStyle, timeZone: "UTC" }).format(
+      getDateFormat(locale, { ...timeStyle, timeZone: "UTC" }).format(
         new Date(`2000-01-01T${localTime}:00Z`),
       ),
     formatTimeRange: (start, end) => `${formatTime(start)}–${formatTime(end)}`,

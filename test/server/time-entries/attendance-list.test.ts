@@ -10,6 +10,7 @@ import {
 } from "../../support/scenarios";
 import { test } from "../../support/server-test";
 import {
+  correctEntry,
   createClosedEntry,
   createManualEntry,
 } from "../../support/time-entries";
@@ -131,6 +132,20 @@ test("searches member and site names, ignoring case and accents", async ({
   expect(await owner.get(`${DAY_PATH}&search=ISKRA+babic`)).toMatchObject({
     items: [unflaggedEntry],
     counts: { all: 1 },
+  });
+});
+
+test("lists a voided entry under the site that its shift has moved to", async ({
+  server,
+}) => {
+  const { owner, client, shift, timeEntry } = await createClosedEntry(server);
+  await correctEntry(owner, timeEntry, { status: "voided" });
+  const site = await createTestSite(owner, client, { name: "Annex" });
+
+  await owner.patch(`/shifts/${shift.id}`, { siteId: site.id });
+
+  expect(await owner.get(`${DAY_PATH}&siteId=${site.id}`)).toMatchObject({
+    items: [{ id: timeEntry.id }],
   });
 });
 

@@ -175,10 +175,15 @@ test("refuses a team export with more entries than the limit", async ({
   server,
 }) => {
   const { owner, cleaner, shift } = await createCurrentShift(server);
-  await sql`
+  const insertEntries = sql`
     INSERT INTO time_entry (id, company_id, shift_id, member_id, status, flags, clock_in_at, created_at)
     SELECT gen_random_uuid(), ${owner.companyId}, ${shift.id}, ${cleaner.memberId}, 'voided', '{}', ${shift.start}, now()
-    FROM generate_series(0, ${MAX_EXPORT_ROWS})`.execute(server.database);
+    FROM generate_series(0, ${MAX_EXPORT_ROWS})`;
+  await server.database.transaction().execute(async (transaction) => {
+    // On a busy machine, this setup outlasts the timeout of a request.
+    await sql`SET LOCAL statement_timeout = 0`.execute(transaction);
+    await insertEntries.execute(transaction);
+  });
 
   await expect(exportTeam({ owner }, "xlsx")).rejects.toMatchObject({
     status: 422,

@@ -49,7 +49,17 @@ interface RowStyle {
   fill?: string;
 }
 
-interface MeasuredRow extends TableRow {
+interface MeasuredCell {
+  text: string;
+  box: CellBox;
+  /** Null if the text needs more than one line. */
+  lineWidth: number | null;
+  height: number;
+}
+
+interface MeasuredRow {
+  cells: MeasuredCell[];
+  note: string | undefined;
   style: RowStyle;
   cellHeight: number;
   /** Includes the note. */
@@ -85,39 +95,31 @@ function calculateCellBoxes(columns: TableColumn[]): CellBox[] {
   });
 }
 
-/** Most cells fit on one line, and skipping pdfkit's line wrapper for them is several times faster. */
-function isSingleLine(
+function measureCell(
   document: PdfDocument,
   text: string,
-  width: number,
-): boolean {
-  return !text.includes("\n") && document.widthOfString(text) <= width;
+  box: CellBox,
+): MeasuredCell {
+  const { width } = box;
+  const lineWidth = document.widthOfString(text);
+  return lineWidth <= width && !text.includes("\n")
+    ? { text, box, lineWidth, height: document.currentLineHeight() }
+    : {
+        text,
+        box,
+        lineWidth: null,
+        height: document.heightOfString(text, { width }),
+      };
 }
 
-function measureCells(
-  document: PdfDocument,
-  boxes: CellBox[],
-  cells: string[],
-  style: RowStyle,
-): number {
-  document.font(style.text.font).fontSize(style.text.size);
-  const heights = boxes.map(({ width }, index) => {
-    const text = cells[index] ?? "";
-    return isSingleLine(document, text, width)
-      ? document.currentLineHeight()
-      : document.heightOfString(text, { width });
-  });
-  return Math.min(Math.max(...heights), MAX_CELL_HEIGHT) + 2 * CELL_PADDING_Y;
-}
-
+/** Most cells fit on one line, and skipping pdfkit's line wrapper for them is several times faster. */
 function drawCell(
   document: PdfDocument,
-  text: string,
-  { left, width, align }: CellBox,
+  { text, lineWidth, box: { left, width, align } }: MeasuredCell,
   top: number,
 ): void {
-  if (isSingleLine(document, text, width)) {
-    const offset = align === "right" ? width - document.widthOfString(text) : 0;
+  if (lineWidth !== null) {
+    const offset = align === "right" ? width - lineWidth : 0;
     document.text(text, left + offset, top, { lineBreak: false });
   } else {
     document.text(text, left, top, {
@@ -131,7 +133,6 @@ function drawCell(
 
 function drawCells(
   document: PdfDocument,
-  boxes: CellBox[],
   { cells, style, cellHeight }: MeasuredRow,
 ): void {
   const top = document.y;
@@ -141,11 +142,8 @@ function drawCells(
       .fill(style.fill);
   }
   applyTextStyle(document, style.text);
-  for (const [index, box] of boxes.entries()) {
-    const text = cells[index];
-    if (text) {
-      drawCell(document, text, box, top + CELL_PADDING_Y);
-    }
+  for (const cell of cells.filter(({ text }) => text !== "")) {
+    drawCell(document, cell, top + CELL_PADDING_Y);
   }
   document.y = top + cellHeight;
 }
@@ -161,11 +159,22 @@ function measureRow(
   row: TableRow,
 ): MeasuredRow {
   const style = ROW_STYLES[row.variant ?? "body"];
-  const cellHeight = measureCells(document, boxes, row.cells, style);
+  document.font(style.text.font).fontSize(style.text.size);
+  const cells = boxes.map((box, index) =>
+    measureCell(document, row.cells[index] ?? "", box),
+  );
+  const textHeight = Math.max(...cells.map(({ height }) => height));
+  const cellHeight = Math.min(textHeight, MAX_CELL_HEIGHT) + 2 * CELL_PADDING_Y;
   const noteHeight = row.note
     ? measureTextHeight(document, row.note, NOTE_STYLE, getNoteBox(boxes).width)
     : 0;
-  return { ...row, style, cellHeight, height: cellHeight + noteHeight };
+  return {
+    cells,
+    note: row.note,
+    style,
+    cellHeight,
+    height: cellHeight + noteHeight,
+  };
 }
 
 function drawRow(
@@ -173,7 +182,7 @@ function drawRow(
   boxes: CellBox[],
   row: MeasuredRow,
 ): void {
-  drawCells(document, boxes, row);
+  drawCells(document, row);
   if (row.note) {
     const { left, width } = getNoteBox(boxes);
     const top = document.y - CELL_PADDING_Y / 2;

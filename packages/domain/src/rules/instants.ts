@@ -12,7 +12,7 @@ export interface Interval {
 }
 
 function toMilliseconds(instant: Instant): number {
-  return new Date(instant).getTime();
+  return typeof instant === "string" ? Date.parse(instant) : instant.getTime();
 }
 
 export function addSeconds(instant: Instant, seconds: number): Date {

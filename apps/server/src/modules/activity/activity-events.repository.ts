@@ -58,15 +58,27 @@ function selectVisibleEvents({
   return actor.financeAccess ? events : events.where("isFinance", "=", false);
 }
 
-/** The matching actors are looked up once, because a join would look up the actor of every scanned event. */
-function matchEventOrActor(word: string): Expression<SqlBool> {
+/** The matching actors are looked up once, because a join would look up the actor of every scanned row. */
+function matchTextOrActor(word: string): Expression<SqlBool> {
   const matchesName = matchSearchText(["sortName"], word);
   return sql`(${matchSearchText(["searchText"], word)} OR actor_id IN (
     SELECT id FROM member WHERE ${matchesName} UNION ALL SELECT id FROM client WHERE ${matchesName}
   ))`;
 }
 
-export function findActivityEventPage(
+async function listSearchKeys(
+  transaction: Transaction,
+  words: string[],
+): Promise<string[]> {
+  const rows = await transaction
+    .selectFrom("activitySearchText")
+    .select("searchKey")
+    .where((builder) => builder.and(words.map(matchTextOrActor)))
+    .execute();
+  return rows.map(({ searchKey }) => searchKey);
+}
+
+export async function findActivityEventPage(
   context: RequestContext,
   query: ActivityEventQuery,
 ): Promise<Page<ActivityEventRow>> {
@@ -87,8 +99,13 @@ export function findActivityEventPage(
     const end = toInstant(addDays(query.to, 1), "00:00", timezone);
     events = events.where("at", "<", end);
   }
-  for (const word of query.search?.match(/\S+/g) ?? []) {
-    events = events.where(matchEventOrActor(word));
+  const words = query.search?.match(/\S+/g);
+  if (words) {
+    // Given the keys as values, the planner knows whether to look them up or to scan from the newest event.
+    const searchKeys = await listSearchKeys(context.transaction, words);
+    events = events.where(
+      sql<boolean>`search_key = ANY(${searchKeys}::bigint[])`,
+    );
   }
   return fetchPage(events, NEWEST_FIRST, query);
 }

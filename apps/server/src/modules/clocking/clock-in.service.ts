@@ -33,8 +33,7 @@ import { lockShifts } from "../shifts/shifts.repository";
 import { toTimeEntry } from "../time-entries/time-entries.mapper";
 import {
   insertTimeEntry,
-  listAcceptedEntriesEndingAfter,
-  listMemberEntriesOfShifts,
+  listEntriesAtClockIn,
 } from "../time-entries/time-entries.repository";
 import { describeTimeEntry } from "../time-entries/time-entry-activity";
 import { closeEntryAutomatically } from "./auto-close.service";
@@ -64,17 +63,19 @@ export async function clockIn(
   requireRole(actor, MEMBER_ROLES);
 
   await lockMembers(transaction, [actor.memberId]);
-  const earlierEntries = await listMemberEntriesOfShifts(
-    transaction,
-    actor.memberId,
-    [shiftId],
-  );
+  const eventTime = resolveEventTime(input, now);
+  const { ofShift: earlierEntries, acceptedEndingAfter: unfinishedEntries } =
+    await listEntriesAtClockIn(
+      transaction,
+      actor.memberId,
+      shiftId,
+      eventTime.at,
+    );
   const repeatedEntry = earlierEntries.find(({ id }) => id === input.id);
   if (repeatedEntry) {
     return toTimeEntry(repeatedEntry);
   }
 
-  const eventTime = resolveEventTime(input, now);
   requireActiveAt(context, eventTime);
   const assignment = requireRecord(
     await findAssignment(transaction, shiftId, actor.memberId),
@@ -82,11 +83,6 @@ export async function clockIn(
     shiftId,
   );
 
-  const unfinishedEntries = await listAcceptedEntriesEndingAfter(
-    transaction,
-    actor.memberId,
-    eventTime.at,
-  );
   const forgottenEntry = unfinishedEntries.find(
     (entry) =>
       isClockOutMissing(entry) &&

@@ -18,14 +18,6 @@ export function selectShiftReferences(
     ]);
 }
 
-/** For rows that are few but costly to find, where a separate count would double the work. */
-export function toAttentionList<Item>(
-  allItems: Item[],
-  limit: number,
-): AttentionList<Item> {
-  return { count: allItems.length, items: allItems.slice(0, limit) };
-}
-
 /** Counts the rows of `query` and returns the first `limit` of them. */
 export async function fetchAttentionList<
   Tables,

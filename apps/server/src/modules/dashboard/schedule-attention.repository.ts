@@ -11,26 +11,20 @@ import type {
   Attention,
 } from "@tidyshift/domain/schemas/dashboard";
 import type { CleanerState } from "@tidyshift/domain/schemas/shifts";
-import { sql, type SelectQueryBuilder } from "kysely";
-import type { Transaction } from "../../db/database";
-import type { DB } from "../../db/schema.generated";
+import { sql, type Expression } from "kysely";
 import type { CompanyContext } from "../../http/context";
 import {
   toShiftReference,
   type ShiftReferenceRow,
 } from "../schedule/schedule.mapper";
+import { selectActiveAssignments } from "../shifts/assignments.repository";
 import {
   hasAssigneeEntry,
   isAssigneeAbsent,
-  isCoveredByAbsence,
   isOverlapping,
   needsCleaner,
 } from "../shifts/shift-conditions";
-import {
-  fetchAttentionList,
-  selectShiftReferences,
-  toAttentionList,
-} from "./attention-list";
+import { fetchAttentionList, selectShiftReferences } from "./attention-list";
 
 const LOOKAHEAD_DAYS = 14;
 
@@ -39,6 +33,8 @@ interface AssigneeRow extends ShiftReferenceRow {
   name: string;
   firstName: string;
   phone: string | null;
+  /** The number of rows before any limit. */
+  totalCount: number;
 }
 
 function getLookaheadRange({ company, now }: CompanyContext): DateRange {
@@ -54,24 +50,24 @@ function getLookaheadInterval(context: CompanyContext): Interval {
   return { start: context.now, end };
 }
 
-function selectAssignees(
-  transaction: Transaction,
-): SelectQueryBuilder<
-  DB,
-  "shift" | "site" | "shiftAssignment" | "member",
-  AssigneeRow
-> {
-  return selectShiftReferences(transaction)
-    .innerJoin("shiftAssignment", "shiftAssignment.shiftId", "shift.id")
-    .innerJoin("member", "member.id", "shiftAssignment.memberId")
-    .select([
-      "member.id as memberId",
-      "member.name",
-      "member.firstName",
-      "member.phone",
-    ])
-    .where("shiftAssignment.unassignedAt", "is", null)
-    .where("shiftAssignment.isCanceled", "=", false);
+/**
+ * Keeps those of `assignments` that have no time entry. They are costly to find, so one pass both counts and
+ * lists them. OFFSET 0 fixes the order of the lookups, because the planner cannot estimate the row count.
+ */
+async function listAssigneesWithoutEntry<Row extends AssigneeRow>(
+  { transaction, now }: CompanyContext,
+  assignments: Expression<unknown>,
+  limit: number,
+): Promise<Row[]> {
+  const { rows } = await sql<Row>`
+    SELECT assignment.*, shift_id AS id, name, first_name, phone, count(*) OVER ()::int AS total_count,
+      (SELECT site.name FROM shift JOIN site ON site.id = site_id WHERE shift.id = shift_id) AS site_name
+    FROM (SELECT * FROM ${assignments} AS shift_assignment WHERE NOT ${hasAssigneeEntry()} OFFSET 0) AS assignment
+    CROSS JOIN LATERAL (SELECT * FROM member WHERE member.id = member_id OFFSET 0) AS member
+    ORDER BY end_at <= ${now}, start_at, sort_name
+    LIMIT ${limit}
+  `.execute(transaction);
+  return rows;
 }
 
 function toAssigneeItem(row: AssigneeRow, state: CleanerState): AssigneeItem {
@@ -84,27 +80,25 @@ function toAssigneeItem(row: AssigneeRow, state: CleanerState): AssigneeItem {
 
 /** Cleaners whose shift is still running come first, since a call can still help. */
 export async function listLateCleaners(
-  { transaction, now }: CompanyContext,
+  context: CompanyContext,
   day: Interval,
   limit: number,
 ): Promise<Attention["lateCleaners"]> {
-  const hasEnded = sql<boolean>`shift_assignment.end_at <= ${now}`;
-  const query = selectAssignees(transaction)
+  const { transaction, now } = context;
+  const assignments = selectActiveAssignments(transaction)
+    .select(["shiftId", "memberId", "startAt", "endAt"])
     .where(isOverlapping("shiftAssignment", { start: day.start, end: now }))
     .where(
-      sql<boolean>`(${hasEnded} OR shift_assignment.start_at < ${addSeconds(now, -LATE_AFTER_SECONDS)})`,
+      sql<boolean>`(end_at <= ${now} OR start_at < ${addSeconds(now, -LATE_AFTER_SECONDS)})`,
     )
-    .where(
-      sql<boolean>`NOT ${hasAssigneeEntry()} AND NOT ${isAssigneeAbsent()}`,
-    )
-    .orderBy(hasEnded)
-    .orderBy("shiftAssignment.startAt")
-    .orderBy("member.sortName");
-  const rows = await query.execute();
-  return toAttentionList(
-    rows.map((row) => toAssigneeItem(row, row.endAt > now ? "late" : "missed")),
-    limit,
-  );
+    .where(sql<boolean>`NOT ${isAssigneeAbsent()}`);
+  const rows = await listAssigneesWithoutEntry(context, assignments, limit);
+  return {
+    count: rows[0]?.totalCount ?? 0,
+    items: rows.map((row) =>
+      toAssigneeItem(row, row.endAt > now ? "late" : "missed"),
+    ),
+  };
 }
 
 export function listShiftsNeedingCleaner(
@@ -123,31 +117,35 @@ export async function listAbsentCleanerShifts(
   context: CompanyContext,
   limit: number,
 ): Promise<Attention["absentCleanerShifts"]> {
+  const { timezone } = context.company;
   const { from, to } = getLookaheadRange(context);
-  const query = selectAssignees(context.transaction)
-    .select(
-      sql<string>`(SELECT id FROM absence WHERE ${isCoveredByAbsence()} ORDER BY from_date LIMIT 1)`.as(
-        "absenceId",
-      ),
-    )
-    // Implied by isAssigneeAbsent; it limits the scan to absent members. A running shift may have begun yesterday.
+  const coveredAssignments = selectActiveAssignments(context.transaction)
+    .select(["shiftId", "memberId", "startAt", "endAt"])
     .where(
-      sql<boolean>`shift_assignment.member_id = ANY(ARRAY(
-      SELECT member_id FROM absence WHERE to_date >= ${addDays(from, -1)} AND from_date <= ${to}
-    ))`,
+      sql<boolean>`member_id = absence.member_id AND start_at >= absent_from AND start_at < absent_until`,
     )
     .where(isOverlapping("shiftAssignment", getLookaheadInterval(context)))
-    .where(sql<boolean>`${isAssigneeAbsent()} AND NOT ${hasAssigneeEntry()}`)
-    .orderBy("shiftAssignment.startAt")
-    .orderBy("member.sortName");
-  const rows = await query.execute();
-  return toAttentionList(
-    rows.map((row) => ({
+    .offset(sql.lit(0));
+  // Reads one index range per absence. A running shift may have begun yesterday.
+  const assignments = sql`(
+    SELECT covered.*, absence.id AS absence_id
+    FROM (
+      SELECT id, member_id, from_date::timestamp AT TIME ZONE ${timezone} AS absent_from,
+        (to_date + 1)::timestamp AT TIME ZONE ${timezone} AS absent_until
+      FROM absence WHERE to_date >= ${addDays(from, -1)} AND from_date <= ${to} OFFSET 0
+    ) AS absence
+    CROSS JOIN LATERAL ${coveredAssignments} AS covered
+  )`;
+  const rows = await listAssigneesWithoutEntry<
+    AssigneeRow & { absenceId: string }
+  >(context, assignments, limit);
+  return {
+    count: rows[0]?.totalCount ?? 0,
+    items: rows.map((row) => ({
       ...toAssigneeItem(row, "absent"),
       absenceId: row.absenceId,
     })),
-    limit,
-  );
+  };
 }
 
 /** Omits a series that was ended on purpose, by a cancellation or by archiving its site. */

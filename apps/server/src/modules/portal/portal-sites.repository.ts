@@ -11,6 +11,7 @@ import { fetchPage, sortByName } from "../../db/pagination";
 import { matchSearchText } from "../../db/search";
 import type { CompanyContext } from "../../http/context";
 import { selectSiteSummary } from "../sites/site-summary";
+import { isClientShift } from "./client-shifts";
 
 /** Its instants are in PostgreSQL's JSON format. */
 export interface PortalSiteRow extends Pick<
@@ -45,13 +46,10 @@ export async function findNextVisit(
   clientIds: string[],
   siteId?: string,
 ): Promise<PlannedVisit | null> {
-  const isAtSite =
-    siteId === undefined ? sql`true` : sql`shift.site_id = ${siteId}`;
-  const condition = sql<SqlBool>`shift.client_id = client.id AND ${isAtSite}`;
   // A subquery per client reads the index in order and stops at its first match.
   const candidates = transaction
     .selectFrom("client")
-    .select(selectNextVisit(condition, now).as("nextVisit"))
+    .select(selectNextVisit(isClientShift(siteId), now).as("nextVisit"))
     .where("client.id", "in", clientIds);
   const { nextVisit } = await transaction
     .selectFrom(candidates.as("candidate"))
@@ -67,7 +65,7 @@ export function findPortalSitePage(
   clientIds: string[],
   query: SearchQuery,
 ): Promise<Page<PortalSiteRow>> {
-  const isForCurrentClient = sql<SqlBool>`shift.site_id = listed_site.id AND shift.client_id = listed_site.client_id`;
+  const isForCurrentClient = isClientShift(sql.ref("listedSite.id"));
   const sites = transaction
     // The subqueries have their own `site`.
     .selectFrom("site as listedSite")

@@ -13,6 +13,7 @@ import {
   type ProofOfServiceRow,
 } from "../proof-of-service/proof-of-service-columns";
 import { selectSiteSummary } from "../sites/site-summary";
+import { isClientShift } from "./client-shifts";
 
 type VisitEntry = Pick<
   TimeEntry,
@@ -77,15 +78,12 @@ export async function findVisitPage(
   const visits = transaction
     .selectFrom("client")
     .crossJoinLateral((builder) => {
-      let clientVisits = builder
+      const clientVisits = builder
         .selectFrom("shift")
         .select(["shift.id", "shift.completedAt"])
-        .whereRef("shift.clientId", "=", "client.id")
+        .where(isClientShift(query.siteId))
         .where("shift.completedAt", "is not", null)
         .$narrowType<{ completedAt: NotNull }>();
-      if (query.siteId !== undefined) {
-        clientVisits = clientVisits.where("shift.siteId", "=", query.siteId);
-      }
       return limitToPage(
         clientVisits,
         sortByTime("shift", "completedAt", "desc"),

@@ -1,3 +1,4 @@
+// OFFSET 0 keeps an EXISTS a lookup per row. Without it the planner may hash a scan of every company's shifts.
 import type { DateRange } from "@tidyshift/domain/rules/calendar";
 import type { Interval } from "@tidyshift/domain/rules/instants";
 import type { Page, SearchQuery } from "@tidyshift/domain/schemas/pagination";
@@ -66,7 +67,7 @@ export function findScheduleMemberPage(
     .where(sql<boolean>`(
     (member.role = 'cleaner' AND member.deactivated_at IS NULL) OR EXISTS (
       SELECT FROM shift_assignment
-      WHERE member_id = member.id AND unassigned_at IS NULL AND ${isOverlapping("shiftAssignment", interval)}
+      WHERE member_id = member.id AND unassigned_at IS NULL AND ${isOverlapping("shiftAssignment", interval)} OFFSET 0
     )
   )`);
   return fetchPage(members, sortByName("member"), query);
@@ -84,7 +85,7 @@ export function findScheduleSitePage(
     .where(
       matchSearchText(["site.sortName", "site.searchAddress"], query.search),
     ).where(sql<boolean>`(NOT site.archived OR EXISTS (
-      SELECT FROM shift WHERE site_id = site.id AND NOT is_canceled AND ${isOverlapping("shift", interval)}
+      SELECT FROM shift WHERE site_id = site.id AND NOT is_canceled AND ${isOverlapping("shift", interval)} OFFSET 0
     ))`);
   return fetchPage(sites, sortByName("site"), query);
 }

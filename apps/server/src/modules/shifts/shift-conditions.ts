@@ -81,9 +81,10 @@ export function hasOpenAssigneeEntry(): RawBuilder<boolean> {
 
 /** True if the row named `absence` covers the row named `shift_assignment`. */
 export function isCoveredByAbsence(): RawBuilder<boolean> {
+  // As a subquery, the date is a parameter, which row-level security allows in an index condition.
   return sql`(
     absence.member_id = shift_assignment.member_id
-    AND (shift_assignment.start_at AT TIME ZONE (SELECT timezone FROM company))::date
+    AND (SELECT (shift_assignment.start_at AT TIME ZONE (SELECT timezone FROM company))::date)
       BETWEEN absence.from_date AND absence.to_date
   )`;
 }

@@ -17,6 +17,7 @@ import type { Transaction } from "../../db/database";
 import {
   cursorTimeSchema,
   fetchPage,
+  limitToPage,
   type SortOrder,
 } from "../../db/pagination";
 import type { DB } from "../../db/schema.generated";
@@ -43,13 +44,15 @@ interface AttendanceCriteria extends AttendanceQuery {
 
 type AttendanceSelect = SelectQueryBuilder<DB, "timeEntry", AttendanceRow>;
 
+type SortKey = Pick<TimeEntryRow, "reviewPriority" | "clockInAt" | "id">;
+
 const REVIEW_PRIORITIES_BY_FILTER = {
   all: [0, 1, 2],
   flagged: [1, 2],
   needs_review: [2],
 };
 
-const FLAGGED_FIRST: SortOrder<AttendanceRow> = {
+const FLAGGED_FIRST: SortOrder<SortKey> = {
   columns: ["timeEntry.reviewPriority", "timeEntry.clockInAt", "timeEntry.id"],
   direction: "desc",
   cursorSchema: z.tuple([
@@ -65,8 +68,7 @@ function matchMemberOrSite(search: string): Expression<SqlBool> {
   const conditions = search.split(/\s+/).map(
     (word) => sql`(
       time_entry.member_id IN (SELECT id FROM member WHERE ${matchSearchText(["member.sortName"], word)})
-      OR (SELECT site_id FROM shift WHERE shift.id = time_entry.shift_id)
-        IN (SELECT id FROM site WHERE ${matchSearchText(["site.sortName"], word)})
+      OR time_entry.shift_site_id IN (SELECT id FROM site WHERE ${matchSearchText(["site.sortName"], word)})
     )`,
   );
   return sql`(${sql.join(conditions, sql` AND `)})`;
@@ -95,12 +97,15 @@ function selectMatchingEntries(
     siteId,
     search,
   }: AttendanceCriteria,
-): AttendanceSelect {
-  let query = selectAttendance(transaction).where(
-    "timeEntry.reviewPriority",
-    "in",
-    REVIEW_PRIORITIES_BY_FILTER[filter],
-  );
+): SelectQueryBuilder<DB, "timeEntry", SortKey> {
+  let query = transaction
+    .selectFrom("timeEntry")
+    .select(["reviewPriority", "clockInAt", "id"])
+    .where(
+      "timeEntry.reviewPriority",
+      "in",
+      REVIEW_PRIORITIES_BY_FILTER[filter],
+    );
   if (filter !== "needs_review" && clockInInterval !== undefined) {
     query = query
       .where("timeEntry.clockInAt", ">=", clockInInterval.start)
@@ -113,11 +118,7 @@ function selectMatchingEntries(
     query = query.where("timeEntry.memberId", "=", memberId);
   }
   if (siteId !== undefined) {
-    query = query.where(
-      "timeEntry.shiftId",
-      "in",
-      transaction.selectFrom("shift").select("id").where("siteId", "=", siteId),
-    );
+    query = query.where("timeEntry.shiftSiteId", "=", siteId);
   }
   return search ? query.where(matchMemberOrSite(search)) : query;
 }
@@ -135,8 +136,18 @@ export function findAttendancePage(
   transaction: Transaction,
   criteria: AttendanceCriteria,
 ): Promise<Page<AttendanceRow>> {
-  return fetchPage(
+  // Finding the ids first reads only the index for the entries that do not match.
+  const pageIds = limitToPage(
     selectMatchingEntries(transaction, criteria),
+    FLAGGED_FIRST,
+    criteria,
+  )
+    .clearSelect()
+    .select("id");
+  return fetchPage(
+    selectAttendance(transaction).where(
+      sql<boolean>`time_entry.id = ANY(ARRAY${pageIds})`,
+    ),
     FLAGGED_FIRST,
     criteria,
   );

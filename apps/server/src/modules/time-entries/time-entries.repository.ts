@@ -1,8 +1,9 @@
-import type {
-  Insertable,
-  Selectable,
-  SelectQueryBuilder,
-  Updateable,
+import {
+  sql,
+  type Insertable,
+  type Selectable,
+  type SelectQueryBuilder,
+  type Updateable,
 } from "kysely";
 import { isAnyOf } from "../../db/conditions";
 import type { Transaction } from "../../db/database";
@@ -54,21 +55,24 @@ export function listMemberEntriesOfShifts(
     .execute();
 }
 
-/** Includes the member's open entry. */
-export function listAcceptedEntriesEndingAfter(
+/** Reads two overlapping lists of the member's entries with one statement. An open entry ends after any `instant`. */
+export async function listEntriesAtClockIn(
   transaction: Transaction,
   memberId: string,
+  shiftId: string,
   instant: Date,
-): Promise<TimeEntryRow[]> {
-  return selectMemberEntries(transaction, memberId)
-    .where("status", "=", "accepted")
-    .where((builder) =>
-      builder.or([
-        builder("clockOutAt", "is", null),
-        builder("clockOutAt", ">", instant),
-      ]),
-    )
+): Promise<{ ofShift: TimeEntryRow[]; acceptedEndingAfter: TimeEntryRow[] }> {
+  const isEndingAfter = sql<boolean>`(clock_out_at IS NULL OR clock_out_at > ${instant})`;
+  const entries = await selectMemberEntries(transaction, memberId)
+    .select(isEndingAfter.as("isEndingAfter"))
+    .where(sql<boolean>`(shift_id = ${shiftId} OR ${isEndingAfter})`)
     .execute();
+  return {
+    ofShift: entries.filter((entry) => entry.shiftId === shiftId),
+    acceptedEndingAfter: entries.filter(
+      (entry) => entry.isEndingAfter && entry.status === "accepted",
+    ),
+  };
 }
 
 export function listAcceptedShiftEntries(

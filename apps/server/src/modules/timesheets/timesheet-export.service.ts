@@ -1,19 +1,15 @@
 import { setImmediate } from "node:timers/promises";
-import { deflateSync, inflateSync } from "node:zlib";
+import { constants, deflateSync, inflateSync } from "node:zlib";
 import { MAX_EXPORT_ROWS } from "@tidyshift/domain/limits";
 import { toInterval, type DateRange } from "@tidyshift/domain/rules/calendar";
 import type { DocumentFormat } from "@tidyshift/domain/schemas/reports";
-import {
-  timesheetSummarySchema,
-  type Timesheet,
-  type TimesheetSummary,
-} from "@tidyshift/domain/schemas/timesheets";
+import type { Timesheet } from "@tidyshift/domain/schemas/timesheets";
 import { ApiError } from "../../http/api-error";
 import { MANAGING_ROLES, requireRole } from "../../http/authorization";
 import type { MemberActor, RequestContext } from "../../http/context";
 import type { DownloadFile } from "../../http/file-response";
 import { createLocalization } from "../../rendering/localization";
-import type { TimesheetExport } from "./timesheet-export";
+import type { TimesheetExport, TimesheetWithoutDays } from "./timesheet-export";
 import { loadHistories, loadTimesheetBatches } from "./timesheet-loading";
 import { renderTimesheetPdf } from "./timesheet.pdf";
 import { renderTimesheetXlsx } from "./timesheet.xlsx";
@@ -27,29 +23,31 @@ async function buildExport(
   timesheets: Timesheet[] | AsyncIterable<Timesheet>,
 ): Promise<TimesheetExport> {
   // Buffers lie outside the JavaScript heap, which grows to several times its live data during rendering.
-  const serializedTimesheets: Buffer[] = [];
-  const summaries: TimesheetSummary[] = [];
-  let hasVoidedEntries = false;
-  for await (const timesheet of timesheets) {
-    serializedTimesheets.push(deflateSync(JSON.stringify(timesheet)));
-    summaries.push(timesheetSummarySchema.parse(timesheet));
-    hasVoidedEntries ||= timesheet.voidedEntries.length > 0;
+  const records: {
+    summary: TimesheetWithoutDays;
+    serializedDays: Buffer;
+  }[] = [];
+  for await (const { days, ...summary } of timesheets) {
+    const serializedDays = deflateSync(JSON.stringify(days), {
+      level: constants.Z_BEST_SPEED,
+    });
+    records.push({ summary, serializedDays });
     await setImmediate();
   }
 
   function* readTimesheets(): Generator<Timesheet> {
-    for (const serializedTimesheet of serializedTimesheets) {
-      yield JSON.parse(
-        inflateSync(serializedTimesheet).toString(),
-      ) as Timesheet;
+    for (const { summary, serializedDays } of records) {
+      const days = JSON.parse(
+        inflateSync(serializedDays).toString(),
+      ) as Timesheet["days"];
+      yield { ...summary, days };
     }
   }
 
   const localization = createLocalization(company.defaultLanguage, company);
   return {
     readTimesheets,
-    summaries,
-    hasVoidedEntries,
+    summaries: records.map(({ summary }) => summary),
     memberName,
     range,
     company,

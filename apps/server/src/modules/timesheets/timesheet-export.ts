@@ -1,17 +1,15 @@
 import type { DateRange } from "@tidyshift/domain/rules/calendar";
-import type {
-  Timesheet,
-  TimesheetSummary,
-} from "@tidyshift/domain/schemas/timesheets";
+import type { Timesheet } from "@tidyshift/domain/schemas/timesheets";
 import type { Localization } from "../../rendering/localization";
 import type { CompanyRow } from "../companies/companies.repository";
+
+export type TimesheetWithoutDays = Omit<Timesheet, "days">;
 
 /** Everything that rendering needs, so that it can run after the transaction has ended. */
 export interface TimesheetExport {
   /** Parses one timesheet at a time. Each call starts again with the first. */
   readTimesheets: () => Iterable<Timesheet>;
-  summaries: TimesheetSummary[];
-  hasVoidedEntries: boolean;
+  summaries: TimesheetWithoutDays[];
   /** Null in an export of the whole team. */
   memberName: string | null;
   range: DateRange;

@@ -11,18 +11,23 @@ import {
   type SheetColumn,
 } from "../../rendering/spreadsheet";
 import { renderXlsx } from "../../rendering/spreadsheet-xlsx";
-import { TOTAL_FIELDS, type TimesheetExport } from "./timesheet-export";
+import {
+  TOTAL_FIELDS,
+  type TimesheetExport,
+  type TimesheetWithoutDays,
+} from "./timesheet-export";
 import { describeHistory, describeStatus } from "./timesheet-notes";
 
 /** Lists the rows of every timesheet, with the member's name as the first column. */
-function createTeamSheet<Row>(
-  { readTimesheets, localization: { t } }: TimesheetExport,
+function createTeamSheet<Source extends { memberName: string }, Row>(
+  { localization: { t } }: TimesheetExport,
   name: string,
-  getRows: (timesheet: Timesheet) => Row[],
+  timesheets: Iterable<Source>,
+  getRows: (timesheet: Source) => Row[],
   columns: SheetColumn<NoInfer<Row>>[],
 ): Sheet {
   function* generateRows(): Generator<Row & { memberName: string }> {
-    for (const timesheet of readTimesheets()) {
+    for (const timesheet of timesheets) {
       const { memberName } = timesheet;
       yield* getRows(timesheet).map((row) => ({ ...row, memberName }));
     }
@@ -56,8 +61,15 @@ function buildTimeColumns({
   start: string | null;
   end: string | null;
 }>[] {
+  // A time zone lookup is slow, and a team's entries share most of their minutes.
+  const localTimesByMinute = new Map<string, string>();
+
   function formatTime(instant: string): string {
-    return toLocalTime(instant, company.timezone);
+    const minute = instant.slice(0, "YYYY-MM-DDTHH:mm".length);
+    const localTime =
+      localTimesByMinute.get(minute) ?? toLocalTime(instant, company.timezone);
+    localTimesByMinute.set(minute, localTime);
+    return localTime;
   }
 
   return [
@@ -115,7 +127,8 @@ function buildPeriodSheet(
   return createTeamSheet(
     timesheetExport,
     t(`timesheet.${field}`),
-    (timesheet: Timesheet) => timesheet[field],
+    timesheetExport.summaries,
+    (timesheet: TimesheetWithoutDays) => timesheet[field],
     [
       { title: t("timesheet.from"), type: "date", getValue: (row) => row.from },
       { title: t("timesheet.to"), type: "date", getValue: (row) => row.to },
@@ -129,6 +142,7 @@ function buildDaySheet(timesheetExport: TimesheetExport): Sheet {
   return createTeamSheet(
     timesheetExport,
     t("timesheet.days"),
+    timesheetExport.readTimesheets(),
     (timesheet: Timesheet) => timesheet.days,
     [
       ...buildTimeColumns(timesheetExport),
@@ -165,6 +179,7 @@ function buildSegmentSheet(timesheetExport: TimesheetExport): Sheet {
   return createTeamSheet(
     timesheetExport,
     timesheetExport.localization.t("timesheet.entries"),
+    timesheetExport.readTimesheets(),
     ({ days }: Timesheet) =>
       days.flatMap(({ date, segments }) =>
         segments.map((segment) => ({ date, ...segment })),
@@ -186,7 +201,8 @@ function buildEntrySheet(
   return createTeamSheet(
     timesheetExport,
     name,
-    (timesheet: Timesheet) =>
+    timesheetExport.summaries,
+    (timesheet: TimesheetWithoutDays) =>
       timesheet[field].map((entry) => ({
         date: toLocalDate(entry.clockInAt, company.timezone),
         start: entry.clockInAt,
@@ -222,7 +238,7 @@ export function renderTimesheetXlsx(
       buildEntrySheet(timesheetExport, "entriesAwaitingReview", name),
     );
   }
-  if (timesheetExport.hasVoidedEntries) {
+  if (timesheetExport.summaries.some((row) => row.voidedEntries.length > 0)) {
     const name = t("timesheet.voidedEntries");
     sheets.push(buildEntrySheet(timesheetExport, "voidedEntries", name));
   }

@@ -100,21 +100,16 @@ export async function listTimesheetEntries(
   const isPendingInRange = sql`
     status = 'pending' AND (SELECT start_at >= ${start} AND start_at < ${end} FROM shift WHERE shift.id = shift_id)`;
 
-  // The planner overestimates the row count, and compiling the query would take longer than running it.
-  await sql`SET LOCAL jit = off`.execute(transaction);
   // Unlike OR, a union reads a narrow index range for each condition.
   const { rows } = await sql<TimesheetEntryRow>`
     SELECT id, shift_id, member_id, status, flags, needs_review, clock_in_at, clock_out_at, edited_by,
-      site_id, site_name, ${selectBreaks()},
+      shift_site_id AS site_id, (SELECT name FROM site WHERE site.id = shift_site_id) AS site_name, ${selectBreaks()},
       clock_in_at >= ${start} OR clock_out_at IS NULL OR clock_out_at > ${start} OR (${isPendingInRange}) AS is_in_range
     FROM (
       ${memberEntries} AND ${isClosedInRange}
       UNION ALL ${memberEntries} AND ${isOpenInRange}
       UNION ALL ${memberEntries} AND ${isPendingInRange} AND (${isClosedInRange} OR ${isOpenInRange}) IS NOT TRUE
     ) AS time_entry
-    CROSS JOIN LATERAL (
-      SELECT site_id, site.name AS site_name FROM shift JOIN site ON site.id = site_id WHERE shift.id = shift_id LIMIT 1
-    ) AS entry_site
     ORDER BY clock_in_at, clock_out_at
   `.execute(transaction);
   return rows;
