@@ -99,6 +99,14 @@ describe("an owner sees no English", () => {
     await pressButton(t("common.close"));
     await visitScreen(t("settings.companyDetails"), t("settings.country"));
     await pressButton(t("common.close"));
+    await visitScreen(t("deletion.company.title"), t("deletion.company.data"));
+    await pressButton(t("common.close"));
+    await visitScreen(
+      t("deletion.account.title"),
+      t("deletion.lastOwner.title"),
+    );
+    await pressButton(t("common.close"));
+    await visitScreen(t("plan.billing"), t("plan.included"));
   });
 
   test("in the import", async () => {
@@ -201,10 +209,13 @@ describe("a cleaner sees no English", () => {
     await visitTab(t("tabs.hours"), t("reports.hoursWorked"));
   });
 
-  test("in the sick report", async () => {
+  test("in the sick report and the account deletion", async () => {
     await openCleanerApp();
 
     await visitScreen(t("absences.sick.report"), t("absences.sick.send"));
+    await pressButton(t("common.close"));
+    await pressControl("tab", t("tabs.settings"));
+    await visitScreen(t("deletion.account.title"), t("deletion.consequences"));
   });
 
   test("outside the geofence and offline", async () => {
