@@ -1,4 +1,3 @@
-import { screen } from "@testing-library/react-native";
 import { createTestDamageReport } from "../support/damage-reports";
 import { readSignInCode } from "../support/emails";
 import {
