@@ -332,5 +332,26 @@ describe.each([
 
       expect(await screen.findByText("0:10:00")).toBeOnTheScreen();
     });
+
+    test("records every minute between a live clock-in and an offline clock-out", async () => {
+      const scenario = await openCleanerSchedule({ clockErrorSeconds });
+      await pressButton("Clock in");
+      await waitForSavedText(scenario.device, "in_progress");
+      setAirplaneMode(scenario.device, true);
+      scenario.server.clock.setTime(toBerlinInstant("08:00"));
+      await pressButton("Clock out");
+      await screen.findByText("Saved on this phone");
+
+      setAirplaneMode(scenario.device, false);
+
+      await expectServerShift(scenario, {
+        ownTimeEntries: [
+          {
+            clockInAt: toBerlinInstant("06:00"),
+            clockOutAt: toBerlinInstant("08:00"),
+          },
+        ],
+      });
+    });
   },
 );

@@ -40,6 +40,11 @@ export async function createApp(
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownRoute);
   acceptEmptyJsonBody(app);
+  // A response in a phone's or a browser's HTTP cache would outlive the user's access.
+  app.addHook("onRequest", (_request, reply, done) => {
+    void reply.header("cache-control", "no-store");
+    done();
+  });
   registerAuthentication(app, dependencies);
 
   // Upgrading requests would break the pages of a server that is reached over plain HTTP.

@@ -61,6 +61,7 @@ interface FormatterOptions {
 }
 
 export interface Formatters {
+  language: Language;
   locale: string;
   formatDate: (instant: Instant, style: DateStyle) => string;
   /** `localDate` is "YYYY-MM-DD". */
@@ -190,6 +191,7 @@ export function createFormatters(options: FormatterOptions): Formatters {
   }
 
   return {
+    language,
     locale,
     formatDate: (instant, style) =>
       getDateFormat(locale, {

@@ -325,6 +325,18 @@ export function buildRouteTable(records) {
       { ...ofTimesheet, query: listFormatQueries(RANGE, ["pdf", "xlsx"]) },
     ],
 
+    "POST ~/imports/{kind}": [
+      MANAGERS,
+      {
+        params: { kind: "members" },
+        body: "Name,Email\nIvan,ivan@example.com",
+        contentType: "text/csv",
+      },
+    ],
+    "GET ~/imports/{kind}/template": [MANAGERS, { params: { kind: "sites" } }],
+    "GET ~/imports/status": [MANAGERS],
+    "POST ~/imports/invites/send": [MANAGERS],
+
     "GET ~/portal/sites": [CLIENTS],
     "GET ~/portal/visits": [CLIENTS, { query: [{}, { siteId: site.id }] }],
     "GET ~/portal/visits/{id}": [[...CLIENTS, ...MANAGERS], ofShift],

@@ -160,3 +160,11 @@ test("logs requests without tokens, codes or addresses", async ({ server }) => {
   expect(log).toContain("/invite/:inviteCode");
   expect(secrets.filter((secret) => log.includes(secret))).toEqual([]);
 });
+
+test("forbids caching a company's data", async ({ server }) => {
+  const { owner } = await createTestCompany(server);
+
+  const { headers } = await owner.request("GET", "/sites");
+
+  expect(headers.get("cache-control")).toBe("no-store");
+});

@@ -45,6 +45,7 @@ function buildShiftEvents(companyId, shift) {
       shift.start,
       index * EVENT_INTERVAL_SECONDS,
     ).toISOString(),
+    clockOffsetSeconds: 0,
     wasOffline: false,
     ...details,
   }));

@@ -30,8 +30,10 @@ export type OutboxEvent = EventDetails & {
   shiftId: string;
   siteId: string;
   siteName: string;
-  /** By the phone's clock. */
+  /** By the phone's clock plus `clockOffsetSeconds`, so that queued and live events of one entry agree. */
   occurredAt: string;
+  /** The server's time minus the phone's, as last measured before the event. */
+  clockOffsetSeconds: number;
   wasOffline: boolean;
 };
 

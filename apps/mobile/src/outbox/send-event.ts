@@ -1,3 +1,4 @@
+import { addSeconds } from "@tidyshift/domain/rules/instants";
 import { idSchema } from "@tidyshift/domain/schemas/fields";
 import { proofOfServiceSchema } from "@tidyshift/domain/schemas/proof-of-service";
 import { z } from "zod";
@@ -118,8 +119,9 @@ export async function sendEvent(
     );
   }
 
+  const sentAt = addSeconds(clock.now(), event.clockOffsetSeconds);
   const response = await readResponse(
-    requestEvent(session.api, event, clock.now().toISOString()),
+    requestEvent(session.api, event, sentAt.toISOString()),
   );
   // A Wi-Fi sign-in page also answers with status 200.
   acknowledgementSchema.parse(response);

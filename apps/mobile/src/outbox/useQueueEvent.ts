@@ -1,8 +1,10 @@
 import { onlineManager } from "@tanstack/react-query";
+import { addSeconds } from "@tidyshift/domain/rules/instants";
 import type { Shift } from "@tidyshift/domain/schemas/shifts";
 import { useTranslation } from "react-i18next";
 import { toast } from "sonner-native";
 import { useMembership } from "../auth/membership-context";
+import { useClockOffsetSeconds } from "../features/my-schedule/server-time";
 import { usePorts } from "../ports/ports";
 import {
   listUploadedPhotoIds,
@@ -13,8 +15,8 @@ import { useOutbox } from "./OutboxProvider";
 
 /** Resolves to false, after telling the user, if the phone could not store the event. */
 type QueueEvent = (
-  details: EventDetails &
-    Partial<Pick<OutboxEvent, "id" | "occurredAt" | "wasOffline">>,
+  details: EventDetails & Partial<Pick<OutboxEvent, "id" | "occurredAt">>,
+  tappedAt?: Date,
 ) => Promise<boolean>;
 
 /** Returns a function that queues an event of `shift`. The event's photos must be in `cachedPhotos`. */
@@ -23,15 +25,17 @@ export function useQueueEvent(shift: Shift): QueueEvent {
   const { clock, generateId, haptics, cachedPhotos, queuedPhotos } = usePorts();
   const { companyId } = useMembership();
   const outbox = useOutbox();
+  const clockOffsetSeconds = useClockOffsetSeconds();
 
-  return async (details) => {
+  return async (details, tappedAt = clock.now()) => {
     const event = {
       id: generateId(),
       companyId,
       shiftId: shift.id,
       siteId: shift.siteId,
       siteName: shift.site.name,
-      occurredAt: clock.now().toISOString(),
+      occurredAt: addSeconds(tappedAt, clockOffsetSeconds).toISOString(),
+      clockOffsetSeconds,
       wasOffline: !onlineManager.isOnline(),
       ...details,
     };

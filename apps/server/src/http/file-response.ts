@@ -55,6 +55,5 @@ export function sendFile(
   return reply
     .type(CONTENT_TYPES[file.format])
     .header("content-disposition", buildContentDisposition(file))
-    .header("cache-control", "no-store")
     .send(file.content);
 }

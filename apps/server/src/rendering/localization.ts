@@ -10,7 +10,6 @@ import type { TFunction } from "i18next";
 export type Translate = TFunction<"server">;
 
 export interface Localization extends Formatters {
-  language: Language;
   t: Translate;
 }
 
@@ -25,7 +24,6 @@ export function createLocalization(
   { timezone, currency }: { timezone: string; currency: string },
 ): Localization {
   return {
-    language,
     t: getTranslator(language),
     ...createFormatters({ language, timezone, currency }),
   };

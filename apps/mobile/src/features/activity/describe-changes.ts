@@ -18,6 +18,7 @@ import type { TimeEntryStatus } from "@tidyshift/domain/schemas/time-entries";
 import { formatDuration, type Formatters } from "@tidyshift/locales/formatters";
 import { LANGUAGE_NAMES } from "@tidyshift/locales/language-names";
 import type { TFunction } from "i18next";
+import { formatCountryName } from "../company/countries";
 
 /** Any Monday: a date is needed to format the name of a weekday. */
 const REFERENCE_MONDAY = "2024-01-01";
@@ -55,9 +56,9 @@ function createValueFormatters(
       ),
     absenceKind: (kind) => t(`shifts.absence.${kind as AbsencePeriod["kind"]}`),
     phone: formatPhone,
-    country: (country) => country,
+    country: (country) => formatCountryName(country, formatters.language),
     language: (language) => LANGUAGE_NAMES[language as Language],
-    role: (role) => t(`settings.roles.${role as Member["role"]}`),
+    role: (role) => t(`team.roles.${role as Member["role"]}`),
     planStatus: (status) => t(`plan.status.${status as PlanStatus}`),
     timeEntryStatus: (status) =>
       t(`attendance.status.${status as TimeEntryStatus}`),

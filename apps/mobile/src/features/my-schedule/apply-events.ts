@@ -4,10 +4,7 @@ import {
   evaluateGeofence,
   isOutsideFence,
 } from "@tidyshift/domain/rules/geofence";
-import {
-  addSeconds,
-  getSecondsBetween,
-} from "@tidyshift/domain/rules/instants";
+import { getSecondsBetween } from "@tidyshift/domain/rules/instants";
 import type { Shift } from "@tidyshift/domain/schemas/shifts";
 import type { TimeEntry } from "@tidyshift/domain/schemas/time-entries";
 import type { OutboxEvent } from "../../outbox/outbox-events";
@@ -115,26 +112,12 @@ function closeForgottenEntry(
   );
 }
 
-/** An event that is sent at once takes the server's time, and one made offline keeps the phone's. */
-function predictRecordedTime(
-  { occurredAt, wasOffline }: OutboxEvent,
-  { clockOffsetSeconds }: OwnSchedule,
-): string {
-  return wasOffline
-    ? occurredAt
-    : addSeconds(occurredAt, clockOffsetSeconds).toISOString();
-}
-
-/** Returns the schedule as it will be once the server has accepted `queuedEvent` from the member `memberId`. */
+/** Returns the schedule as it will be once the server has accepted `event` from the member `memberId`. */
 export function applyEvent(
   schedule: OwnSchedule,
-  queuedEvent: OutboxEvent,
+  event: OutboxEvent,
   memberId: string,
 ): OwnSchedule {
-  const event = {
-    ...queuedEvent,
-    occurredAt: predictRecordedTime(queuedEvent, schedule),
-  };
   const { id, shiftId, occurredAt } = event;
   switch (event.type) {
     case "clockIn":

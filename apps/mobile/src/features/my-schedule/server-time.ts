@@ -7,7 +7,7 @@ import { useMemo } from "react";
 import { useNow } from "../../ui/useNow";
 import { useOwnSchedule } from "./useOwnSchedule";
 
-function useClockOffsetSeconds(): number {
+export function useClockOffsetSeconds(): number {
   return useOwnSchedule().data?.clockOffsetSeconds ?? 0;
 }
 
@@ -18,15 +18,7 @@ export function useServerNow(intervalSeconds: number): Date {
   return useMemo(() => addSeconds(now, offsetSeconds), [now, offsetSeconds]);
 }
 
-/** Re-renders the caller every second. A queued clock-in has the phone's time, and any other the server's. */
-export function useElapsedSeconds({
-  clockInAt,
-  offlineQueued,
-}: TimeEntry): number {
-  const phoneSeconds = getSecondsBetween(clockInAt, useNow(1));
-  const offsetSeconds = useClockOffsetSeconds();
-  return Math.max(
-    0,
-    Math.floor(offlineQueued ? phoneSeconds : phoneSeconds + offsetSeconds),
-  );
+/** Re-renders the caller every second. */
+export function useElapsedSeconds({ clockInAt }: TimeEntry): number {
+  return Math.max(0, Math.floor(getSecondsBetween(clockInAt, useServerNow(1))));
 }

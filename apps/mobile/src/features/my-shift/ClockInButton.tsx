@@ -48,12 +48,12 @@ export function ClockInButton({
       return;
     }
 
-    const occurredAt = clock.now().toISOString();
+    const tappedAt = clock.now();
     const position = await deviceLocation.getPosition();
     if (isOutsideFence(evaluateGeofence(shift.site, position))) {
       haptics.play("warning");
       navigation.navigate("ClockInReason", { shiftId: shift.id, position });
-    } else if (await queueEvent({ type: "clockIn", occurredAt, position })) {
+    } else if (await queueEvent({ type: "clockIn", position }, tappedAt)) {
       haptics.play("success");
       onSettled?.();
     }

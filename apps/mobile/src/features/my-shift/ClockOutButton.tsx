@@ -34,17 +34,19 @@ export function ClockOutButton({
   }, []);
 
   const clockOut = useExclusiveAction(async () => {
-    const occurredAt = clock.now().toISOString();
+    const tappedAt = clock.now();
     const position = await getPosition();
     const finishNote = readFinishDraft(storage, timeEntry.id).note;
     if (
-      await queueEvent({
-        type: "clockOut",
-        timeEntryId: timeEntry.id,
-        occurredAt,
-        position,
-        finishNote,
-      })
+      await queueEvent(
+        {
+          type: "clockOut",
+          timeEntryId: timeEntry.id,
+          position,
+          finishNote,
+        },
+        tappedAt,
+      )
     ) {
       haptics.play("success");
       navigation.navigate("ShiftFinished", { shiftId: shift.id });

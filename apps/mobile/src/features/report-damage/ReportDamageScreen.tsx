@@ -68,14 +68,16 @@ function DamageForm({ shift }: { shift: Shift }): ReactNode {
   } = useController({ control, name: "photoIds" });
 
   const submitForm = useFormSubmit(form, async (values) => {
-    const occurredAt = clock.now().toISOString();
+    const tappedAt = clock.now();
     if (
-      await queueEvent({
-        type: "damageReport",
-        ...values,
-        occurredAt,
-        position: await getPosition(),
-      })
+      await queueEvent(
+        {
+          type: "damageReport",
+          ...values,
+          position: await getPosition(),
+        },
+        tappedAt,
+      )
     ) {
       haptics.play("success");
       toast.success(t("reportDamage.saved"));

@@ -27,6 +27,7 @@ export function ReportList<Item>({
   return (
     <FlashList
       data={items}
+      keyboardShouldPersistTaps="handled"
       keyExtractor={getKey}
       renderItem={({ item, index }) => renderItem(item, index)}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}

@@ -45,9 +45,7 @@ export function registerPublicBillingRoutes(
         request.log.error({ err: error }, "Starting a subscription failed");
         return sendOwnerLinkPage(reply, "billingUnavailable");
       }
-      return reply
-        .header("cache-control", "no-store")
-        .redirect(providerUrl, 303);
+      return reply.redirect(providerUrl, 303);
     },
   );
 

@@ -25,9 +25,7 @@ export function registerInviteRoutes(
         hashSecret(authKeys, inviteCode),
         clock.now(),
       );
-      void reply
-        .type("text/html; charset=utf-8")
-        .header("cache-control", "no-store");
+      void reply.type("text/html; charset=utf-8");
       if (invite === undefined) {
         return reply
           .status(404)

@@ -75,9 +75,5 @@ export async function sendPhoto(
   size: PhotoSize,
 ): Promise<void> {
   const stream = await openPhoto(photoStore, location, size);
-  await reply
-    .type("image/jpeg")
-    .header("cache-control", "private, max-age=86400, immutable")
-    .header("vary", "authorization")
-    .send(stream);
+  await reply.type("image/jpeg").send(stream);
 }
