@@ -276,3 +276,19 @@ test("hides a proposal from another company", async ({ server }) => {
     otherOwner.get(`/absences/${absence.id}/substitutions`),
   ).rejects.toMatchObject({ status: 404 });
 });
+
+test("proposes nobody in a large company whose other members are all absent", async ({
+  server,
+}) => {
+  const scenario = await createNeighboringShifts(server, 1200);
+  await insertIdleCleaners(server, scenario.owner);
+  await sql`
+    INSERT INTO absence (id, company_id, member_id, kind, from_date, to_date, created_at)
+    SELECT id, company_id, id, 'vacation', '2027-01-01', '2027-01-31', now()
+    FROM member WHERE id <> ${scenario.cleaner.memberId}
+  `.execute(server.database);
+
+  const { items } = await proposeForAbsence(scenario);
+
+  expect(items).toMatchObject([{ substituteId: null, candidates: [] }]);
+});

@@ -32,6 +32,7 @@ const UNEXPORTED_TABLES = [
   "push_ticket",
   "shift_work",
   "shift_visit",
+  "activity_search_text",
 ];
 
 async function createExportUrl(owner) {

@@ -3,6 +3,8 @@ import type { Vacancy } from "@tidyshift/domain/rules/substitute-candidates";
 import type { Coordinates } from "@tidyshift/domain/schemas/fields";
 import { sql, type NotNull } from "kysely";
 import type { Transaction } from "../../../db/database";
+import { selectActiveAssignments } from "../../shifts/assignments.repository";
+import { isOverlapping } from "../../shifts/shift-conditions";
 
 export interface PinnedSite extends Coordinates {
   id: string;
@@ -41,6 +43,26 @@ export function listPinnedSites(
     .where("lat", "is not", null)
     .$narrowType<{ lat: NotNull; lng: NotNull }>()
     .execute();
+}
+
+/** Lists the members who are free for the first shift of any of `vacancies`. */
+export async function listFreeMemberIds(
+  transaction: Transaction,
+  vacancies: Vacancy[],
+): Promise<string[]> {
+  const conditions = vacancies.map(({ shifts: [{ start, end }] }) => {
+    const interval = { start: new Date(start), end: new Date(end) };
+    const busyMemberIds = selectActiveAssignments(transaction)
+      .select("memberId")
+      .where(isOverlapping("shiftAssignment", interval));
+    return sql<boolean>`member.id NOT IN ${busyMemberIds}`;
+  });
+  const members = await transaction
+    .selectFrom("member")
+    .select("id")
+    .where((builder) => builder.or(conditions))
+    .execute();
+  return members.map(({ id }) => id);
 }
 
 /** For each search, finds the first `limit` members who work at its sites that day and are free for the vacancy's first shift. */

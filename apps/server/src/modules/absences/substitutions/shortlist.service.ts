@@ -7,6 +7,7 @@ import type { Transaction } from "../../../db/database";
 import type { CompanyContext } from "../../../http/context";
 import type { PlannedSubstitution } from "./proposal.mapper";
 import {
+  listFreeMemberIds,
   listFreeNearbyMembers,
   listPinnedSites,
   type PinnedSite,
@@ -19,8 +20,8 @@ import {
 import type { PlannedVacancy } from "./vacancies.service";
 
 const NEARBY_SITE_COUNT = 200;
-/** How many nearby members each round looks for, per vacancy that is still inconclusive. */
-const MEMBER_LIMITS = [5, 20, 80];
+/** How many nearby members each round looks for, per vacancy that is still inconclusive. Later rounds take every free member. */
+const MEMBER_LIMITS = [5, 20];
 
 interface NearbySite {
   id: string;
@@ -33,7 +34,7 @@ type NearbySitesBySiteId = Map<string, NearbySite[]>;
 interface Neighborhood {
   vacancy: Vacancy;
   memberIds: string[];
-  /** No other free member works nearer than this that day. */
+  /** No other free member works nearer than this that day. Infinity if there is no other. */
   radiusMeters: number;
 }
 
@@ -67,8 +68,17 @@ async function listNeighborhoods(
   transaction: Transaction,
   vacancies: Vacancy[],
   nearbySites: NearbySitesBySiteId,
-  memberLimit: number,
+  memberLimit: number | undefined,
 ): Promise<Neighborhood[]> {
+  if (memberLimit === undefined) {
+    const memberIds = await listFreeMemberIds(transaction, vacancies);
+    return vacancies.map((vacancy) => ({
+      vacancy,
+      memberIds,
+      radiusMeters: Infinity,
+    }));
+  }
+
   const searches = vacancies.map((vacancy) => {
     const sites = nearbySites.get(vacancy.siteId) ?? [];
     return { vacancy, sites, siteIds: sites.map(({ id }) => id) };
@@ -106,42 +116,41 @@ function isConclusive(
   if (choice?.substituteId === (substitute?.member.id ?? null)) {
     return true;
   }
+  const radiusMeters =
+    neighborhoods.findLast((neighborhood) => neighborhood.vacancy === vacancy)
+      ?.radiusMeters ?? 0;
+  if (radiusMeters === Infinity) {
+    return true;
+  }
   if (!substitute?.isWithinLimit) {
     return false;
   }
   const distanceMeters = substitute.distanceMeters ?? Infinity;
-  return (
-    substitute.hasWorkedAtSite ||
-    neighborhoods.some(
-      (neighborhood) =>
-        neighborhood.vacancy === vacancy &&
-        distanceMeters < neighborhood.radiusMeters,
-    )
-  );
+  return substitute.hasWorkedAtSite || distanceMeters < radiusMeters;
 }
 
 /**
  * Proposes from the chosen members, those who have worked at the sites and the nearest free ones.
- * Returns undefined if someone else might be the better substitute for any vacancy.
+ * Widens the search for each vacancy for which someone else might be the better substitute.
  */
 export async function proposeFromShortlist(
   context: CompanyContext,
   vacancies: PlannedVacancy[],
   choices: SubstitutionChoice[],
-): Promise<PlannedSubstitution[] | undefined> {
+): Promise<PlannedSubstitution[]> {
   const nearbySites = await getNearbySites(context.transaction, vacancies);
   const workedSiteIds = await getWorkedSiteIdsByMemberId(context, vacancies);
   const neighborhoods: Neighborhood[] = [];
   const staff: NamedStaffMember[] = [];
   let inconclusiveVacancies = vacancies;
 
-  for (const memberLimit of MEMBER_LIMITS) {
+  for (let roundIndex = 0; ; roundIndex += 1) {
     neighborhoods.push(
       ...(await listNeighborhoods(
         context.transaction,
         inconclusiveVacancies,
         nearbySites,
-        memberLimit,
+        MEMBER_LIMITS[roundIndex],
       )),
     );
     const loadedIds = new Set(staff.map(({ id }) => id));
@@ -150,7 +159,9 @@ export async function proposeFromShortlist(
       ...workedSiteIds.keys(),
       ...neighborhoods.flatMap(({ memberIds }) => memberIds),
     ].filter((id) => !loadedIds.has(id));
-    staff.push(...(await listStaff(context, vacancies, newMemberIds)));
+    staff.push(
+      ...(await listStaff(context, vacancies, newMemberIds, workedSiteIds)),
+    );
 
     const substitutions = proposeSubstitutions(vacancies, staff, choices);
     inconclusiveVacancies = substitutions
@@ -162,5 +173,4 @@ export async function proposeFromShortlist(
       return substitutions;
     }
   }
-  return undefined;
 }

@@ -109,6 +109,7 @@ export async function listStaff(
   context: CompanyContext,
   vacancies: Vacancy[],
   memberIds?: string[],
+  loadedWorkedSiteIds?: Map<string, string[]>,
 ): Promise<NamedStaffMember[]> {
   if (vacancies.length === 0) {
     return [];
@@ -141,7 +142,9 @@ export async function listStaff(
     interval,
     members.map(({ id }) => id),
   );
-  const workedSiteIds = await getWorkedSiteIdsByMemberId(context, vacancies);
+  const workedSiteIds =
+    loadedWorkedSiteIds ??
+    (await getWorkedSiteIdsByMemberId(context, vacancies));
   return members.map((member) => ({
     ...member,
     shifts: shifts.get(member.id) ?? [],

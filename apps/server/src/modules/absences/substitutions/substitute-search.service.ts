@@ -15,18 +15,11 @@ async function searchWithinHorizon(
   choices: SubstitutionChoice[],
 ): Promise<PlannedSubstitution[]> {
   const memberCount = await countActiveMembers(context.transaction);
-  const substitutions =
-    memberCount > MAX_MEMBERS_WITHOUT_SHORTLIST
-      ? await proposeFromShortlist(context, vacancies, choices)
-      : undefined;
-  return (
-    substitutions ??
-    proposeSubstitutions(
-      vacancies,
-      await listStaff(context, vacancies),
-      choices,
-    )
-  );
+  if (memberCount > MAX_MEMBERS_WITHOUT_SHORTLIST) {
+    return proposeFromShortlist(context, vacancies, choices);
+  }
+  const staff = await listStaff(context, vacancies);
+  return proposeSubstitutions(vacancies, staff, choices);
 }
 
 function truncateVacancy(
