@@ -2,10 +2,11 @@ import { z } from "zod";
 import { dateRangeSchema, idSchema } from "./fields";
 
 export const MAX_CLOSURE_SHIFTS = 10_000;
+const MAX_CLOSURE_SITES = 10_000;
 
 export const closureSchema = dateRangeSchema.safeExtend({
   /** Null stands for all sites. */
-  siteIds: z.array(idSchema).min(1).nullable(),
+  siteIds: z.array(idSchema).min(1).max(MAX_CLOSURE_SITES).nullable(),
 });
 export type Closure = z.infer<typeof closureSchema>;
 
