@@ -1,4 +1,4 @@
-export type HapticKind = "selection" | "success" | "warning" | "error";
+type HapticKind = "selection" | "success" | "warning" | "error";
 
 export interface Haptics {
   play: (kind: HapticKind) => void;

@@ -1,5 +1,5 @@
 /** Null and undefined are empty cells. */
-export type CellValue = string | number | null | undefined;
+type CellValue = string | number | null | undefined;
 
 /** The value of "hours" is in seconds, of "money" a decimal string, of "date" "YYYY-MM-DD" and of "time" "HH:mm". */
 export type CellType = "text" | "integer" | "hours" | "money" | "date" | "time";

@@ -33,7 +33,7 @@ export interface EventTime {
   flags: TimeEntryFlag[];
 }
 
-export function isQueuedEvent({
+function isQueuedEvent({
   occurredAt,
   sentAt,
   offlineQueued,

@@ -34,7 +34,7 @@ const optionalCleanerIdsSchema = z
     (ids) => new Set(ids).size === ids.length,
     reportRule("duplicate_value"),
   );
-export const cleanerIdsSchema = optionalCleanerIdsSchema.min(1);
+const cleanerIdsSchema = optionalCleanerIdsSchema.min(1);
 
 interface ShiftTimes {
   start: Instant;

@@ -14,14 +14,9 @@ import { createThemedStyles, useColors } from "../../ui/theme";
 import { radii, spacing, tones } from "../../ui/tokens";
 import { useSelectionHaptic } from "../../ui/useSelectionHaptic";
 import { SeverityBars } from "../damage/SeverityBars";
+import { SEVERITY_TONES } from "../damage/SeverityChip";
 
 type Severity = DamageReport["severity"];
-
-const SELECTED_TONES = {
-  low: tones.success,
-  medium: tones.warning,
-  high: tones.danger,
-};
 
 export function SeverityPicker({
   value,
@@ -57,7 +52,7 @@ function SeverityTile({
   const colors = useColors();
   const styles = useStyles();
   const handlePress = useSelectionHaptic(onPress);
-  const { fill, content } = SELECTED_TONES[severity];
+  const { fill, content } = tones[SEVERITY_TONES[severity]];
   const color = isSelected ? content : "textPrimary";
 
   return (
