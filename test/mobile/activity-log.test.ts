@@ -27,7 +27,7 @@ async function openActivityLog(localDate) {
 
 async function expectOnlyEvents(...expectedSentences) {
   await waitFor(() =>
-    expect(screen.getAllByText(/^(Marta|Ana|The system) [a-z]/)).toHaveLength(
+    expect(screen.getAllByText(/^(Marta|Ana|The system) [a-z]/).length).toBe(
       expectedSentences.length,
     ),
   );

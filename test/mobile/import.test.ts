@@ -51,7 +51,9 @@ test("shows an error with its row and column, and offers no import", async () =>
   await chooseFile(device, /Team members/, [...MEMBER_FILE, "Ivan,ivan@"]);
 
   expect(await screen.findByText("Row 3 · Email")).toBeOnTheScreen();
-  expect(screen.queryByRole("button", { name: /Import \d/ })).toBeNull();
+  expect(
+    screen.queryByRole("button", { name: /Import \d/ }),
+  ).not.toBeOnTheScreen();
 });
 
 test("lets the user map a header that is not recognized", async () => {

@@ -120,7 +120,7 @@ describe("permission prompt", () => {
 
     await screen.findByText("Cleaned today at 08:00");
 
-    expect(screen.queryByText("Stay up to date")).toBeNull();
+    expect(screen.queryByText("Stay up to date")).not.toBeOnTheScreen();
     expect(device.push.access.get()).toBe("undetermined");
   });
 
@@ -141,7 +141,7 @@ describe("permission prompt", () => {
     restartApp(device);
     await openAndCloseVisit();
 
-    expect(screen.queryByText("Stay up to date")).toBeNull();
+    expect(screen.queryByText("Stay up to date")).not.toBeOnTheScreen();
   });
 });
 
@@ -197,6 +197,6 @@ describe("settings", () => {
     expect(
       await screen.findByRole("switch", { name: "My new shifts" }),
     ).toBeChecked();
-    expect(screen.queryByText("Late clock-ins")).toBeNull();
+    expect(screen.queryByText("Late clock-ins")).not.toBeOnTheScreen();
   });
 });

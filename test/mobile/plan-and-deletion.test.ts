@@ -91,7 +91,9 @@ describe("plan", () => {
     await openApp(server, await signInAsManager(server, owner));
 
     await screen.findByText("Lumen Offices");
-    expect(screen.queryByText("A payment didn’t go through")).toBeNull();
+    expect(
+      screen.queryByText("A payment didn’t go through"),
+    ).not.toBeOnTheScreen();
   });
 });
 
@@ -187,7 +189,9 @@ describe("account deletion", () => {
     await openSettingsItem(server, owner, "Delete account");
 
     expect(await screen.findByText("Add another owner")).toBeOnTheScreen();
-    expect(screen.queryByRole("button", { name: /for good$/ })).toBeNull();
+    expect(
+      screen.queryByRole("button", { name: /for good$/ }),
+    ).not.toBeOnTheScreen();
   });
 
   async function openDeletionWithQueuedClockIn() {

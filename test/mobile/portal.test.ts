@@ -121,7 +121,7 @@ test("does not call a corrected visit verified", async () => {
   await pressButton(/Cleaned today/);
 
   expect(await screen.findByText("06:10")).toBeOnTheScreen();
-  expect(screen.queryByText("Verified on site by GPS")).toBeNull();
+  expect(screen.queryByText("Verified on site by GPS")).not.toBeOnTheScreen();
 });
 
 test("sends a rating with its comment to the managers", async () => {
@@ -182,7 +182,7 @@ test("filters the visits by site", async () => {
   expect(
     await screen.findByText("Cleaned yesterday at 08:00"),
   ).toBeOnTheScreen();
-  expect(screen.queryByText("Sava Depot")).toBeNull();
+  expect(screen.queryByText("Sava Depot")).not.toBeOnTheScreen();
 });
 
 test("opens a site's visits from the Sites tab", async () => {

@@ -174,7 +174,7 @@ describe("photos", () => {
       await screen.findByText(`${photoCount} / 5`);
     }
 
-    expect(screen.queryByText("Add photos")).toBeNull();
+    expect(screen.queryByText("Add photos")).not.toBeOnTheScreen();
     await pressButton("Done");
     expect((await saveSite(owner)).photoIds).toHaveLength(5);
   });
@@ -286,7 +286,7 @@ describe("price", () => {
 
     expect(
       screen.queryByText(/Price per visit|€/, { includeHiddenElements: true }),
-    ).toBeNull();
+    ).not.toBeOnTheScreen();
     expect(await saveSite(owner)).toMatchObject({
       name: "Lumen Tower",
       pricePerVisit: "80.00",

@@ -199,7 +199,7 @@ test("lets a manager without finance access invite a cleaner, with no role or co
 
   await fillNewMember();
 
-  expect(screen.queryByText(/^(Role|Hourly cost)$/)).toBeNull();
+  expect(screen.queryByText(/^(Role|Hourly cost)$/)).not.toBeOnTheScreen();
   expect(await sendInvite(owner)).toMatchObject({ role: "cleaner" });
 });
 
@@ -211,5 +211,5 @@ test("shows an owner to a manager without any way to edit", async () => {
   await screen.findByText("Only an owner can edit owners and managers.");
   expect(
     screen.queryByRole("button", { name: /Save changes|Deactivate/ }),
-  ).toBeNull();
+  ).not.toBeOnTheScreen();
 });

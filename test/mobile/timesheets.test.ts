@@ -241,6 +241,6 @@ describe("the cleaner's Hours tab", () => {
     expect(
       await screen.findByText("since 06:00 · Counted after clock-out"),
     ).toBeOnTheScreen();
-    expect(screen.queryByText("1 waiting to sync")).toBeNull();
+    expect(screen.queryByText("1 waiting to sync")).not.toBeOnTheScreen();
   });
 });
