@@ -46,17 +46,15 @@ function listRequests(companyId, records) {
       const targetsRecords = JSON.stringify([params, options.body])
         .match(UUID)
         ?.some((id) => recordIds.includes(id));
-      return [query]
-        .flat()
-        .map((values) => ({
-          route,
-          method,
-          url: `${path}?${new URLSearchParams(values)}`,
-          allowedCallers,
-          records,
-          targetsRecords,
-          options,
-        }));
+      return [query].flat().map((values) => ({
+        route,
+        method,
+        url: `${path}?${new URLSearchParams(values)}`,
+        allowedCallers,
+        records,
+        targetsRecords,
+        options,
+      }));
     },
   );
 }

@@ -68,7 +68,11 @@ function createPhone(page, server, testInfo) {
     async capture(name, { isLoading = false } = {}) {
       await expect.poll(() => isLoading || pendingRequestCount <= 0).toBe(true);
       await page.evaluate(() =>
-        Promise.allSettled([...document.images].filter((image) => image.checkVisibility()).map((image) => image.decode())),
+        Promise.allSettled(
+          [...document.images]
+            .filter((image) => image.checkVisibility())
+            .map((image) => image.decode()),
+        ),
       );
       await page.evaluate(
         () =>
