@@ -91,7 +91,9 @@ test("sends only the notices of the late shift at the first start", async ({
 test("leaves no company behind when the seed fails", async ({ server }) => {
   server.photoStore.isAvailable = false;
 
-  await expect(seedDemoCompany(server)).rejects.toThrow("FakePhotoStore");
+  await expect(seedDemoCompany(server)).rejects.toThrow(
+    "The photo store is unavailable",
+  );
 
   expect(await hasDemoCompany(server.database)).toBe(false);
 });
