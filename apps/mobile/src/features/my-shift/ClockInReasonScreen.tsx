@@ -9,7 +9,7 @@ import PlayIcon from "lucide-react-native/icons/play";
 import SprayCanIcon from "lucide-react-native/icons/spray-can";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useFormatters } from "../../i18n/FormattersProvider";
@@ -41,6 +41,8 @@ const REASON_ICONS = {
 };
 const REASON_KINDS = ["keys", "supplies", "gps", "other"] as const;
 const MAX_REASON_NOTE_LENGTH = 500;
+// Below this window height the reasons need the space of the large title and of Cancel, which repeats the back button.
+const COMPACT_WINDOW_HEIGHT = 700;
 
 type ReasonParams = StackRoutes["ClockInReason"];
 
@@ -90,6 +92,7 @@ function ClockInReason({
   const styles = useStyles();
   const navigation = useStackNavigation();
   const insets = useSafeAreaInsets();
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   const { haptics } = usePorts();
   const { formatDistance } = useFormatters();
   const [kind, setKind] = useState<(typeof REASON_KINDS)[number]>();
@@ -136,12 +139,13 @@ function ClockInReason({
       <View
         style={[
           styles.sheet,
-          { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.xs) },
+          { paddingBottom: Math.max(insets.bottom, spacing.md) },
         ]}
       >
         <ScrollView
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
+          persistentScrollbar
           contentContainerStyle={styles.content}
         >
           <View style={styles.intro}>
@@ -150,7 +154,7 @@ function ClockInReason({
               icon={MapPinOffIcon}
               tone="warning"
             />
-            <Text role="heading" variant="title1">
+            <Text role="heading" variant={isCompact ? "title2" : "title1"}>
               {t(`clockInReason.${situation}.title`, { distance })}
             </Text>
             <Text color="textSecondary">
@@ -198,11 +202,13 @@ function ClockInReason({
               isLoading={submission.isRunning}
               onPress={submission.run}
             />
-            <Button
-              label={t("common.cancel")}
-              variant="text"
-              onPress={() => navigation.goBack()}
-            />
+            {!isCompact && (
+              <Button
+                label={t("common.cancel")}
+                variant="text"
+                onPress={() => navigation.goBack()}
+              />
+            )}
           </View>
         </View>
       </View>
