@@ -13,6 +13,8 @@ interface ListRowProps {
   subtitle?: string;
   /** Secondary text at the right edge. */
   value?: string;
+  /** A chip at the right edge. Like `value`, it wraps below a title that needs the width. */
+  badge?: ReactNode;
   icon?: LucideIcon;
   iconColor?: ColorName;
   leading?: ReactNode;
@@ -26,6 +28,7 @@ export function ListRow({
   title,
   subtitle,
   value,
+  badge,
   icon,
   iconColor,
   leading,
@@ -60,6 +63,7 @@ export function ListRow({
             {value}
           </Text>
         )}
+        {badge}
       </View>
       {trailing}
       {onPress && variant === "link" && <Chevron />}

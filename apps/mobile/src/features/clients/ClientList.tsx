@@ -36,7 +36,7 @@ export function ClientList({ search }: { search: string }): ReactNode {
             leading={<Avatar name={client.name} />}
             title={client.name}
             subtitle={t("clients.siteCount", { count: client.siteCount })}
-            trailing={
+            badge={
               client.portalEnabled && (
                 <StatusChip
                   label={t("clients.portalChip")}

@@ -33,7 +33,7 @@ function PlanRows(): ReactNode {
           leading={<Logo />}
           title={t("plan.name")}
           subtitle={t("plan.unlimited")}
-          trailing={<PlanStatusChip status={company.planStatus} />}
+          badge={<PlanStatusChip status={company.planStatus} />}
         />
         <ListRow
           leading={

@@ -58,7 +58,7 @@ export function PortalVisitScreen({
                       subtitle={t("portal.visit.reportedAt", {
                         time: formatTime(report.occurredAt),
                       })}
-                      trailing={<DamageStatusChip status={report.status} />}
+                      badge={<DamageStatusChip status={report.status} />}
                       onPress={() =>
                         navigation.navigate("PortalDamageReport", {
                           damageReportId: report.id,

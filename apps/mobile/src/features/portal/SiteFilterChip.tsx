@@ -2,7 +2,7 @@ import type { PortalSite } from "@tidyshift/domain/schemas/portal";
 import ChevronDownIcon from "lucide-react-native/icons/chevron-down";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Button } from "../../ui/Button";
 import { CheckRow } from "../../ui/CheckRow";
 import { FilterChip } from "../../ui/FilterChip";
@@ -23,13 +23,14 @@ interface SiteFilterProps {
 export function SiteFilterChip(props: SiteFilterProps): ReactNode {
   const { t } = useTranslation();
   const sheet = useDisclosure();
+  const { width: windowWidth } = useWindowDimensions();
   const siteCount = usePortalSites("").data?.items.length ?? 0;
 
   if (siteCount < 2 && props.site === undefined) {
     return null;
   }
   return (
-    <View style={styles.chip}>
+    <View style={{ maxWidth: windowWidth / 2 }}>
       <FilterChip
         label={props.site?.name ?? t("portal.sites.all")}
         isSelected={props.site !== undefined}
@@ -81,7 +82,3 @@ function SiteFilterSheet({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  chip: { maxWidth: "50%" },
-});

@@ -66,7 +66,7 @@ function ReviewSection(): ReactNode {
         <ListRow
           leading={<IconTile icon={UserCheckIcon} />}
           title={t("more.attendance")}
-          trailing={
+          badge={
             reviewCount > 0 && (
               <StatusChip
                 label={t("more.reviewCount", { count: reviewCount })}
@@ -80,7 +80,7 @@ function ReviewSection(): ReactNode {
         <ListRow
           leading={<IconTile icon={TriangleAlertIcon} />}
           title={t("more.damageReports")}
-          trailing={
+          badge={
             openDamageCount > 0 && (
               <StatusChip
                 label={t("more.openCount", { count: openDamageCount })}
