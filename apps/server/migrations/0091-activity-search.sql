@@ -29,3 +29,7 @@ CREATE TRIGGER insert_search_text AFTER INSERT ON activity_event
 FOR EACH ROW EXECUTE FUNCTION insert_activity_search_text();
 
 INSERT INTO activity_search_text SELECT DISTINCT company_id, search_key, actor_id, search_text FROM activity_event;
+
+-- Without company_id in it, the planner may intersect this index with all of a company's events.
+DROP INDEX activity_event_actor_id_at_id_idx;
+CREATE INDEX ON activity_event (company_id, actor_id, at, id);

@@ -40,6 +40,7 @@ export function selectAssignedSiteIds(
     .where("shiftAssignment.memberId", "=", memberId)
     .where(isEndingAfter("shiftAssignment", endingAfter))
     .select("shift.siteId")
+    .distinct()
     .$asScalar();
 }
 

@@ -11,7 +11,8 @@ export function isSiteAssignedTo(
   memberId: string,
 ): Expression<SqlBool> {
   const endingAfter = addSeconds(now, -CLEANER_ACCESS_AFTER_SHIFT_SECONDS);
-  return sql`site.id IN ${selectAssignedSiteIds(transaction, memberId, endingAfter)}`;
+  // ARRAY reads the member's shifts once. With IN, the planner may read them again for every site.
+  return sql`site.id = ANY(ARRAY${selectAssignedSiteIds(transaction, memberId, endingAfter)})`;
 }
 
 /** Builds a condition on `site` that is true if the actor may read its instructions, photos and access notes. */
