@@ -148,7 +148,7 @@ test.for([
     code: "not_found",
   },
   {
-    name: "a rule for a shift that does not repeat",
+    name: "a rule without scope=future",
     body: { recurrence: { weekdays: [1] } },
     code: "not_a_series",
   },

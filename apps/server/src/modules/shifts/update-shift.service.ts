@@ -22,6 +22,7 @@ import {
   resolveEditedInterval,
 } from "./shift-validation";
 import { getShift } from "./shifts.service";
+import { startSeries } from "./start-series.service";
 
 async function updateSingleShift(
   context: RequestContext,
@@ -78,11 +79,8 @@ export async function updateShift(
       `Shift ${shiftId} is canceled and must be restored before an edit`,
     );
   }
-  if (recurrence !== undefined && series === null) {
-    throw new ApiError(
-      "not_a_series",
-      "recurrence requires scope=future and a shift that repeats",
-    );
+  if (recurrence !== undefined && scope !== "future") {
+    throw new ApiError("not_a_series", "recurrence requires scope=future");
   }
 
   const edit: ShiftEdit = {
@@ -95,12 +93,13 @@ export async function updateShift(
     ]);
     edit.site = getSite(siteId);
   }
-  return series === null
-    ? updateSingleShift(context, shift, edit)
-    : updateSeries(
-        context,
-        series,
-        { ...edit, ...recurrence },
-        "shift.updated",
-      );
+  if (series === null && recurrence === undefined) {
+    return updateSingleShift(context, shift, edit);
+  }
+  return updateSeries(
+    context,
+    series ?? (await startSeries(context, shift)),
+    { ...edit, ...recurrence },
+    "shift.updated",
+  );
 }
