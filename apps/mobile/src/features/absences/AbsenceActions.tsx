@@ -5,9 +5,7 @@ import { useTranslation } from "react-i18next";
 import type { CompanyAction } from "../../api/company-queries";
 import { Banner } from "../../ui/Banner";
 import { ConfirmSheet } from "../../ui/ConfirmSheet";
-import { ListGroup } from "../../ui/ListGroup";
-import { ListRow } from "../../ui/ListRow";
-import { useDisclosure } from "../../ui/useDisclosure";
+import { DestructiveRow } from "../../ui/DestructiveRow";
 
 interface AbsenceActionsProps {
   uncoveredShiftCount: number;
@@ -21,7 +19,6 @@ export function AbsenceActions({
   onFindCover,
 }: AbsenceActionsProps): ReactNode {
   const { t } = useTranslation();
-  const deleteSheet = useDisclosure();
   return (
     <>
       {uncoveredShiftCount > 0 && (
@@ -32,25 +29,21 @@ export function AbsenceActions({
           action={{ label: t("cover.title"), onPress: onFindCover }}
         />
       )}
-      <ListGroup>
-        <ListRow
-          icon={Trash2Icon}
-          title={t("absences.remove")}
-          variant="danger"
-          onPress={deleteSheet.open}
-        />
-      </ListGroup>
-      {deleteSheet.isOpen && (
-        <ConfirmSheet
-          title={t("absences.removeTitle")}
-          message={t("absences.removeMessage")}
-          confirmLabel={t("common.delete")}
-          isDestructive
-          isLoading={deleteAction.isPending}
-          onConfirm={deleteAction.run}
-          onClose={deleteSheet.close}
-        />
-      )}
+      <DestructiveRow
+        icon={Trash2Icon}
+        title={t("absences.remove")}
+        renderSheet={(onClose) => (
+          <ConfirmSheet
+            title={t("absences.removeTitle")}
+            message={t("absences.removeMessage")}
+            confirmLabel={t("common.delete")}
+            isDestructive
+            isLoading={deleteAction.isPending}
+            onConfirm={deleteAction.run}
+            onClose={onClose}
+          />
+        )}
+      />
     </>
   );
 }

@@ -4,8 +4,6 @@ import ShareIcon from "lucide-react-native/icons/share";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { useShareDocument } from "../../../api/useShareDocument";
-import { useLanguage } from "../../../i18n/language";
 import { useStackNavigation } from "../../../navigation/routes";
 import { Button } from "../../../ui/Button";
 import { ListGroup } from "../../../ui/ListGroup";
@@ -14,6 +12,7 @@ import { Text } from "../../../ui/Text";
 import { spacing } from "../../../ui/tokens";
 import { DamageReportRow } from "../../damage/DamageReportRow";
 import { PhotoGrid } from "../../photos/PhotoGrid";
+import { useSharePortalPdf } from "../../portal/portal-queries";
 import { VisitChecklist } from "../../portal/VisitChecklist";
 
 /** What the cleaners recorded during the visit. */
@@ -69,13 +68,7 @@ export function ShiftReport({
 
 function ShareVisitButton({ shiftId }: { shiftId: string }): ReactNode {
   const { t } = useTranslation();
-  const { language } = useLanguage();
-  const { share, isPending } = useShareDocument(({ api, companyId }) =>
-    api.GET("/v1/companies/{companyId}/portal/visits/{id}/pdf", {
-      params: { path: { companyId, id: shiftId }, query: { language } },
-      parseAs: "arrayBuffer",
-    }),
-  );
+  const { share, isPending } = useSharePortalPdf("visits", shiftId);
 
   return (
     <Button
