@@ -1,12 +1,15 @@
 import { DEMO_USERS } from "@tidyshift/fakes/demo-users";
 import { test } from "../support/browser/browser-test";
+import { stallRequests } from "../support/browser/stalled-requests";
 import { createDemoCompany } from "../support/demo-company";
 import {
+  createCurrentShift,
   createTestClient,
   createTestCompany,
   createTestShift,
   createTestSite,
   signIn,
+  signInAsManager,
 } from "../support/scenarios";
 import { buildTimes, insertAbsence } from "../support/schedule";
 import { toBerlinInstant } from "../support/times";
@@ -55,17 +58,28 @@ test("dashboard of a new company", async ({ server, phone, t }) => {
 
 test("dashboard without a response", async ({ server, page, phone, t }) => {
   const { owner } = await createTestCompany(server);
-  const firstRoute = new Promise((resolve) =>
-    page.route(DASHBOARD_URL, resolve),
-  );
+  const abortRequests = await stallRequests(page, DASHBOARD_URL);
   await phone.open(owner);
   await page.getByRole("progressbar").waitFor();
   await phone.capture("dashboard-loading", { isLoading: true });
 
-  await page.route(DASHBOARD_URL, (route) => route.abort());
-  await (await firstRoute).abort();
+  abortRequests();
   await phone.waitForText(t("dashboard.loadError"));
   await phone.capture("dashboard-error");
+});
+
+test("dashboard of a manager who cleans", async ({ server, phone, t }) => {
+  const { owner, site, cleaner, shift } = await createCurrentShift(server);
+  const manager = await signInAsManager(server, owner);
+  await createTestShift(owner, site, [manager], buildTimes("06:15", "09:00"));
+  await cleaner.clockIn(shift.id);
+  await phone.open(manager);
+  await phone.waitForText(t("mySchedule.title"));
+  await phone.capture("dashboard-without-finance");
+
+  await phone.setDeviceValue("isOnline", false);
+  await phone.waitForText(t("common.offlineNotice"));
+  await phone.capture("dashboard-offline");
 });
 
 test("dashboard of the demo company", async ({ server, page, phone, t }) => {
