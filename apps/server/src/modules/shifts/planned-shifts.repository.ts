@@ -1,8 +1,9 @@
 import type { Interval } from "@tidyshift/domain/rules/instants";
 import { deriveShiftState } from "@tidyshift/domain/rules/shift-status";
-import { sql, type RawBuilder } from "kysely";
+import { sql, type RawBuilder, type SelectQueryBuilder } from "kysely";
 import { isAnyOf } from "../../db/conditions";
 import type { Transaction } from "../../db/database";
+import type { DB } from "../../db/schema.generated";
 import {
   isMove,
   type PlannedShift,
@@ -20,31 +21,11 @@ export interface PlannedShiftFilter {
   startingIn?: Interval;
 }
 
-export function listPlannedShifts(
+function selectMatchingShifts(
   transaction: Transaction,
   filter: PlannedShiftFilter,
-): Promise<PlannedShift[]> {
-  let query = transaction
-    .selectFrom("shift")
-    .innerJoin("site", "site.id", "shift.siteId")
-    .select([
-      "shift.id",
-      "shift.startAt as start",
-      "shift.endAt as end",
-      "shift.recurrenceId",
-      "shift.occurrenceDate",
-      "shift.isIndividuallyEdited",
-      "shift.isCanceled",
-      "shift.cancelCause",
-      isStarted().as("isStarted"),
-      sql<PlannedSite>`json_build_object('id', site.id, 'name', site.name, 'clientId', shift.client_id)`.as(
-        "site",
-      ),
-      sql<string[]>`ARRAY(
-        SELECT member_id FROM shift_assignment WHERE shift_id = shift.id AND unassigned_at IS NULL
-      )`.as("cleanerIds"),
-    ])
-    .orderBy("shift.startAt");
+): SelectQueryBuilder<DB, "shift", object> {
+  let query = transaction.selectFrom("shift");
   if (filter.shiftIds !== undefined) {
     query = query.where(isAnyOf("shift.id", filter.shiftIds));
   }
@@ -60,7 +41,59 @@ export function listPlannedShifts(
   if (filter.startingIn !== undefined) {
     query = query.where(isStartingIn("shift", filter.startingIn));
   }
-  return query.execute();
+  return query;
+}
+
+function selectCleanerIds(): RawBuilder<string[]> {
+  return sql`ARRAY(SELECT member_id FROM shift_assignment WHERE shift_id = shift.id AND unassigned_at IS NULL)`;
+}
+
+export async function listAssignedMemberIds(
+  transaction: Transaction,
+  filter: PlannedShiftFilter,
+): Promise<string[]> {
+  const rows = await selectMatchingShifts(transaction, filter)
+    .select(sql<string>`unnest(${selectCleanerIds()})`.as("memberId"))
+    .distinct()
+    .execute();
+  return rows.map(({ memberId }) => memberId);
+}
+
+/** Like `lockShifts`, without reading the rows. */
+export async function lockMatchingShifts(
+  transaction: Transaction,
+  filter: PlannedShiftFilter,
+): Promise<void> {
+  await selectMatchingShifts(transaction, filter)
+    .select("shift.id")
+    .orderBy("shift.id")
+    .forNoKeyUpdate()
+    .execute();
+}
+
+export function listPlannedShifts(
+  transaction: Transaction,
+  filter: PlannedShiftFilter,
+): Promise<PlannedShift[]> {
+  return selectMatchingShifts(transaction, filter)
+    .innerJoin("site", "site.id", "shift.siteId")
+    .select([
+      "shift.id",
+      "shift.startAt as start",
+      "shift.endAt as end",
+      "shift.recurrenceId",
+      "shift.occurrenceDate",
+      "shift.isIndividuallyEdited",
+      "shift.isCanceled",
+      "shift.cancelCause",
+      isStarted().as("isStarted"),
+      sql<PlannedSite>`json_build_object('id', site.id, 'name', site.name, 'clientId', shift.client_id)`.as(
+        "site",
+      ),
+      selectCleanerIds().as("cleanerIds"),
+    ])
+    .orderBy("shift.startAt")
+    .execute();
 }
 
 export function listPlannedSites(

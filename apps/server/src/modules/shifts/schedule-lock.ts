@@ -7,11 +7,12 @@ import type { CompanyContext } from "../../http/context";
 import { lockMembers } from "../members/members.repository";
 import type { PlannedShift } from "./planned-shift";
 import {
+  listAssignedMemberIds,
   listPlannedShifts,
+  lockMatchingShifts,
   type PlannedShiftFilter,
 } from "./planned-shifts.repository";
 import { findShiftRecurrence } from "./recurrences.repository";
-import { lockShifts } from "./shifts.repository";
 
 export interface Occurrence extends PlannedShift {
   occurrenceDate: string;
@@ -45,17 +46,9 @@ export async function lockPlannedShifts(
 ): Promise<PlannedShift[]> {
   const { transaction } = context;
   await lockSchedule(context);
-  const shifts = await listPlannedShifts(transaction, filter);
-  const memberIds = new Set([
-    ...shifts.flatMap(({ cleanerIds }) => cleanerIds),
-    ...addedMemberIds,
-  ]);
-  await lockMembers(transaction, [...memberIds]);
-  await lockShifts(
-    transaction,
-    shifts.map(({ id }) => id),
-  );
-  // A clock-in may have committed while this transaction waited for the row locks.
+  const assignedMemberIds = await listAssignedMemberIds(transaction, filter);
+  await lockMembers(transaction, [...assignedMemberIds, ...addedMemberIds]);
+  await lockMatchingShifts(transaction, filter);
   return listPlannedShifts(transaction, filter);
 }
 
