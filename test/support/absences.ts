@@ -1,8 +1,11 @@
 import { randomUUID } from "node:crypto";
+import { offsetPosition } from "@tidyshift/fakes/positions";
 import {
   createStaffedCompany,
   createTestShift,
+  createTestSite,
   signInAsCleaner,
+  SITE_COORDINATES,
 } from "./scenarios";
 import { buildTimes, listShifts } from "./schedule";
 import { TEST_DATE, toBerlinInstant } from "./times";
@@ -55,4 +58,34 @@ export async function applyProposal(owner, source) {
     source,
   });
   return owner.post("/substitutions", { source, items, revision });
+}
+
+export async function proposeForAbsence({ owner, cleaner }, overrides) {
+  const absence = await createTestAbsence(owner, cleaner, overrides);
+  return owner.get(`/absences/${absence.id}/substitutions`);
+}
+
+export function createSiteToTheNorth({ owner, client }, northMeters) {
+  const { lat, lng } = offsetPosition(SITE_COORDINATES, { northMeters });
+  return createTestSite(owner, client, { name: "Vita Clinic", lat, lng });
+}
+
+/** Ana works 09:00–11:00. Petra works until 08:30 at a site `northMeters` away. */
+export async function createNeighboringShifts(server, northMeters) {
+  const scenario = await createCompanyWithSubstitute(server);
+  const { owner, site, cleaner, substitute } = scenario;
+  const otherSite = await createSiteToTheNorth(scenario, northMeters);
+  await createTestShift(
+    owner,
+    otherSite,
+    [substitute],
+    buildTimes("07:30", "08:30"),
+  );
+  const shift = await createTestShift(
+    owner,
+    site,
+    [cleaner],
+    buildTimes("09:00", "11:00"),
+  );
+  return { ...scenario, shift };
 }

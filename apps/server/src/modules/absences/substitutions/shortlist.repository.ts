@@ -45,27 +45,28 @@ export function listPinnedSites(
     .execute();
 }
 
-/** Lists the members who are free for the first shift of any of `vacancies`. */
+/** Lists the active members who are free for the vacancy's first shift. */
 export async function listFreeMemberIds(
   transaction: Transaction,
-  vacancies: Vacancy[],
+  { shifts: [{ start, end }] }: Vacancy,
 ): Promise<string[]> {
-  const conditions = vacancies.map(({ shifts: [{ start, end }] }) => {
-    const interval = { start: new Date(start), end: new Date(end) };
-    const busyMemberIds = selectActiveAssignments(transaction)
-      .select("memberId")
-      .where(isOverlapping("shiftAssignment", interval));
-    return sql<boolean>`member.id NOT IN ${busyMemberIds}`;
-  });
+  const interval = { start: new Date(start), end: new Date(end) };
+  const busyMemberIds = selectActiveAssignments(transaction)
+    .select("memberId")
+    .where(isOverlapping("shiftAssignment", interval));
   const members = await transaction
     .selectFrom("member")
     .select("id")
-    .where((builder) => builder.or(conditions))
+    .where("deactivatedAt", "is", null)
+    .where("id", "not in", busyMemberIds)
     .execute();
   return members.map(({ id }) => id);
 }
 
-/** For each search, finds the first `limit` members who work at its sites that day and are free for the vacancy's first shift. */
+/**
+ * For each search, finds the members who are free for the vacancy's first shift and whose previous or next shift
+ * that day is at one of its sites. It stops after the site at which it has found `limit` of them.
+ */
 export async function listFreeNearbyMembers(
   transaction: Transaction,
   searches: NearbySearch[],
@@ -83,7 +84,7 @@ export async function listFreeNearbyMembers(
       earliest_start: addSeconds(new Date(day.start), -DAY_SECONDS),
     }),
   );
-  // The array subquery runs for one site after another, so LIMIT ends the search early.
+  // The array subquery runs for one site after another, so the limit ends the search early.
   const { rows } = await sql<NearbyMember>`
     SELECT vacancy.shift_id, nearest.member_id, nearest.site_id
     FROM json_to_recordset(${JSON.stringify(searchRows)}) AS vacancy (
@@ -97,15 +98,16 @@ export async function listFreeNearbyMembers(
         WHERE shift.site_id = nearby.site_id AND assignment.unassigned_at IS NULL AND NOT shift.is_canceled
           AND shift.start_at > vacancy.earliest_start AND shift.start_at < vacancy.day_end
           AND shift.end_at > vacancy.day_start
+          AND (shift.end_at <= vacancy.start_at OR shift.start_at >= vacancy.end_at)
           AND NOT EXISTS (
             SELECT FROM shift_assignment AS other
             WHERE other.member_id = assignment.member_id AND other.unassigned_at IS NULL AND NOT other.is_canceled
-              AND other.start_at > vacancy.earliest_start AND other.start_at < vacancy.end_at
-              AND other.end_at > vacancy.start_at
+              AND other.start_at > vacancy.earliest_start AND other.start_at < greatest(vacancy.end_at, shift.start_at)
+              AND other.end_at > least(vacancy.start_at, shift.end_at)
           )
       )) AS free (member_id)
       ORDER BY nearby.site_rank
-      LIMIT ${limit}
+      FETCH FIRST (${limit}::int) ROWS WITH TIES
     ) AS nearest
   `.execute(transaction);
   return rows;

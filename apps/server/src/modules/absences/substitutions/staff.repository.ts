@@ -91,16 +91,16 @@ export async function getWorkedSiteIdsByMemberId(
   vacancies: Vacancy[],
 ): Promise<Map<string, string[]>> {
   const siteIds = [...new Set(vacancies.map(({ siteId }) => siteId))];
-  // The array subquery keeps the lookup on the index on shift_id; see `hasEntry` in shift-conditions.ts.
-  const { rows } = await sql<{ memberId: string; siteIds: string[] }>`
-    SELECT worker.member_id, json_agg(DISTINCT shift.site_id) AS site_ids
-    FROM shift, unnest((
-      SELECT array_agg(member_id) FILTER (WHERE status = 'accepted') FROM time_entry WHERE shift_id = shift.id
-    )) AS worker (member_id)
-    WHERE ${isAnyOf("shift.siteId", siteIds)}
-      AND shift.completed_at >= ${addSeconds(now, -SITE_HISTORY_SECONDS)}
-    GROUP BY worker.member_id
-  `.execute(transaction);
+  const rows = await transaction
+    .selectFrom("shiftWork")
+    .select([
+      "memberId",
+      sql<string[]>`json_agg(DISTINCT site_id)`.as("siteIds"),
+    ])
+    .where(isAnyOf("siteId", siteIds))
+    .where("shiftStartAt", ">=", addSeconds(now, -SITE_HISTORY_SECONDS))
+    .groupBy("memberId")
+    .execute();
   return new Map(rows.map((row) => [row.memberId, row.siteIds]));
 }
 
