@@ -5,6 +5,7 @@ import type { Page } from "@tidyshift/domain/schemas/pagination";
 import {
   sql,
   type Insertable,
+  type RawBuilder,
   type Selectable,
   type SelectQueryBuilder,
   type Updateable,
@@ -32,6 +33,12 @@ const FIRST_DAY_ORDER: SortOrder<AbsenceRow> = {
   getCursorValues: (row) => [row.fromDate, row.id],
 };
 
+/** Implied by `isCoveredByAbsence` in every time zone; it bounds the index scan. */
+function isStartingNearAbsence(): RawBuilder<boolean> {
+  return sql`shift_assignment.start_at
+    BETWEEN (absence.from_date - 1)::timestamp AT TIME ZONE 'UTC' AND (absence.to_date + 2)::timestamp AT TIME ZONE 'UTC'`;
+}
+
 function selectAbsences({
   transaction,
   now,
@@ -46,6 +53,7 @@ function selectAbsences({
         SELECT count(*) FILTER (WHERE NOT ${hasAssigneeEntry()})::int FROM shift_assignment
         WHERE unassigned_at IS NULL AND NOT is_canceled
           AND ${isEndingAfter("shiftAssignment", now)} AND ${isCoveredByAbsence()}
+          AND ${isStartingNearAbsence()}
       )`.as("uncoveredShiftCount"),
     ]);
 }
