@@ -6,6 +6,7 @@ import { setImmediate } from "node:timers/promises";
 import { MANAGING_ROLES, requireRole } from "../../http/authorization";
 import type { CompanyContext, RequestContext } from "../../http/context";
 import {
+  generateShiftId,
   planNewShift,
   type PlannedShift,
   type PlannedSite,
@@ -38,7 +39,7 @@ export function planNewSeries(
   const resolveInterval = createIntervalResolver(rule, timezone);
   const changes = requireOccurrenceDates(rule).map((date, index) =>
     planNewShift({
-      id: index === 0 ? id : randomUUID(),
+      id: index === 0 ? id : generateShiftId(),
       site,
       cleanerIds,
       recurrenceId: recurrence.id,

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
 import type { Interval } from "@tidyshift/domain/rules/instants";
+import { v7 as generateUuidV7 } from "uuid";
 import type { CancelCause } from "../../db/schema.generated";
 
 export interface PlannedSite {
@@ -34,6 +35,11 @@ type NewShiftFields = Pick<
   "id" | "site" | "cleanerIds" | "start" | "end"
 > &
   Partial<PlannedShift>;
+
+/** The ids ascend, so a series fills a few pages of each index on the id instead of changing one page per shift. */
+export function generateShiftId(): string {
+  return generateUuidV7();
+}
 
 export function planNewShift(fields: NewShiftFields): ShiftChange {
   return {

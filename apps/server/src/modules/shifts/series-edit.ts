@@ -1,9 +1,9 @@
-import { randomUUID } from "node:crypto";
 import { toLocalDate } from "@tidyshift/domain/rules/calendar";
 import type { Interval } from "@tidyshift/domain/rules/instants";
 import { createIntervalResolver } from "@tidyshift/domain/rules/recurrence";
 import type { RecurrenceRule } from "@tidyshift/domain/schemas/recurrence";
 import {
+  generateShiftId,
   hasEffect,
   planCancellation,
   planNewShift,
@@ -56,7 +56,7 @@ function planNewOccurrence(
         (occurrenceDate < date || occurrenceDate <= chosen.occurrenceDate),
     ) ?? chosen;
   return planNewShift({
-    id: randomUUID(),
+    id: generateShiftId(),
     site: edit.site ?? template.site,
     cleanerIds:
       edit.cleanerIds ??
