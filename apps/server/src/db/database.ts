@@ -1,9 +1,12 @@
 import { Socket } from "node:net";
+import { promisify } from "node:util";
 import {
   CamelCasePlugin,
   Kysely,
   PostgresDialect,
   sql,
+  type PostgresPool,
+  type PostgresPoolClient,
   type Transaction as KyselyTransaction,
 } from "kysely";
 import pg from "pg";
@@ -26,6 +29,25 @@ export interface DatabaseOptions {
 function createSocket(timeoutMilliseconds: number): Socket {
   const socket = new Socket();
   return socket.setTimeout(timeoutMilliseconds, () => socket.destroy());
+}
+
+/**
+ * Sends queries through pg's callback API. Its promise API leaves each result reachable from V8's old generation,
+ * so that every row would stay in memory until a full garbage collection.
+ */
+function adaptPool(pool: pg.Pool): PostgresPool {
+  return {
+    async connect() {
+      const client = await pool.connect();
+      return {
+        query: promisify(
+          client.query.bind(client),
+        ) as PostgresPoolClient["query"],
+        release: (shouldDestroy) => client.release(shouldDestroy),
+      };
+    },
+    end: () => pool.end(),
+  };
 }
 
 export function createDatabase(
@@ -58,7 +80,7 @@ export function createDatabase(
   pool.on("connect", (client) => client.on("error", logConnectionError));
 
   return new Kysely<DB>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: adaptPool(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }
