@@ -39,10 +39,10 @@ function adaptPool(pool: pg.Pool): PostgresPool {
   return {
     async connect() {
       const client = await pool.connect();
+      const query: unknown = promisify(client.query.bind(client));
       return {
-        query: promisify(
-          client.query.bind(client),
-        ) as PostgresPoolClient["query"],
+        // The type also has an overload for cursors, which Kysely uses only if the dialect is given one.
+        query: query as PostgresPoolClient["query"],
         release: (shouldDestroy) => client.release(shouldDestroy),
       };
     },

@@ -35,8 +35,10 @@ const FIRST_DAY_ORDER: SortOrder<AbsenceRow> = {
 
 /** Implied by `isCoveredByAbsence` in every time zone; it bounds the index scan. */
 function isStartingNearAbsence(): RawBuilder<boolean> {
-  return sql`shift_assignment.start_at
-    BETWEEN (absence.from_date - 1)::timestamp AT TIME ZONE 'UTC' AND (absence.to_date + 2)::timestamp AT TIME ZONE 'UTC'`;
+  return sql`(
+    shift_assignment.start_at >= timezone('UTC', (absence.from_date - 1)::timestamp)
+    AND shift_assignment.start_at < timezone('UTC', (absence.to_date + 2)::timestamp)
+  )`;
 }
 
 function selectAbsences({
