@@ -194,6 +194,18 @@ describe("account deletion", () => {
     ).not.toBeOnTheScreen();
   });
 
+  test("leads the only owner to the company's deletion", async () => {
+    const server = await createTestServer();
+    const { owner } = await createTestCompany(server);
+    await openSettingsItem(server, owner, "Delete account");
+
+    await pressButton(/^Delete company/);
+
+    expect(
+      await screen.findByRole("button", { name: "Delete company for good" }),
+    ).toBeOnTheScreen();
+  });
+
   async function openDeletionWithQueuedClockIn() {
     const server = await createTestServer();
     const { cleaner, shift } = await createCurrentShift(server);

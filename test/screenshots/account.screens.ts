@@ -59,3 +59,19 @@ test("plan and deletion", async ({ server, phone, t }) => {
   await phone.waitForText(t("plan.view"));
   await phone.capture("dashboard-past-due");
 });
+
+test("plan without a response", async ({ server, page, phone, t }) => {
+  const { owner } = await createCurrentShift(server);
+  const firstRoute = new Promise((resolve) => page.route("**/plan", resolve));
+  await phone.open(owner);
+  await phone.press(t("tabs.more"), "tab");
+  await phone.press(t("tabs.settings"));
+  await phone.press(t("plan.billing"));
+  await page.getByRole("progressbar").waitFor();
+  await phone.capture("plan-loading", { isLoading: true });
+
+  await page.route("**/plan", (route) => route.abort());
+  await (await firstRoute).abort();
+  await phone.waitForText(t("common.loadErrorTitle"));
+  await phone.capture("plan-error");
+});

@@ -6,6 +6,10 @@ test("sign-in", async ({ phone, t }) => {
   await phone.fill(t("auth.emailLabel"), "marta@blistavo.example");
   await phone.capture("sign-in");
 
+  await phone.press(t("common.language"));
+  await phone.capture("sign-in-language");
+  await phone.press(t("common.close"));
+
   await phone.press(t("auth.sendCode"));
   await phone.fill(t("auth.codeLabel"), "4827");
   await phone.capture("sign-in-code");
@@ -40,14 +44,45 @@ test("invite", async ({ phone, t }) => {
   );
   await phone.waitForText(t("auth.inviteLinkHint"));
   await phone.capture("invite-link");
+
+  await phone.press(t("auth.acceptInvite"));
+  await phone.waitForText(t("errors.invalid_invite"));
+  await phone.capture("invite-error");
 });
 
-test("create company", async ({ server, phone, t }) => {
+test("account without a response", async ({ server, page, phone, t }) => {
+  const firstRoute = new Promise((resolve) => page.route("**/v1/me", resolve));
   await phone.open(await signIn(server));
+  await page.getByRole("progressbar").waitFor();
+  await phone.capture("account-loading", { isLoading: true });
+
+  await page.route("**/v1/me", (route) => route.abort());
+  await (await firstRoute).abort();
+  await phone.waitForText(t("auth.unreachableHint"));
+  await phone.capture("account-error");
+});
+
+test("create company", async ({ server, page, phone, t }) => {
+  await phone.open(await signIn(server));
+  await phone.press(t("company.create"));
+  await phone.waitForText(t("validation.required"));
+  await phone.capture("create-company-errors");
+
+  await phone.fill(t("company.ownerName"), "Marta Kovač");
   await phone.fill(t("company.name"), "Blistavo d.o.o.");
   await phone.capture("create-company");
 
   await phone.press(t("company.currency"));
   await phone.waitForText("GBP");
   await phone.capture("create-company-currency");
+
+  await phone.fill(t("common.search"), "Kuna");
+  await phone.waitForText(t("common.noResultsMessage"));
+  await phone.capture("create-company-no-results");
+  await phone.press(t("common.close"));
+
+  await page.route("**/v1/companies", () => undefined);
+  await phone.press(t("company.create"));
+  await page.getByRole("progressbar").waitFor();
+  await phone.capture("create-company-saving", { isLoading: true });
 });

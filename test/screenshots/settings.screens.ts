@@ -1,5 +1,9 @@
 import { test } from "../support/browser/browser-test";
-import { createStaffedCompany, createTestCompany } from "../support/scenarios";
+import {
+  createCurrentShift,
+  createStaffedCompany,
+  createTestCompany,
+} from "../support/scenarios";
 
 test("owner's settings", async ({ server, page, phone, t }) => {
   const ownerEmail = "marta@blistavo.example";
@@ -47,4 +51,32 @@ test("cleaner's settings", async ({ server, phone, t }) => {
   await phone.press("Ana Horvat");
   await phone.waitForText(t("settings.firstNameHint"));
   await phone.capture("profile-form");
+
+  await phone.fill(t("settings.firstName"), "");
+  await phone.press(t("common.saveChanges"));
+  await phone.waitForText(t("validation.required"));
+  await phone.capture("profile-form-errors");
+
+  await phone.fill(t("settings.firstName"), "Anica");
+  await phone.press(t("common.saveChanges"));
+  await phone.waitForText(t("settings.saved"));
+  await phone.capture("settings-saved");
+
+  await phone.press(t("common.signOut"));
+  await phone.capture("sign-out");
+});
+
+test("notification states", async ({ server, page, phone, t }) => {
+  const { cleaner } = await createCurrentShift(server);
+  await page.route("**/notification-preferences", (route) => route.abort());
+  await phone.open(cleaner, { "push.access": "undetermined" });
+  await phone.press("Lumen Offices");
+  await phone.press(t("common.back"));
+  await phone.waitForText(t("notifications.prompt.title"));
+  await phone.capture("notifications-prompt");
+
+  await phone.press(t("notifications.prompt.decline"));
+  await phone.press(t("tabs.settings"), "tab");
+  await phone.waitForText(t("common.loadErrorTitle"));
+  await phone.capture("settings-notifications-off");
 });

@@ -1,20 +1,26 @@
 import type { Interval } from "@tidyshift/domain/rules/instants";
 
 /**
- * Returns the server's time minus the phone's, from the `Date` header. `request` is when the phone
- * sent the request and read the response, so a slow response is not taken for a wrong clock.
+ * Returns the server's time minus the phone's, from the `Date` header. `request` is when the phone sent the request
+ * and read the response. `previousOffsetSeconds` changes only as far as the response contradicts it, so a slow
+ * response is not taken for a change of the clock.
  */
 export function measureClockOffsetSeconds(
   response: Response,
   request: Interval,
+  previousOffsetSeconds: number,
 ): number {
   const serverTime = Date.parse(response.headers.get("date") ?? "");
   if (Number.isNaN(serverTime)) {
-    return 0;
+    return previousOffsetSeconds;
   }
+  const expectedPhoneTime = serverTime - previousOffsetSeconds * 1000;
   const nearestPhoneTime = Math.min(
-    Math.max(serverTime, request.start.getTime()),
+    Math.max(expectedPhoneTime, request.start.getTime()),
     request.end.getTime(),
   );
-  return Math.trunc((serverTime - nearestPhoneTime) / 1000);
+  return (
+    previousOffsetSeconds +
+    Math.trunc((expectedPhoneTime - nearestPhoneTime) / 1000)
+  );
 }

@@ -12,7 +12,7 @@ import type { KeyValueStorage } from "../ports/storage";
 import { isAccessError, isPermanentRejection } from "./api-error";
 
 /** Increment this when a release needs response fields that an earlier release did not save. */
-const CACHE_FORMAT_VERSION = "1";
+const CACHE_FORMAT_VERSION = "2";
 const MAX_SAVED_QUERY_COUNT = 40;
 const STALE_MILLISECONDS = 10_000;
 const SAVE_INTERVAL_MILLISECONDS = 1000;

@@ -6,9 +6,11 @@ import {
   useCallback,
   useEffect,
   useId,
+  useRef,
   useState,
   type ReactNode,
 } from "react";
+import { AccessibilityInfo, Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Toaster } from "sonner-native";
 import { useRequiredContext } from "../useRequiredContext";
@@ -16,8 +18,12 @@ import { Icon } from "./Icon";
 import { createThemedStyles } from "./theme";
 import { MAX_FONT_SCALE, radii, spacing, typography } from "./tokens";
 
-// Clears a StickyFooter or the tab bar.
-const BOTTOM_OFFSET = 92;
+// Clears a StickyFooter, or the tab bar and a Fab.
+const BOTTOM_OFFSET = 136;
+// Clears the header of a full-screen layer.
+const TOP_OFFSET = 88;
+// An action that would leave the text less width goes below it.
+const MIN_TITLE_WIDTH = 150;
 
 interface ToastLayers {
   topLayerId: string | undefined;
@@ -47,6 +53,7 @@ export function ToastProvider({
   );
 }
 
+/** Shows toasts at the top of a modal layer, where they cover no part of a short sheet. */
 export function ToastHost(): ReactNode {
   const layerId = useId();
   const { topLayerId, addLayer } = useRequiredContext(
@@ -54,17 +61,40 @@ export function ToastHost(): ReactNode {
     "ToastProvider",
   );
   useEffect(() => addLayer(layerId), [addLayer, layerId]);
-  return topLayerId === layerId && <ThemedToaster />;
+  return topLayerId === layerId && <ThemedToaster isAtTop />;
 }
 
-function ThemedToaster(): ReactNode {
+/** Moves VoiceOver to the toasts. The library's own iOS overlay would also hide the rest of the app from it. */
+function VoiceOverToastFrame({ children }: { children: ReactNode }): ReactNode {
+  const frameRef = useRef<View>(null);
+  useEffect(() => {
+    if (frameRef.current) {
+      AccessibilityInfo.sendAccessibilityEvent(frameRef.current, "focus");
+    }
+  }, []);
+  return (
+    <View
+      ref={frameRef}
+      collapsable={false}
+      pointerEvents="box-none"
+      style={StyleSheet.absoluteFill}
+    >
+      {children}
+    </View>
+  );
+}
+
+function ThemedToaster({ isAtTop = false }: { isAtTop?: boolean }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <Toaster
-      position="bottom-center"
-      offset={insets.bottom + BOTTOM_OFFSET}
+      position={isAtTop ? "top-center" : "bottom-center"}
+      offset={isAtTop ? insets.top + TOP_OFFSET : insets.bottom + BOTTOM_OFFSET}
       visibleToasts={2}
+      ToasterOverlayWrapper={
+        Platform.OS === "ios" ? VoiceOverToastFrame : undefined
+      }
       swipeToDismissDirection="left"
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       icons={{
@@ -94,11 +124,17 @@ const useStyles = createThemedStyles((colors) => ({
   },
   title: {
     ...typography.label,
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: MIN_TITLE_WIDTH,
     fontWeight: "normal",
     color: colors.onInverse,
   },
-  content: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  content: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: spacing.sm,
+  },
   actions: { marginTop: 0 },
   action: {
     minHeight: 44,

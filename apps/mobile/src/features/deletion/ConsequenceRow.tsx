@@ -7,20 +7,15 @@ import { spacing } from "../../ui/tokens";
 
 export function ConsequenceRow({
   icon,
-  title,
   text,
 }: {
   icon: LucideIcon;
-  title?: string;
   text: string;
 }): ReactNode {
   return (
     <View style={styles.row}>
       <Icon icon={icon} />
-      <View style={styles.text}>
-        {title !== undefined && <Text variant="label">{title}</Text>}
-        <Text variant="bodySmall">{text}</Text>
-      </View>
+      <Text variant="bodySmall">{text}</Text>
     </View>
   );
 }
@@ -32,5 +27,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  text: { flex: 1 },
 });

@@ -1,13 +1,9 @@
 import type { Account } from "@tidyshift/domain/schemas/account";
-import type { DeletionBlockers } from "@tidyshift/domain/schemas/deletion";
 import ArchiveIcon from "lucide-react-native/icons/archive";
 import CalendarXIcon from "lucide-react-native/icons/calendar-x";
 import ClipboardCheckIcon from "lucide-react-native/icons/clipboard-check";
 import CloudUploadIcon from "lucide-react-native/icons/cloud-upload";
-import KeyRoundIcon from "lucide-react-native/icons/key-round";
 import LogOutIcon from "lucide-react-native/icons/log-out";
-import Trash2Icon from "lucide-react-native/icons/trash-2";
-import UsersIcon from "lucide-react-native/icons/users";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useAccountQuery } from "../../auth/account-query";
@@ -17,14 +13,14 @@ import { ListGroup } from "../../ui/ListGroup";
 import { NavBar } from "../../ui/NavBar";
 import { QueryView } from "../../ui/QueryView";
 import { Screen } from "../../ui/Screen";
-import { ScreenBody } from "../../ui/ScreenBody";
 import { SectionHeader } from "../../ui/SectionHeader";
 import { SkeletonList } from "../../ui/Skeleton";
 import { ConsequenceRow } from "./ConsequenceRow";
 import { useDeleteAccount, useDeletionBlockers } from "./deletion-requests";
 import { DeletionForm } from "./DeletionForm";
+import { LastOwnerNotice } from "./LastOwnerNotice";
 
-/** Needs neither a navigator nor a company. */
+/** For a user without a company, it needs no navigator. */
 export function DeleteAccountView({
   onClose,
 }: {
@@ -56,33 +52,6 @@ function OwnershipCheck({ account }: { account: Account }): ReactNode {
         )
       }
     </QueryView>
-  );
-}
-
-function LastOwnerNotice({ soleOwnedCompanies }: DeletionBlockers): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <ScreenBody>
-      <Banner
-        tone="warning"
-        icon={KeyRoundIcon}
-        title={t("deletion.lastOwner.title")}
-        message={soleOwnedCompanies.map(({ name }) => name).join("\n")}
-      />
-      <SectionHeader title={t("deletion.lastOwner.options")} />
-      <ListGroup inset="icon">
-        <ConsequenceRow
-          icon={UsersIcon}
-          title={t("deletion.lastOwner.transfer")}
-          text={t("deletion.lastOwner.transferHint")}
-        />
-        <ConsequenceRow
-          icon={Trash2Icon}
-          title={t("deletion.company.title")}
-          text={t("deletion.lastOwner.deleteHint")}
-        />
-      </ListGroup>
-    </ScreenBody>
   );
 }
 

@@ -60,7 +60,7 @@ export function DeletionForm({
           autoCapitalize="none"
           autoComplete="off"
           autoCorrect={false}
-          returnKeyType="done"
+          enterKeyHint="done"
         />
       </ScreenBody>
       <StickyFooter>

@@ -2,6 +2,7 @@ import { MINUTE_SECONDS } from "@tidyshift/domain/rules/instants";
 import CalendarClockIcon from "lucide-react-native/icons/calendar-clock";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useMembership } from "../../auth/membership-context";
 import { useStackNavigation } from "../../navigation/routes";
 import { IconTile } from "../../ui/IconTile";
 import { ListGroup } from "../../ui/ListGroup";
@@ -16,13 +17,14 @@ import { useOwnSchedule } from "./useOwnSchedule";
 export function MyScheduleLink(): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const { timezone } = useMembership().company;
   const describeShiftTime = useDescribeShiftTime();
   const now = useServerNow(MINUTE_SECONDS);
   const schedule = useOwnSchedule().data;
   const shift =
     schedule &&
     (findRunningShift(schedule)?.shift ??
-      findNextShift(schedule, now) ??
+      findNextShift(schedule, now, timezone) ??
       schedule.shifts.find((candidate) => canClockIn(candidate, now)));
 
   return (

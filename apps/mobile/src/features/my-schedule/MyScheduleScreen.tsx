@@ -86,7 +86,7 @@ function OwnScheduleList({ schedule }: { schedule: OwnSchedule }): ReactNode {
   const refreshControl = useRefreshControl();
   const paddingBottom = useBottomInset() + spacing.lg;
   const featuredShift =
-    findRunningShift(schedule)?.shift ?? findNextShift(schedule, now);
+    findRunningShift(schedule)?.shift ?? findNextShift(schedule, now, timezone);
   const rows = listScheduleRows(schedule, featuredShift, now, timezone);
   const weekSeconds = sumPlannedSecondsOfWeek(schedule, now, timezone);
 
@@ -99,7 +99,7 @@ function OwnScheduleList({ schedule }: { schedule: OwnSchedule }): ReactNode {
           title={t("mySchedule.emptyTitle")}
           message={t("mySchedule.emptyMessage")}
         />
-        <OfficeActions />
+        <OfficeActions schedule={schedule} />
       </ScreenBody>
     );
   }
@@ -149,7 +149,7 @@ function OwnScheduleList({ schedule }: { schedule: OwnSchedule }): ReactNode {
             </ListGroup>
           )}
           <TimezoneNote />
-          <OfficeActions />
+          <OfficeActions schedule={schedule} />
         </View>
       }
       maintainVisibleContentPosition={{ disabled: true }}

@@ -6,6 +6,7 @@ import {
 } from "@tidyshift/domain/rules/calendar";
 import { getSecondsBetween } from "@tidyshift/domain/rules/instants";
 import { capitalizeText, formatDuration } from "@tidyshift/locales/formatters";
+import CalendarOffIcon from "lucide-react-native/icons/calendar-off";
 import CoffeeIcon from "lucide-react-native/icons/coffee";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -17,10 +18,14 @@ import { DayLabel } from "../../ui/DayLabel";
 import { Icon } from "../../ui/Icon";
 import { Chevron } from "../../ui/ListRow";
 import { PressableRow } from "../../ui/PressableRow";
+import { StatusChip } from "../../ui/StatusChip";
 import { Text } from "../../ui/Text";
+import { spacing } from "../../ui/tokens";
 import { ShiftStatusChip } from "../shifts/ShiftStatusChip";
 import { getOwnStatus } from "./own-schedule";
 import type { OwnScheduleRow } from "./schedule-rows";
+
+type ShiftRow = Extract<OwnScheduleRow, { kind: "shift" }>;
 
 export function OwnScheduleRowView({
   row,
@@ -37,16 +42,15 @@ export function OwnScheduleRowView({
 }
 
 function OwnShiftRow({
-  row: { shift, date, isFirstOfDay },
+  row: { shift, absence, date, isFirstOfDay },
   now,
 }: {
-  row: Extract<OwnScheduleRow, { kind: "shift" }>;
+  row: ShiftRow;
   now: Date;
 }): ReactNode {
   const navigation = useStackNavigation();
   const { timezone } = useMembership().company;
   const { formatTimeRange } = useFormatters();
-  const status = getOwnStatus(shift, now);
   return (
     <PressableRow
       style={styles.shiftRow}
@@ -56,23 +60,45 @@ function OwnShiftRow({
         date={isFirstOfDay ? date : undefined}
         isToday={date === toLocalDate(now, timezone)}
       />
-      <View style={styles.titles}>
-        <Text variant="headline" isTabular>
-          {formatTimeRange(shift.start, shift.end)}
-        </Text>
-        <Text variant="bodySmall" color="textSecondary">
-          {shift.site.name}
-        </Text>
+      <View style={styles.content}>
+        <View style={styles.titles}>
+          <Text variant="headline" isTabular>
+            {formatTimeRange(shift.start, shift.end)}
+          </Text>
+          <Text variant="bodySmall" color="textSecondary">
+            {shift.site.name}
+          </Text>
+        </View>
+        <StatusOrDuration shift={shift} absence={absence} now={now} />
       </View>
-      {status === "scheduled" ? (
-        <Text variant="bodySmall" color="textSecondary">
-          {formatDuration(getSecondsBetween(shift.start, shift.end))}
-        </Text>
-      ) : (
-        <ShiftStatusChip status={status} />
-      )}
       <Chevron />
     </PressableRow>
+  );
+}
+
+function StatusOrDuration({
+  shift,
+  absence,
+  now,
+}: Pick<ShiftRow, "shift" | "absence"> & { now: Date }): ReactNode {
+  const { t } = useTranslation();
+  const status = getOwnStatus(shift, now);
+  if (absence) {
+    return (
+      <StatusChip
+        label={t(`shifts.absence.${absence.kind}`)}
+        icon={CalendarOffIcon}
+        tone="neutral"
+      />
+    );
+  }
+  if (status !== "scheduled") {
+    return <ShiftStatusChip status={status} />;
+  }
+  return (
+    <Text variant="bodySmall" color="textSecondary">
+      {formatDuration(getSecondsBetween(shift.start, shift.end))}
+    </Text>
   );
 }
 
@@ -99,7 +125,15 @@ function FreeDaysRow({ range }: { range: DateRange }): ReactNode {
 
 const styles = StyleSheet.create({
   shiftRow: { paddingVertical: 6 },
-  titles: { flex: 1 },
+  // A status that does not fit beside the times wraps below them.
+  content: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.sm,
+  },
+  titles: { flexGrow: 1, flexShrink: 1 },
   freeDaysRow: { minHeight: 40 },
   freeDaysIcon: { width: 40, alignItems: "center" },
 });

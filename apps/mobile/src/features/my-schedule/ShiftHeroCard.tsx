@@ -25,11 +25,12 @@ import { Strong, Text } from "../../ui/Text";
 import { fontFamilies, spacing } from "../../ui/tokens";
 import { useWatchedPosition } from "../location/DeviceLocationProvider";
 import { ClockInButton } from "../my-shift/ClockInButton";
-import { ClockOutButton } from "../my-shift/ClockOutButton";
 import { ElapsedTime } from "../my-shift/ElapsedTime";
+import { RunningShiftButton } from "../my-shift/RunningShiftButton";
 import {
   canClockIn,
   findOpenEntry,
+  findRunningBreak,
   listTeammateNames,
   type RunningShift,
 } from "./own-schedule";
@@ -43,7 +44,13 @@ function useHeroLabel(shift: Shift, now: Date): string {
   const formatDay = useFormatDay();
   const openEntry = findOpenEntry(shift);
   const secondsUntilStart = getSecondsBetween(now, shift.start);
+  const runningBreak = openEntry && findRunningBreak(openEntry);
 
+  if (runningBreak) {
+    return t("myShift.onBreakSince", {
+      time: formatTime(runningBreak.startAt),
+    });
+  }
   if (openEntry) {
     return t("mySchedule.onSiteSince", {
       time: formatTime(openEntry.clockInAt),
@@ -146,7 +153,7 @@ function RunningControls({ shift, timeEntry }: RunningShift): ReactNode {
   return (
     <>
       <ElapsedTime timeEntry={timeEntry} variant="display" />
-      <ClockOutButton shift={shift} timeEntry={timeEntry} variant="accent" />
+      <RunningShiftButton shift={shift} timeEntry={timeEntry} isOnBrand />
     </>
   );
 }

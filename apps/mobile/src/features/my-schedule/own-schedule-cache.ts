@@ -6,6 +6,7 @@ import {
   toLocalDate,
 } from "@tidyshift/domain/rules/calendar";
 import { getSecondsBetween } from "@tidyshift/domain/rules/instants";
+import type { Absence } from "@tidyshift/domain/schemas/absences";
 import type { Account, Membership } from "@tidyshift/domain/schemas/account";
 import type { Page } from "@tidyshift/domain/schemas/pagination";
 import type { Shift } from "@tidyshift/domain/schemas/shifts";
@@ -54,6 +55,7 @@ export async function fetchOwnSchedule(
   api: ApiClient,
   { companyId, company, memberId }: Membership,
   clock: Ports["clock"],
+  previousOffsetSeconds: number,
 ): Promise<OwnSchedule> {
   const startedAt = clock.now();
   const path = { companyId };
@@ -68,7 +70,7 @@ export async function fetchOwnSchedule(
   const damageRequest = api.GET("/v1/companies/{companyId}/damage-reports", {
     params: { path },
   });
-  const [shifts, sites, damageReports] = await Promise.all([
+  const [shifts, sites, absences, damageReports] = await Promise.all([
     fetchAllPages<Shift>((page) =>
       api.GET("/v1/companies/{companyId}/shifts", {
         params: { path, query: { from, to, cleanerId: memberId, ...page } },
@@ -77,6 +79,11 @@ export async function fetchOwnSchedule(
     fetchAllPages<Site>((page) =>
       api.GET("/v1/companies/{companyId}/sites", {
         params: { path, query: { cleanerId: memberId, ...page } },
+      }),
+    ),
+    fetchAllPages<Absence>((page) =>
+      api.GET("/v1/companies/{companyId}/absences", {
+        params: { path, query: { from, memberId, ...page } },
       }),
     ),
     readResponse(damageRequest),
@@ -88,15 +95,20 @@ export async function fetchOwnSchedule(
   return {
     shifts,
     sites,
+    absences,
     damageReports: ownReports.map(({ id, shiftId, occurredAt }) => ({
       id,
       shiftId,
       occurredAt,
     })),
-    clockOffsetSeconds: measureClockOffsetSeconds(response, {
-      start: startedAt,
-      end: clock.now(),
-    }),
+    clockOffsetSeconds: measureClockOffsetSeconds(
+      response,
+      {
+        start: startedAt,
+        end: clock.now(),
+      },
+      previousOffsetSeconds,
+    ),
   };
 }
 

@@ -1,6 +1,8 @@
+import { toLocalDate } from "@tidyshift/domain/rules/calendar";
 import { isInClockInWindow } from "@tidyshift/domain/rules/clock-in-window";
 import { getSecondsBetween } from "@tidyshift/domain/rules/instants";
 import { deriveShiftState } from "@tidyshift/domain/rules/shift-status";
+import type { Absence } from "@tidyshift/domain/schemas/absences";
 import type { DamageReport } from "@tidyshift/domain/schemas/damage-reports";
 import type { Shift, ShiftStatus } from "@tidyshift/domain/schemas/shifts";
 import type { Site } from "@tidyshift/domain/schemas/sites";
@@ -14,6 +16,8 @@ export interface OwnSchedule {
   /** By start. */
   shifts: Shift[];
   sites: Site[];
+  /** By first day. */
+  absences: Absence[];
   damageReports: Pick<DamageReport, "id" | "shiftId" | "occurredAt">[];
   /** The server's time minus the phone's, when the schedule was fetched. */
   clockOffsetSeconds: number;
@@ -56,15 +60,30 @@ export function findRunningShift({
     )[0];
 }
 
+/** The absence that excuses the user from `shift`. It no longer applies once the shift is canceled or they clock in. */
+export function findAbsence(
+  { absences }: OwnSchedule,
+  shift: Shift,
+  timezone: string,
+): Absence | undefined {
+  if (shift.status === "canceled" || listCountedEntries(shift).length > 0) {
+    return undefined;
+  }
+  const date = toLocalDate(shift.start, timezone);
+  return absences.find(({ from, to }) => from <= date && date <= to);
+}
+
 export function findNextShift(
-  { shifts }: OwnSchedule,
+  schedule: OwnSchedule,
   now: Date,
+  timezone: string,
 ): Shift | undefined {
-  return shifts.find(
+  return schedule.shifts.find(
     (shift) =>
       shift.status !== "canceled" &&
       listCountedEntries(shift).length === 0 &&
-      now < new Date(shift.end),
+      now < new Date(shift.end) &&
+      findAbsence(schedule, shift, timezone) === undefined,
   );
 }
 

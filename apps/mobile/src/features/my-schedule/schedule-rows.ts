@@ -6,14 +6,21 @@ import {
   type DateRange,
 } from "@tidyshift/domain/rules/calendar";
 import { getSecondsBetween } from "@tidyshift/domain/rules/instants";
+import type { Absence } from "@tidyshift/domain/schemas/absences";
 import type { Shift } from "@tidyshift/domain/schemas/shifts";
-import { canClockIn, getOwnStatus, type OwnSchedule } from "./own-schedule";
+import {
+  canClockIn,
+  findAbsence,
+  getOwnStatus,
+  type OwnSchedule,
+} from "./own-schedule";
 
 export type OwnScheduleRow =
   | {
       kind: "shift";
       id: string;
       shift: Shift;
+      absence: Absence | undefined;
       date: string;
       isFirstOfDay: boolean;
     }
@@ -29,7 +36,7 @@ function isListed(shift: Shift, now: Date, timezone: string): boolean {
 
 /** Lists the shifts other than `featuredShift`, with one row for each run of free days between them. */
 export function listScheduleRows(
-  { shifts }: OwnSchedule,
+  schedule: OwnSchedule,
   featuredShift: Shift | undefined,
   now: Date,
   timezone: string,
@@ -38,7 +45,7 @@ export function listScheduleRows(
   let lastBusyDate = toLocalDate(now, timezone);
   let lastListedDate: string | undefined;
 
-  for (const shift of shifts.filter((candidate) =>
+  for (const shift of schedule.shifts.filter((candidate) =>
     isListed(candidate, now, timezone),
   )) {
     const date = toLocalDate(shift.start, timezone);
@@ -51,6 +58,7 @@ export function listScheduleRows(
         kind: "shift",
         id: shift.id,
         shift,
+        absence: findAbsence(schedule, shift, timezone),
         date,
         isFirstOfDay: date !== lastListedDate,
       });
@@ -62,7 +70,7 @@ export function listScheduleRows(
 }
 
 export function sumPlannedSecondsOfWeek(
-  { shifts }: OwnSchedule,
+  schedule: OwnSchedule,
   now: Date,
   timezone: string,
 ): number {
@@ -70,12 +78,13 @@ export function sumPlannedSecondsOfWeek(
     getEnclosingRange(toLocalDate(now, timezone), "week"),
     timezone,
   );
-  return shifts
+  return schedule.shifts
     .filter(
-      ({ status, start }) =>
-        status !== "canceled" &&
-        week.start <= new Date(start) &&
-        new Date(start) < week.end,
+      (shift) =>
+        shift.status !== "canceled" &&
+        week.start <= new Date(shift.start) &&
+        new Date(shift.start) < week.end &&
+        findAbsence(schedule, shift, timezone) === undefined,
     )
     .reduce(
       (totalSeconds, { start, end }) =>

@@ -1,9 +1,5 @@
-import {
-  addSeconds,
-  getSecondsBetween,
-} from "@tidyshift/domain/rules/instants";
+import { getSecondsBetween } from "@tidyshift/domain/rules/instants";
 import type { TimeEntry } from "@tidyshift/domain/schemas/time-entries";
-import { useMemo } from "react";
 import { useNow } from "../../ui/useNow";
 import { useOwnSchedule } from "./useOwnSchedule";
 
@@ -13,9 +9,7 @@ export function useClockOffsetSeconds(): number {
 
 /** Like `useNow`, but by the server's clock, which decides when a shift can be started. */
 export function useServerNow(intervalSeconds: number): Date {
-  const now = useNow(intervalSeconds);
-  const offsetSeconds = useClockOffsetSeconds();
-  return useMemo(() => addSeconds(now, offsetSeconds), [now, offsetSeconds]);
+  return useNow(intervalSeconds, useClockOffsetSeconds());
 }
 
 /** Re-renders the caller every second. */

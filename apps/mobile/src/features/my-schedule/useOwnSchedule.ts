@@ -58,6 +58,8 @@ export function useOwnSchedule(
         session.api,
         membership,
         ports.clock,
+        queryClient.getQueryData<OwnSchedule>(queryKey)?.clockOffsetSeconds ??
+          0,
       );
       void prefetchSitePhotos(ports, session, companyId, schedule);
       return mergeShiftsWithQueuedEvents(

@@ -1,7 +1,6 @@
 import { sumBreakSeconds } from "@tidyshift/domain/rules/breaks";
 import { formatDuration } from "@tidyshift/locales/formatters";
 import CoffeeIcon from "lucide-react-native/icons/coffee";
-import PlayIcon from "lucide-react-native/icons/play";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormatters } from "../../i18n/FormattersProvider";
@@ -14,7 +13,7 @@ import {
   type RunningShift,
 } from "../my-schedule/own-schedule";
 
-/** Starts a break, or ends the running one. */
+/** Starts a break, or says since when one is running. */
 export function BreakRow({ shift, timeEntry }: RunningShift): ReactNode {
   const { t } = useTranslation();
   const { haptics } = usePorts();
@@ -23,27 +22,19 @@ export function BreakRow({ shift, timeEntry }: RunningShift): ReactNode {
   const runningBreak = findRunningBreak(timeEntry);
   const breakSeconds = sumBreakSeconds(timeEntry);
 
-  const toggleBreak = useExclusiveAction(async () => {
-    const timeEntryId = timeEntry.id;
+  const startBreak = useExclusiveAction(async () => {
     haptics.play("selection");
-    await queueEvent(
-      runningBreak
-        ? { type: "breakEnd", timeEntryId, breakId: runningBreak.id }
-        : { type: "breakStart", timeEntryId },
-    );
+    await queueEvent({ type: "breakStart", timeEntryId: timeEntry.id });
   });
 
   if (runningBreak) {
     return (
       <ListRow
-        icon={PlayIcon}
+        icon={CoffeeIcon}
         iconColor="warning"
-        title={t("myShift.endBreak")}
-        value={t("myShift.breakSince", {
+        title={t("myShift.onBreakSince", {
           time: formatTime(runningBreak.startAt),
         })}
-        variant="action"
-        onPress={toggleBreak.run}
       />
     );
   }
@@ -58,7 +49,7 @@ export function BreakRow({ shift, timeEntry }: RunningShift): ReactNode {
           : undefined
       }
       variant="action"
-      onPress={toggleBreak.run}
+      onPress={startBreak.run}
     />
   );
 }

@@ -18,8 +18,6 @@ import {
   type ScreenProps,
   type StackRoutes,
 } from "../../navigation/routes";
-import { useOutbox } from "../../outbox/OutboxProvider";
-import { useQueueEvent } from "../../outbox/useQueueEvent";
 import { usePorts } from "../../ports/ports";
 import { Button } from "../../ui/Button";
 import { OptionTile, OptionTileGroup } from "../../ui/OptionTile";
@@ -32,6 +30,7 @@ import { MIN_TOUCH_SIZE, radii, spacing } from "../../ui/tokens";
 import { useExclusiveAction } from "../../ui/useExclusiveAction";
 import { OwnShiftLoader } from "./OwnShiftLoader";
 import { MAP_OVERLAP, ShiftMapHeader } from "./ShiftMapHeader";
+import { useClockInWithReason } from "./useClockInWithReason";
 
 const REASON_ICONS = {
   keys: KeyRoundIcon,
@@ -44,8 +43,6 @@ const MAX_REASON_NOTE_LENGTH = 500;
 // Below this window height the reasons need the space of the large title and of Cancel, which repeats the back button.
 const COMPACT_WINDOW_HEIGHT = 700;
 
-type ReasonParams = StackRoutes["ClockInReason"];
-
 export function ClockInReasonScreen({
   route,
 }: ScreenProps<"ClockInReason">): ReactNode {
@@ -56,38 +53,10 @@ export function ClockInReasonScreen({
   );
 }
 
-/** Returns a function that clocks in with `reason`. A clock-in that the server refused keeps its id and its time. */
-function useClockInWithReason(
-  shift: Shift,
-  { position, rejectedEventId }: ReasonParams,
-): (reason: string) => Promise<void> {
-  const navigation = useStackNavigation();
-  const { haptics } = usePorts();
-  const outbox = useOutbox();
-  const queueEvent = useQueueEvent(shift);
-
-  return async (reason) => {
-    const rejectedEvent = outbox
-      .getState()
-      .rejectedEvents.find(({ event }) => event.id === rejectedEventId)?.event;
-    const original = rejectedEvent && {
-      id: rejectedEvent.id,
-      occurredAt: rejectedEvent.occurredAt,
-    };
-    if (await queueEvent({ type: "clockIn", position, reason, ...original })) {
-      if (original) {
-        outbox.removeRejectedEvent(original.id);
-      }
-      haptics.play("success");
-      navigation.popTo("MyShift", { shiftId: shift.id });
-    }
-  };
-}
-
 function ClockInReason({
   shift,
   ...params
-}: ReasonParams & { shift: Shift }): ReactNode {
+}: StackRoutes["ClockInReason"] & { shift: Shift }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useStackNavigation();

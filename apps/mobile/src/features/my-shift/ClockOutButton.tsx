@@ -10,7 +10,7 @@ import { useDeviceLocation } from "../location/DeviceLocationProvider";
 import type { RunningShift } from "../my-schedule/own-schedule";
 import { readFinishDraft, removeFinishDraft } from "./finish-draft";
 
-// This button replaces Clock in, so the second half of a double tap would land on it.
+// This button replaces Clock in or End break, so the second half of a double tap would land on it.
 const DOUBLE_TAP_GUARD_MILLISECONDS = 1000;
 
 export function ClockOutButton({

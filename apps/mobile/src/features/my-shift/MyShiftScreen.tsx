@@ -1,3 +1,4 @@
+import { getSecondsBetween } from "@tidyshift/domain/rules/instants";
 import type { Shift } from "@tidyshift/domain/schemas/shifts";
 import { useEffect, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
@@ -9,7 +10,7 @@ import { useDeviceLocation } from "../location/DeviceLocationProvider";
 import {
   canClockIn,
   findOpenEntry,
-  findRunningShift,
+  listCountedEntries,
   type OwnSchedule,
 } from "../my-schedule/own-schedule";
 import { useServerNow } from "../my-schedule/server-time";
@@ -28,23 +29,31 @@ export function MyShiftScreen({ route }: ScreenProps<"MyShift">): ReactNode {
   );
 }
 
-/** Opens the reason screen, once, when the server finds a clock-in outside a geofence that the phone thought it was in. */
-function useReasonPrompt(shiftId: string): void {
+/** Opens the reason screen when the server finds a clock-in outside a geofence that the phone thought it was in. */
+function useReasonPrompt(shift: Shift): void {
+  const shiftId = shift.id;
   const navigation = useStackNavigation();
   const event = useOutboxState().rejectedEvents.find(
     (rejection) =>
       rejection.event.shiftId === shiftId &&
       rejection.errorCode === "reason_required",
   )?.event;
+  const hasClockedInSince =
+    event !== undefined &&
+    listCountedEntries(shift).some(
+      ({ clockInAt, clockOutAt }) =>
+        clockOutAt === null ||
+        getSecondsBetween(event.occurredAt, clockInAt) >= 0,
+    );
   useEffect(() => {
-    if (event?.type === "clockIn") {
+    if (event?.type === "clockIn" && !hasClockedInSince) {
       navigation.navigate("ClockInReason", {
         shiftId,
         position: event.position,
         rejectedEventId: event.id,
       });
     }
-  }, [event, navigation, shiftId]);
+  }, [event, hasClockedInSince, navigation, shiftId]);
 }
 
 function MyShift({
@@ -58,7 +67,7 @@ function MyShift({
   const now = useServerNow(CLOCK_UPDATE_SECONDS);
   const site = schedule.sites.find(({ id }) => id === shift.siteId);
   const openEntry = findOpenEntry(shift);
-  useReasonPrompt(shift.id);
+  useReasonPrompt(shift);
 
   if (openEntry) {
     return (
@@ -84,11 +93,6 @@ function MyShift({
     return <LocationAccessView shift={shift} site={site} access={access} />;
   }
   return (
-    <PlannedShiftView
-      shift={shift}
-      site={site}
-      now={now}
-      otherRunningShift={findRunningShift(schedule)?.shift}
-    />
+    <PlannedShiftView shift={shift} site={site} now={now} schedule={schedule} />
   );
 }

@@ -1,10 +1,16 @@
 import type { Shift } from "@tidyshift/domain/schemas/shifts";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { isAccessError } from "../../api/api-error";
 import { useCompanyQuery } from "../../api/company-queries";
 import { useStackNavigation } from "../../navigation/routes";
+import { EmptyState } from "../../ui/EmptyState";
 import { NavBar } from "../../ui/NavBar";
 import { QueryView } from "../../ui/QueryView";
 import { Screen } from "../../ui/Screen";
+import { ScreenBody } from "../../ui/ScreenBody";
+import { SkeletonBlock } from "../../ui/Skeleton";
+import { radii } from "../../ui/tokens";
 import type { OwnSchedule } from "../my-schedule/own-schedule";
 import { useOwnSchedule } from "../my-schedule/useOwnSchedule";
 
@@ -13,11 +19,24 @@ interface OwnShiftLoaderProps {
   children: (shift: Shift, schedule: OwnSchedule) => ReactNode;
 }
 
+function ShiftSkeleton(): ReactNode {
+  return (
+    <>
+      <SkeletonBlock height={180} radius={radii.xxl} />
+      <SkeletonBlock width="60%" height={28} />
+      <SkeletonBlock width="45%" height={14} />
+      <SkeletonBlock width="55%" height={14} />
+      <SkeletonBlock height={200} radius={radii.lg} />
+    </>
+  );
+}
+
 /** Finds the shift in the saved schedule, so that it opens without a connection. */
 export function OwnShiftLoader({
   shiftId,
   children,
 }: OwnShiftLoaderProps): ReactNode {
+  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const scheduleQuery = useOwnSchedule();
   const schedule = scheduleQuery.data;
@@ -43,9 +62,26 @@ export function OwnShiftLoader({
   return (
     <Screen>
       <NavBar onBack={() => navigation.goBack()} />
-      <QueryView<unknown> query={schedule ? shiftQuery : scheduleQuery}>
-        {() => null}
-      </QueryView>
+      {isAccessError(shiftQuery.error) ? (
+        <ScreenBody>
+          <EmptyState
+            illustration="emptySchedule"
+            title={t("myShift.removedTitle")}
+            message={t("myShift.removedMessage")}
+            action={{
+              label: t("shiftFinished.backToSchedule"),
+              onPress: () => navigation.popToTop(),
+            }}
+          />
+        </ScreenBody>
+      ) : (
+        <QueryView<unknown>
+          query={schedule ? shiftQuery : scheduleQuery}
+          skeleton={<ShiftSkeleton />}
+        >
+          {() => null}
+        </QueryView>
+      )}
     </Screen>
   );
 }

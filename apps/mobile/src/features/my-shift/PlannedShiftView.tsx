@@ -1,19 +1,16 @@
+import { toLocalDate } from "@tidyshift/domain/rules/calendar";
 import { getClockInWindow } from "@tidyshift/domain/rules/clock-in-window";
 import { evaluateGeofence } from "@tidyshift/domain/rules/geofence";
 import type { Shift } from "@tidyshift/domain/schemas/shifts";
 import type { Site } from "@tidyshift/domain/schemas/sites";
-import BanIcon from "lucide-react-native/icons/ban";
-import CircleCheckIcon from "lucide-react-native/icons/circle-check";
-import CircleXIcon from "lucide-react-native/icons/circle-x";
 import MapPinOffIcon from "lucide-react-native/icons/map-pin-off";
 import TimerIcon from "lucide-react-native/icons/timer";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, useWindowDimensions, View } from "react-native";
+import { useMembership } from "../../auth/membership-context";
 import { useStackNavigation } from "../../navigation/routes";
 import { Banner } from "../../ui/Banner";
-import { ListGroup } from "../../ui/ListGroup";
-import { ListRow } from "../../ui/ListRow";
 import { Screen } from "../../ui/Screen";
 import { StickyFooter } from "../../ui/StickyFooter";
 import { Text } from "../../ui/Text";
@@ -23,11 +20,18 @@ import { useBottomInset } from "../../ui/useBottomInset";
 import { useRefreshControl } from "../../ui/useRefreshControl";
 import { useWatchedPosition } from "../location/DeviceLocationProvider";
 import { CallOfficeButton } from "../my-schedule/CallOfficeButton";
-import { canClockIn, getOwnStatus } from "../my-schedule/own-schedule";
+import { OfficeButtons } from "../my-schedule/OfficeButtons";
+import {
+  canClockIn,
+  findAbsence,
+  findRunningShift,
+  getOwnStatus,
+  type OwnSchedule,
+} from "../my-schedule/own-schedule";
 import { RejectedEventsBanner } from "../sync/SyncBanner";
 import { ClockInButton } from "./ClockInButton";
 import { DistancePill } from "./DistancePill";
-import { ReportDamageRow } from "./ReportDamageRow";
+import { OwnStatusBanner } from "./OwnStatusBanner";
 import { MAP_OVERLAP, ShiftMapHeader } from "./ShiftMapHeader";
 import { ShiftFacts, SiteInstructions } from "./SiteInstructions";
 
@@ -37,7 +41,7 @@ interface PlannedShiftViewProps {
   shift: Shift;
   site: Site | undefined;
   now: Date;
-  otherRunningShift: Shift | undefined;
+  schedule: OwnSchedule;
 }
 
 /** The shift while the user is not clocked in to it. */
@@ -45,7 +49,7 @@ export function PlannedShiftView({
   shift,
   site,
   now,
-  otherRunningShift,
+  schedule,
 }: PlannedShiftViewProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -55,6 +59,9 @@ export function PlannedShiftView({
   const bottomInset = useBottomInset();
   const isOver =
     shift.status === "canceled" || now > getClockInWindow(shift).closesAt;
+  const { timezone } = useMembership().company;
+  const absence = findAbsence(schedule, shift, timezone);
+  const otherRunningShift = findRunningShift(schedule)?.shift;
   const position = useWatchedPosition(!isOver);
 
   return (
@@ -91,7 +98,7 @@ export function PlannedShiftView({
               message={t("location.mockMessage")}
             />
           )}
-          <OwnStatusBanner shift={shift} now={now} />
+          <OwnStatusBanner shift={shift} absence={absence} now={now} />
           {otherRunningShift && canClockIn(shift, now) && (
             <Banner
               tone="warning"
@@ -110,7 +117,11 @@ export function PlannedShiftView({
             />
           )}
           <SiteInstructions site={site} />
-          <CallOfficeButton />
+          {absence === undefined && getOwnStatus(shift, now) === "scheduled" ? (
+            <OfficeButtons sickDate={toLocalDate(shift.start, timezone)} />
+          ) : (
+            <CallOfficeButton />
+          )}
         </View>
       </ScrollView>
       {!isOver && (
@@ -120,53 +131,6 @@ export function PlannedShiftView({
       )}
     </Screen>
   );
-}
-
-function OwnStatusBanner({
-  shift,
-  now,
-}: {
-  shift: Shift;
-  now: Date;
-}): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useStackNavigation();
-  const shiftId = shift.id;
-
-  switch (getOwnStatus(shift, now)) {
-    case "canceled":
-      return (
-        <Banner
-          tone="neutral"
-          icon={BanIcon}
-          title={t("myShift.canceledTitle")}
-          message={t("myShift.canceledMessage")}
-        />
-      );
-    case "missed":
-      return (
-        <Banner
-          tone="warning"
-          icon={CircleXIcon}
-          title={t("myShift.missedTitle")}
-          message={t("myShift.missedMessage")}
-        />
-      );
-    case "completed":
-      return (
-        <ListGroup inset="icon">
-          <ListRow
-            icon={CircleCheckIcon}
-            iconColor="primary"
-            title={t("myShift.seeSummary")}
-            onPress={() => navigation.navigate("ShiftFinished", { shiftId })}
-          />
-          {canClockIn(shift, now) && <ReportDamageRow shiftId={shiftId} />}
-        </ListGroup>
-      );
-    default:
-      return null;
-  }
 }
 
 const useStyles = createThemedStyles((colors) => ({

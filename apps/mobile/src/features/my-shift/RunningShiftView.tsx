@@ -14,11 +14,12 @@ import { StickyFooter } from "../../ui/StickyFooter";
 import { spacing } from "../../ui/tokens";
 import { useDisclosure } from "../../ui/useDisclosure";
 import type { RunningShift } from "../my-schedule/own-schedule";
-import { WaitingEvents } from "../sync/WaitingEvents";
+import { RejectedEventsBanner } from "../sync/SyncBanner";
+import { WaitingEventPreview } from "../sync/WaitingEvents";
 import { BreakRow } from "./BreakRow";
-import { ClockOutButton } from "./ClockOutButton";
 import { FinishNoteRow } from "./FinishNoteRow";
 import { ReportDamageRow } from "./ReportDamageRow";
+import { RunningShiftButton } from "./RunningShiftButton";
 import { ShiftChecklist } from "./ShiftChecklist";
 import { SiteInstructions, SiteInstructionsSheet } from "./SiteInstructions";
 import { TimerPanel } from "./TimerPanel";
@@ -60,7 +61,7 @@ export function RunningShiftView({
             message={t("myShift.pendingMessage")}
           />
         )}
-        <WaitingEvents />
+        <RejectedEventsBanner />
         {hasChecklist && <ShiftChecklist shift={shift} />}
         <ListGroup inset="icon">
           <BreakRow shift={shift} timeEntry={timeEntry} />
@@ -71,10 +72,12 @@ export function RunningShiftView({
             timeEntry={timeEntry}
           />
         </ListGroup>
+        {/* Below the controls, so that a new row does not move them under the finger. */}
+        <WaitingEventPreview />
         {!hasChecklist && <SiteInstructions site={site} />}
       </ScreenBody>
       <StickyFooter>
-        <ClockOutButton shift={shift} timeEntry={timeEntry} variant="inverse" />
+        <RunningShiftButton shift={shift} timeEntry={timeEntry} />
       </StickyFooter>
       {instructionsSheet.isOpen && (
         <SiteInstructionsSheet

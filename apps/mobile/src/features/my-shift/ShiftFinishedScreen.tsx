@@ -1,7 +1,4 @@
 import { calculateWorkedSeconds } from "@tidyshift/domain/rules/breaks";
-import { toLocalDate } from "@tidyshift/domain/rules/calendar";
-import { getClockInWindow } from "@tidyshift/domain/rules/clock-in-window";
-import { MINUTE_SECONDS } from "@tidyshift/domain/rules/instants";
 import type { Shift } from "@tidyshift/domain/schemas/shifts";
 import { formatDuration, splitDuration } from "@tidyshift/locales/formatters";
 import { Fragment, useEffect, type ReactNode } from "react";
@@ -17,22 +14,17 @@ import { useFormatters } from "../../i18n/FormattersProvider";
 import { useStackNavigation, type ScreenProps } from "../../navigation/routes";
 import { Button } from "../../ui/Button";
 import { Illustration } from "../../ui/Illustration";
-import { ListGroup } from "../../ui/ListGroup";
-import { ListRow } from "../../ui/ListRow";
 import { Screen } from "../../ui/Screen";
 import { ScreenBody } from "../../ui/ScreenBody";
-import { SectionHeader } from "../../ui/SectionHeader";
 import { StickyFooter } from "../../ui/StickyFooter";
 import { Text } from "../../ui/Text";
 import { fontFamilies, spacing } from "../../ui/tokens";
 import {
-  findNextShift,
   listCountedEntries,
   type OwnSchedule,
 } from "../my-schedule/own-schedule";
-import { useServerNow } from "../my-schedule/server-time";
-import { SiteThumbnail } from "../photos/SiteThumbnail";
 import { RejectedEventsBanner } from "../sync/SyncBanner";
+import { NextShiftToday } from "./NextShiftToday";
 import { OwnShiftLoader } from "./OwnShiftLoader";
 import { ShiftSummaryRows } from "./ShiftSummaryRows";
 
@@ -152,35 +144,6 @@ function WorkedTime({
         </Fragment>
       ))}
     </View>
-  );
-}
-
-function NextShiftToday({ schedule }: { schedule: OwnSchedule }): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useStackNavigation();
-  const { timezone } = useMembership().company;
-  const { formatTime, formatTimeRange } = useFormatters();
-  const now = useServerNow(MINUTE_SECONDS);
-  const shift = findNextShift(schedule, now);
-  if (
-    !shift ||
-    toLocalDate(shift.start, timezone) !== toLocalDate(now, timezone)
-  ) {
-    return null;
-  }
-
-  return (
-    <>
-      <SectionHeader title={t("shiftFinished.nextToday")} />
-      <ListGroup>
-        <ListRow
-          leading={<SiteThumbnail photoId={shift.site.thumbnailPhotoId} />}
-          title={shift.site.name}
-          subtitle={`${formatTimeRange(shift.start, shift.end)} · ${t("myShift.clockInFrom", { time: formatTime(getClockInWindow(shift).opensAt) })}`}
-          onPress={() => navigation.popTo("MyShift", { shiftId: shift.id })}
-        />
-      </ListGroup>
-    </>
   );
 }
 

@@ -1,10 +1,14 @@
+import { sumBreakSeconds } from "@tidyshift/domain/rules/breaks";
+import { MINUTE_SECONDS } from "@tidyshift/domain/rules/instants";
 import { isVisitVerified } from "@tidyshift/domain/rules/visit-verification";
 import type { Shift } from "@tidyshift/domain/schemas/shifts";
 import type { TimeEntry } from "@tidyshift/domain/schemas/time-entries";
+import { formatDuration } from "@tidyshift/locales/formatters";
 import BellIcon from "lucide-react-native/icons/bell";
 import CameraIcon from "lucide-react-native/icons/camera";
 import CircleCheckIcon from "lucide-react-native/icons/circle-check";
 import CloudUploadIcon from "lucide-react-native/icons/cloud-upload";
+import CoffeeIcon from "lucide-react-native/icons/coffee";
 import HourglassIcon from "lucide-react-native/icons/hourglass";
 import ListChecksIcon from "lucide-react-native/icons/list-checks";
 import ShieldCheckIcon from "lucide-react-native/icons/shield-check";
@@ -19,7 +23,7 @@ import { useOwnSchedule } from "../my-schedule/useOwnSchedule";
 
 const NOTICE_POLL_MILLISECONDS = 3000;
 
-/** What became of the shift's entries, checklist, damage reports and finish notice. */
+/** What became of the shift's entries, breaks, checklist, damage reports and finish notice. */
 export function ShiftSummaryRows({ shift }: { shift: Shift }): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
@@ -32,6 +36,11 @@ export function ShiftSummaryRows({ shift }: { shift: Shift }): ReactNode {
   );
   const damageReports =
     schedule?.damageReports.filter(({ shiftId }) => shiftId === shift.id) ?? [];
+  const timeEntries = listCountedEntries(shift);
+  const breakSeconds = timeEntries.reduce(
+    (totalSeconds, timeEntry) => totalSeconds + sumBreakSeconds(timeEntry),
+    0,
+  );
   const isClockEventPending = pendingEvents.some(
     ({ type }) => type === "clockIn" || type === "clockOut",
   );
@@ -45,7 +54,15 @@ export function ShiftSummaryRows({ shift }: { shift: Shift }): ReactNode {
           value={t("sync.waiting")}
         />
       ) : (
-        <EntryStatusRow timeEntries={listCountedEntries(shift)} />
+        <EntryStatusRow timeEntries={timeEntries} />
+      )}
+      {breakSeconds >= MINUTE_SECONDS && (
+        <ListRow
+          icon={CoffeeIcon}
+          iconColor="primary"
+          title={t("shiftFinished.breaks")}
+          value={formatDuration(breakSeconds)}
+        />
       )}
       {checklist.length > 0 && (
         <ListRow

@@ -91,7 +91,14 @@ export function SiteInstructions({
       </NoteSection>
       {checklist.length > 0 && (
         <NoteSection icon={ListChecksIcon} title={t("myShift.checklist")}>
-          <Text>{checklist.join("\n")}</Text>
+          {checklist.map((label) => (
+            <View key={label} style={styles.checklistItem}>
+              <Text aria-hidden color="textSecondary" style={styles.bullet}>
+                •
+              </Text>
+              <Text>{label}</Text>
+            </View>
+          ))}
         </NoteSection>
       )}
     </ListGroup>
@@ -142,6 +149,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   content: { flex: 1, gap: spacing.xs },
+  checklistItem: { flexDirection: "row", gap: spacing.sm },
+  bullet: { flexShrink: 0 },
   photos: { marginVertical: spacing.xs },
   facts: { gap: spacing.xs },
 });

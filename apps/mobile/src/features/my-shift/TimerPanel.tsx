@@ -92,7 +92,9 @@ export function TimerPanel({
             <Strong color="onBrand">{formatTime(clockInAt)}</Strong>
           </Text>
           <Text variant="bodySmall" color="onBrandSecondary">
-            {t("myShift.ends")}{" "}
+            {t(
+              now < new Date(shift.end) ? "myShift.ends" : "myShift.plannedEnd",
+            )}{" "}
             <Strong color="onBrand">{formatTime(shift.end)}</Strong>
           </Text>
         </View>
@@ -112,7 +114,12 @@ const styles = StyleSheet.create({
     marginTop: -spacing.xs,
     paddingHorizontal: spacing.xl,
   },
-  chips: { flexDirection: "row", justifyContent: "center", gap: spacing.xs },
+  chips: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    gap: spacing.xs,
+  },
   times: {
     flexDirection: "row",
     justifyContent: "space-between",

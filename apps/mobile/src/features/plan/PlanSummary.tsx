@@ -53,9 +53,10 @@ export function PlanSummary({ plan }: { plan: Plan }): ReactNode {
 function TrialProgress({ endsAt }: { endsAt: string }): ReactNode {
   const { t } = useTranslation();
   const now = useNow(MINUTE_SECONDS);
-  const remainingDays = Math.max(
-    0,
-    Math.ceil(getSecondsBetween(now, endsAt) / DAY_SECONDS),
+  const remainingSeconds = Math.max(0, getSecondsBetween(now, endsAt));
+  const remainingDays = Math.min(
+    TRIAL_DAYS,
+    Math.ceil(remainingSeconds / DAY_SECONDS),
   );
 
   return (

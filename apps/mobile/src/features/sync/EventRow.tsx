@@ -18,6 +18,7 @@ import {
 import { IconTile } from "../../ui/IconTile";
 import { ListRow } from "../../ui/ListRow";
 import { radii } from "../../ui/tokens";
+import { useToday } from "../../ui/useNow";
 import { Photo } from "../photos/Photo";
 
 const EVENT_ICONS = {
@@ -33,17 +34,19 @@ const EVENT_ICONS = {
 
 export function EventRow({
   event,
-  trailing,
+  badge,
 }: {
   event: OutboxEvent;
-  trailing?: ReactNode;
+  badge?: ReactNode;
 }): ReactNode {
   const { t } = useTranslation();
   const { timezone } = useMembership().company;
   const { formatTime } = useFormatters();
   const formatDay = useFormatDay();
   const [photoId] = listUploadedPhotoIds(event);
-  const time = `${formatDay(toLocalDate(event.occurredAt, timezone))}, ${formatTime(event.occurredAt)}`;
+  const date = toLocalDate(event.occurredAt, timezone);
+  const day = date === useToday() ? "" : `${formatDay(date)}, `;
+  const subject = event.type === "checklist" ? event.label : event.siteName;
 
   return (
     <ListRow
@@ -55,8 +58,8 @@ export function EventRow({
         )
       }
       title={t(`sync.events.${event.type}`)}
-      subtitle={`${event.type === "checklist" ? event.label : event.siteName}\n${time}`}
-      trailing={trailing}
+      subtitle={`${day}${formatTime(event.occurredAt)} · ${subject}`}
+      badge={badge}
     />
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { toast } from "sonner-native";
 import { useIsOnline } from "../../api/device-state";
 import { useStackNavigation } from "../../navigation/routes";
+import type { OutboxEvent } from "../../outbox/outbox-events";
 import { useOutbox, useOutboxState } from "../../outbox/OutboxProvider";
 import { ListGroup } from "../../ui/ListGroup";
 import { ListRow } from "../../ui/ListRow";
@@ -15,27 +16,46 @@ import { RejectedEventsBanner } from "./SyncBanner";
 
 const PREVIEW_ROW_COUNT = 3;
 
-/** Lists the events that could not be sent at once, after a banner for rejected ones. Renders nothing if all is sent. */
+/** The banner for rejected events and the first waiting ones. Renders nothing if all is sent. */
 export function WaitingEvents(): ReactNode {
-  const { isDelayed } = useOutboxState();
   return (
     <>
       <RejectedEventsBanner />
-      {isDelayed && <WaitingEventList maxRowCount={PREVIEW_ROW_COUNT} />}
+      <WaitingEventPreview />
     </>
   );
 }
 
-export function WaitingEventList({
-  maxRowCount = Infinity,
-}: {
-  maxRowCount?: number;
-}): ReactNode {
+/** The first events that could not be sent at once. */
+export function WaitingEventPreview(): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const { pendingEvents, isDelayed } = useOutboxState();
+  return (
+    isDelayed && (
+      <>
+        <WaitingEventsHeader />
+        <ListGroup inset="avatar">
+          {pendingEvents.slice(0, PREVIEW_ROW_COUNT).map((event) => (
+            <WaitingEventRow key={event.id} event={event} />
+          ))}
+          {pendingEvents.length > PREVIEW_ROW_COUNT && (
+            <ListRow
+              title={t("sync.showAll")}
+              onPress={() => navigation.navigate("Outbox")}
+            />
+          )}
+        </ListGroup>
+      </>
+    )
+  );
+}
+
+export function WaitingEventsHeader(): ReactNode {
+  const { t } = useTranslation();
   const outbox = useOutbox();
   const isOnline = useIsOnline();
-  const { pendingEvents } = useOutboxState();
+  const count = useOutboxState().pendingEvents.length;
 
   function retrySending(): void {
     outbox.retryNow();
@@ -43,33 +63,24 @@ export function WaitingEventList({
   }
 
   return (
-    <>
-      <SectionHeader
-        title={t("sync.waitingCount", { count: pendingEvents.length })}
-      >
-        <TextLink label={t("sync.tryNow")} onPress={retrySending} />
-      </SectionHeader>
-      <ListGroup inset="avatar">
-        {pendingEvents.slice(0, maxRowCount).map((event) => (
-          <EventRow
-            key={event.id}
-            event={event}
-            trailing={
-              <StatusChip
-                label={t("sync.waiting")}
-                icon={CloudUploadIcon}
-                tone="neutral"
-              />
-            }
-          />
-        ))}
-        {pendingEvents.length > maxRowCount && (
-          <ListRow
-            title={t("sync.showAll")}
-            onPress={() => navigation.navigate("Outbox")}
-          />
-        )}
-      </ListGroup>
-    </>
+    <SectionHeader title={t("sync.waitingCount", { count })}>
+      <TextLink label={t("sync.tryNow")} onPress={retrySending} />
+    </SectionHeader>
+  );
+}
+
+export function WaitingEventRow({ event }: { event: OutboxEvent }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <EventRow
+      event={event}
+      badge={
+        <StatusChip
+          label={t("sync.waiting")}
+          icon={CloudUploadIcon}
+          tone="neutral"
+        />
+      }
+    />
   );
 }

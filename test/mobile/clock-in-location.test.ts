@@ -1,0 +1,109 @@
+import { act, screen } from "@testing-library/react-native";
+import { offsetPosition } from "@tidyshift/fakes/positions";
+import { resumeApp } from "../support/mobile/app";
+import {
+  expectServerShift,
+  openCleanerSchedule,
+  openShiftDetail,
+} from "../support/mobile/cleaner";
+import { pressButton, pressControl } from "../support/mobile/interactions";
+
+test("asks for the permission at the first clock-in", async () => {
+  const scenario = await openCleanerSchedule({
+    locationAccess: "undetermined",
+  });
+
+  await pressButton("Clock in");
+
+  await expectServerShift(scenario, {
+    ownTimeEntries: [{ clockInDistanceMeters: 60 }],
+  });
+});
+
+test.each([
+  ["denied", "Allow location"],
+  ["blocked", "Open phone settings"],
+])(
+  "disables Clock in while the permission is %s and offers %s",
+  async (locationAccess, expectedAction) => {
+    await openCleanerSchedule({ locationAccess });
+
+    await openShiftDetail();
+
+    expect(
+      await screen.findByRole("button", { name: expectedAction }),
+    ).toBeEnabled();
+    expect(screen.getByRole("button", { name: "Clock in" })).toBeDisabled();
+  },
+);
+
+test.each([
+  ["approximate", "Use precise location"],
+  ["services_off", "Location services are off"],
+])(
+  "explains %s and still allows a clock-in",
+  async (locationAccess, expectedTitle) => {
+    await openCleanerSchedule({ locationAccess });
+
+    await pressButton("Clock in");
+
+    expect(
+      await screen.findByRole("heading", { name: expectedTitle }),
+    ).toBeOnTheScreen();
+    expect(
+      screen.getByRole("button", { name: "Clock in without location" }),
+    ).toBeEnabled();
+  },
+);
+
+test("checks the permission again on return from the system settings", async () => {
+  const { device } = await openCleanerSchedule({ locationAccess: "blocked" });
+  await openShiftDetail();
+  await pressButton("Open phone settings");
+
+  device.location.access.set("granted");
+  resumeApp();
+
+  expect(await screen.findByText("Inside the site area")).toBeOnTheScreen();
+});
+
+test("clocks in with a reason and no position when there is no GPS fix", async () => {
+  const scenario = await openCleanerSchedule({ distanceMeters: null });
+  await pressButton("Clock in");
+
+  await pressControl("radio", "GPS is wrong");
+  await pressButton("Clock in anyway");
+
+  await expectServerShift(scenario, {
+    ownTimeEntries: [
+      { clockInLat: null, flags: ["outside_fence", "no_location"] },
+    ],
+  });
+});
+
+test("does not use a fix that is older than 2 minutes", async () => {
+  const { server, device } = await openCleanerSchedule();
+  await screen.findByText("60 m away");
+  device.location.position.set(null);
+  server.clock.advanceSeconds(121);
+
+  await pressButton("Clock in");
+
+  expect(await screen.findByText("We can’t locate you")).toBeOnTheScreen();
+});
+
+test("says that a mock location will be flagged", async () => {
+  const { device, site } = await openCleanerSchedule();
+  act(() =>
+    device.location.position.set({
+      ...offsetPosition(site, {}),
+      mocked: true,
+    }),
+  );
+
+  await openShiftDetail();
+
+  expect(
+    await screen.findByText("This phone is using a simulated location"),
+  ).toBeOnTheScreen();
+});

@@ -1,0 +1,43 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { openCleanerSchedule, takePhoto } from "../support/mobile/cleaner";
+import { fillField, pressButton } from "../support/mobile/interactions";
+
+test("requires a photo for a damage report", async () => {
+  await openCleanerSchedule();
+  await pressButton("Clock in");
+  await pressButton("Report damage");
+  await fillField("What is damaged?", "Cracked glass");
+
+  await pressButton("Send report");
+
+  expect(await screen.findByText("Take at least one photo.")).toBeOnTheScreen();
+});
+
+test("takes at most 3 photos for a damage report", async () => {
+  await openCleanerSchedule();
+  await pressButton("Clock in");
+  await pressButton("Report damage");
+
+  await takePhoto();
+  await takePhoto();
+  await takePhoto();
+
+  expect(screen.getByText("3 of 3")).toBeOnTheScreen();
+  expect(
+    screen.queryByRole("button", { name: "Take photo" }),
+  ).not.toBeOnTheScreen();
+});
+
+test("links to the system settings when the camera is blocked", async () => {
+  const { device } = await openCleanerSchedule();
+  device.camera.access.set("blocked");
+  await pressButton("Clock in");
+  await pressButton("Report damage");
+  await pressButton("Take photo");
+
+  await pressButton("Open phone settings");
+
+  await waitFor(() =>
+    expect(device.links.openedUrl.get()).toBe("app-settings:"),
+  );
+});
