@@ -1,5 +1,6 @@
 import { addFakeBilling, setPlanStatus } from "../support/billing";
 import { test as baseTest } from "../support/browser/browser-test";
+import { stallRequests } from "../support/browser/stalled-requests";
 import { createCurrentShift, signInAsCleaner } from "../support/scenarios";
 import { startTestServer } from "../support/test-server";
 import { toBerlinInstant } from "../support/times";
@@ -62,7 +63,7 @@ test("plan and deletion", async ({ server, phone, t }) => {
 
 test("plan without a response", async ({ server, page, phone, t }) => {
   const { owner } = await createCurrentShift(server);
-  const firstRoute = new Promise((resolve) => page.route("**/plan", resolve));
+  const abortRequests = await stallRequests(page, "**/plan");
   await phone.open(owner);
   await phone.press(t("tabs.more"), "tab");
   await phone.press(t("tabs.settings"));
@@ -70,8 +71,7 @@ test("plan without a response", async ({ server, page, phone, t }) => {
   await page.getByRole("progressbar").waitFor();
   await phone.capture("plan-loading", { isLoading: true });
 
-  await page.route("**/plan", (route) => route.abort());
-  await (await firstRoute).abort();
+  abortRequests();
   await phone.waitForText(t("common.loadErrorTitle"));
   await phone.capture("plan-error");
 });

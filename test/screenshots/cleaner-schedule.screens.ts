@@ -1,6 +1,7 @@
 import { createTestAbsence } from "../support/absences";
 import { test } from "../support/browser/browser-test";
 import { createCleanerWeek, WEDNESDAY } from "../support/browser/cleaner-week";
+import { stallRequests } from "../support/browser/stalled-requests";
 import { createStaffedCompany } from "../support/scenarios";
 import { toBerlinInstant } from "../support/times";
 
@@ -14,15 +15,12 @@ test("empty schedule", async ({ server, phone, t }) => {
 
 test("schedule without a response", async ({ server, page, phone, t }) => {
   const { cleaner } = await createStaffedCompany(server);
-  const firstRoute = new Promise((resolve) =>
-    page.route(SHIFT_LIST_URL, resolve),
-  );
+  const abortRequests = await stallRequests(page, SHIFT_LIST_URL);
   await phone.open(cleaner);
   await phone.waitForText(t("mySchedule.title"));
   await phone.capture("my-schedule-loading", { isLoading: true });
 
-  await page.route(SHIFT_LIST_URL, (route) => route.abort());
-  await (await firstRoute).abort();
+  abortRequests();
   await phone.waitForText(t("mySchedule.loadError"));
   await phone.capture("my-schedule-error");
 });

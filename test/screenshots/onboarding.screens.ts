@@ -1,4 +1,5 @@
 import { test } from "../support/browser/browser-test";
+import { stallRequests } from "../support/browser/stalled-requests";
 import { signIn } from "../support/scenarios";
 
 test("sign-in", async ({ phone, t }) => {
@@ -51,13 +52,12 @@ test("invite", async ({ phone, t }) => {
 });
 
 test("account without a response", async ({ server, page, phone, t }) => {
-  const firstRoute = new Promise((resolve) => page.route("**/v1/me", resolve));
+  const abortRequests = await stallRequests(page, "**/v1/me");
   await phone.open(await signIn(server));
   await page.getByRole("progressbar").waitFor();
   await phone.capture("account-loading", { isLoading: true });
 
-  await page.route("**/v1/me", (route) => route.abort());
-  await (await firstRoute).abort();
+  abortRequests();
   await phone.waitForText(t("auth.unreachableHint"));
   await phone.capture("account-error");
 });
@@ -81,7 +81,7 @@ test("create company", async ({ server, page, phone, t }) => {
   await phone.capture("create-company-no-results");
   await phone.press(t("common.close"));
 
-  await page.route("**/v1/companies", () => undefined);
+  await stallRequests(page, "**/v1/companies");
   await phone.press(t("company.create"));
   await page.getByRole("progressbar").waitFor();
   await phone.capture("create-company-saving", { isLoading: true });

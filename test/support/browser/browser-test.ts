@@ -11,10 +11,10 @@ import { createSessionTokens } from "../sessions";
 import { startTestServer } from "../test-server";
 
 function createPhone(page, server, testInfo) {
-  let pendingRequestCount = 0;
-  page.on("request", () => pendingRequestCount++);
-  page.on("requestfinished", () => pendingRequestCount--);
-  page.on("requestfailed", () => pendingRequestCount--);
+  const pendingRequests = new Set();
+  page.on("request", (request) => pendingRequests.add(request));
+  page.on("requestfinished", (request) => pendingRequests.delete(request));
+  page.on("requestfailed", (request) => pendingRequests.delete(request));
 
   /** Sets a value of the fake device, such as "isOnline" or "location.access". */
   async function setDeviceValue(path, value) {
@@ -66,7 +66,11 @@ function createPhone(page, server, testInfo) {
       ).toBeVisible(),
     /** Writes screenshots/<variant>/<name>.png once the requests have finished, unless `isLoading`. */
     async capture(name, { isLoading = false } = {}) {
-      await expect.poll(() => isLoading || pendingRequestCount <= 0).toBe(true);
+      if (!isLoading) {
+        await expect
+          .poll(() => [...pendingRequests].map((request) => request.url()))
+          .toEqual([]);
+      }
       await page.evaluate(() =>
         Promise.allSettled(
           [...document.images]

@@ -34,10 +34,10 @@ const EVENT_ICONS = {
 
 export function EventRow({
   event,
-  badge,
+  trailing,
 }: {
   event: OutboxEvent;
-  badge?: ReactNode;
+  trailing?: ReactNode;
 }): ReactNode {
   const { t } = useTranslation();
   const { timezone } = useMembership().company;
@@ -59,7 +59,7 @@ export function EventRow({
       }
       title={t(`sync.events.${event.type}`)}
       subtitle={`${day}${formatTime(event.occurredAt)} · ${subject}`}
-      badge={badge}
+      trailing={trailing}
     />
   );
 }

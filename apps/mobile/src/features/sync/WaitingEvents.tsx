@@ -1,6 +1,7 @@
 import CloudUploadIcon from "lucide-react-native/icons/cloud-upload";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 import { toast } from "sonner-native";
 import { useIsOnline } from "../../api/device-state";
 import { useStackNavigation } from "../../navigation/routes";
@@ -15,6 +16,8 @@ import { EventRow } from "./EventRow";
 import { RejectedEventsBanner } from "./SyncBanner";
 
 const PREVIEW_ROW_COUNT = 3;
+// On a narrower screen the text needs the row, and the heading already says that the events are waiting.
+const MIN_WIDTH_FOR_CHIP = 360;
 
 /** The banner for rejected events and the first waiting ones. Renders nothing if all is sent. */
 export function WaitingEvents(): ReactNode {
@@ -71,15 +74,18 @@ export function WaitingEventsHeader(): ReactNode {
 
 export function WaitingEventRow({ event }: { event: OutboxEvent }): ReactNode {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
   return (
     <EventRow
       event={event}
-      badge={
-        <StatusChip
-          label={t("sync.waiting")}
-          icon={CloudUploadIcon}
-          tone="neutral"
-        />
+      trailing={
+        width / fontScale >= MIN_WIDTH_FOR_CHIP && (
+          <StatusChip
+            label={t("sync.waiting")}
+            icon={CloudUploadIcon}
+            tone="neutral"
+          />
+        )
       }
     />
   );
