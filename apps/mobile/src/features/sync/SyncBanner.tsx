@@ -2,6 +2,7 @@ import CircleAlertIcon from "lucide-react-native/icons/circle-alert";
 import CloudUploadIcon from "lucide-react-native/icons/cloud-upload";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { describeErrorCode } from "../../api/api-error";
 import { useStackNavigation } from "../../navigation/routes";
 import { useOutboxState } from "../../outbox/OutboxProvider";
 import { Banner } from "../../ui/Banner";
@@ -11,13 +12,15 @@ import { ListRow } from "../../ui/ListRow";
 export function RejectedEventsBanner(): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const count = useOutboxState().rejectedEvents.length;
+  const { rejectedEvents } = useOutboxState();
+  const lastRejection = rejectedEvents.at(-1);
   return (
-    count > 0 && (
+    lastRejection && (
       <Banner
         tone="danger"
         icon={CircleAlertIcon}
-        title={t("sync.rejectedCount", { count })}
+        title={t("sync.rejectedCount", { count: rejectedEvents.length })}
+        message={describeErrorCode(t, lastRejection.errorCode)}
         action={{
           label: t("sync.seeWhy"),
           onPress: () => navigation.navigate("Outbox"),
