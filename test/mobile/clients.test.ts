@@ -114,6 +114,35 @@ test("finds a client by a search without accents", async () => {
   expect(screen.getByText("Čistoća d.o.o.")).toBeOnTheScreen();
 });
 
+test("lists only the client's own sites in its form", async () => {
+  await openClientList(async (owner) => {
+    await createTestSite(owner, await createTestClient(owner));
+    await createTestSite(
+      owner,
+      await createTestClient(owner, { name: "Vita d.o.o." }),
+      { name: "Vita Clinic" },
+    );
+  });
+
+  await pressButton(/Vita d.o.o./);
+
+  expect(
+    await screen.findByRole("button", { name: /Vita Clinic/ }),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText("Lumen Offices")).not.toBeOnTheScreen();
+});
+
+test("calls a client's contact", async () => {
+  const { device } = await openClientList((owner) =>
+    createTestClient(owner, { contactPhone: "+38515550188" }),
+  );
+  await pressButton(/Lumen d.o.o./);
+
+  await pressButton("Call");
+
+  expect(device.links.openedUrl.get()).toBe("tel:+38515550188");
+});
+
 test("explains why a client with a site cannot be deleted", async () => {
   await openClientList(async (owner) =>
     createTestSite(owner, await createTestClient(owner)),

@@ -18,6 +18,7 @@ import {
 import {
   completeShift,
   createCurrentShift,
+  createTestClient,
   createTestShift,
   createTestSite,
   signIn,
@@ -194,6 +195,22 @@ test("opens a site's visits from the Sites tab", async () => {
   expect(
     await screen.findByRole("button", { name: /0 of 2 tasks/ }),
   ).toHaveTextContent(/Cleaned yesterday/);
+});
+
+test("names each site's client for a contact of several clients", async () => {
+  await openPortal(async ({ owner, client }) => {
+    const otherClient = await createTestClient(owner, {
+      name: "Vita d.o.o.",
+      contactEmail: client.contactEmail,
+    });
+    await createTestSite(owner, otherClient, { name: "Vita Clinic" });
+  });
+
+  await pressControl("tab", "Sites");
+
+  expect(
+    await screen.findByRole("button", { name: /Vita Clinic/ }),
+  ).toHaveTextContent(/Vita d.o.o. · Radnička/);
 });
 
 test("filters the damage reports by status", async () => {

@@ -16,6 +16,10 @@ body:not(:has(.preview)) * {
 body:not(:has(.preview)) :is(input, textarea, [tabindex]:not(:focus-visible)) {
   outline: none;
 }
+/* A phone's multiline input grows with its text. */
+body:not(:has(.preview)) textarea {
+  field-sizing: content;
+}
 .camera-cutout,
 .home-indicator {
   position: fixed;

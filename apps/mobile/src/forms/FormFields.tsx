@@ -1,12 +1,13 @@
-import type { ReactNode } from "react";
+import { useRef, type ReactNode } from "react";
 import {
   useController,
   type Control,
   type FieldPath,
   type FieldValues,
+  type RefCallBack,
   type UseFormReturn,
 } from "react-hook-form";
-import type { TextInputProps } from "react-native";
+import { Pressable, type TextInput, type TextInputProps } from "react-native";
 import { FieldRow } from "../ui/FieldRow";
 import { Input, type InputProps } from "../ui/Input";
 import { TextField, type TextFieldProps } from "../ui/TextField";
@@ -19,7 +20,8 @@ interface ControlledProps<Values extends FieldValues, Output> {
 function useTextController<Values extends FieldValues, Output>({
   control,
   name,
-}: ControlledProps<Values, Output>): InputProps & {
+}: ControlledProps<Values, Output>): TextInputProps & {
+  ref: RefCallBack;
   error: string | undefined;
 } {
   const { field, fieldState } = useController({ control, name });
@@ -41,7 +43,7 @@ export function FormTextField<Values extends FieldValues, Output>({
   return <TextField {...useTextController({ control, name })} {...props} />;
 }
 
-/** A text field of a form, as a row of a ListGroup. */
+/** A text field of a form, as a row of a ListGroup. A press anywhere in the row focuses it. */
 export function FormTextRow<Values extends FieldValues, Output>({
   control,
   name,
@@ -49,11 +51,26 @@ export function FormTextRow<Values extends FieldValues, Output>({
   ...props
 }: ControlledProps<Values, Output> &
   InputProps & { label: string }): ReactNode {
-  const { error, ...inputProps } = useTextController({ control, name });
+  const { ref, error, ...inputProps } = useTextController({ control, name });
+  const inputRef = useRef<TextInput>(null);
   return (
-    <FieldRow label={label} error={error}>
-      <Input aria-label={label} {...inputProps} {...props} />
-    </FieldRow>
+    <Pressable
+      accessible={false}
+      focusable={false}
+      onPress={() => inputRef.current?.focus()}
+    >
+      <FieldRow label={label} error={error}>
+        <Input
+          ref={(input) => {
+            inputRef.current = input;
+            ref(input);
+          }}
+          aria-label={label}
+          {...inputProps}
+          {...props}
+        />
+      </FieldRow>
+    </Pressable>
   );
 }
 

@@ -4,14 +4,15 @@ import {
   type NavigationAction,
 } from "@react-navigation/native";
 import { useEffect, useState, type ReactNode, type Ref } from "react";
-import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
-import { ConfirmSheet } from "../ui/ConfirmSheet";
 import { NavBar } from "../ui/NavBar";
 import { Screen } from "../ui/Screen";
 import { ScreenBody } from "../ui/ScreenBody";
 import { StickyFooter } from "../ui/StickyFooter";
+import { DiscardSheet } from "./DiscardSheet";
+
+export { DiscardSheet };
 
 interface FormScreenProps {
   title: string;
@@ -80,26 +81,5 @@ export function FormScreen({
         />
       )}
     </Screen>
-  );
-}
-
-export function DiscardSheet({
-  onDiscard,
-  onClose,
-}: {
-  onDiscard: () => void;
-  onClose: () => void;
-}): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <ConfirmSheet
-      title={t("common.discardTitle")}
-      message={t("common.discardMessage")}
-      confirmLabel={t("common.discard")}
-      cancelLabel={t("common.keepEditing")}
-      isDestructive
-      onConfirm={onDiscard}
-      onClose={onClose}
-    />
   );
 }

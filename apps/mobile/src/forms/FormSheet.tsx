@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { BottomSheet, type BottomSheetProps } from "../ui/BottomSheet";
 import { useDisclosure } from "../ui/useDisclosure";
-import { DiscardSheet } from "./FormScreen";
+import { DiscardSheet } from "./DiscardSheet";
 
 interface FormSheetProps extends Omit<BottomSheetProps, "onDismissAttempt"> {
   /** While true, dismissing the sheet asks whether to discard the edits. */

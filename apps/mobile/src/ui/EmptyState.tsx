@@ -12,6 +12,8 @@ interface EmptyStateProps {
   title: string;
   message: string;
   action?: { label: string; icon?: LucideIcon; onPress: () => void };
+  /** A secondary action, shown below the message. */
+  children?: ReactNode;
 }
 
 /** Centered in the free space of a ScreenBody, with its action at the bottom. */
@@ -20,6 +22,7 @@ export function EmptyState({
   title,
   message,
   action,
+  children,
 }: EmptyStateProps): ReactNode {
   return (
     <>
@@ -36,6 +39,7 @@ export function EmptyState({
         <Text color="textSecondary" align="center">
           {message}
         </Text>
+        {children}
       </View>
       {action && <Button {...action} />}
     </>

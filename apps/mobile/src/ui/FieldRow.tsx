@@ -8,6 +8,8 @@ import { Text } from "./Text";
 import { MIN_TOUCH_SIZE, spacing } from "./tokens";
 
 const LABEL_COLUMN_WIDTH = 96;
+// Below this window width at font scale 1, an email address does not fit beside its label.
+const MIN_TWO_COLUMN_WIDTH = 340;
 
 interface FieldRowProps {
   label: string;
@@ -23,21 +25,30 @@ export function FieldRow({
   onPress,
   children,
 }: FieldRowProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_TWO_COLUMN_WIDTH;
   return (
     <View>
       <PressableRow onPress={onPress} style={styles.row}>
-        <Text
-          variant="bodySmall"
-          color={error === undefined ? "textSecondary" : "danger"}
-          style={[
-            styles.label,
-            { minWidth: LABEL_COLUMN_WIDTH * Math.min(fontScale, 1.3) },
-          ]}
-        >
-          {label}
-        </Text>
-        <View style={styles.value}>{children}</View>
+        <View style={[styles.content, !isStacked && styles.columns]}>
+          <Text
+            variant="bodySmall"
+            color={error === undefined ? "textSecondary" : "danger"}
+            style={
+              isStacked
+                ? styles.stackedLabel
+                : [
+                    styles.columnLabel,
+                    { minWidth: LABEL_COLUMN_WIDTH * fontScale },
+                  ]
+            }
+          >
+            {label}
+          </Text>
+          <View style={[styles.value, !isStacked && styles.content]}>
+            {children}
+          </View>
+        </View>
         {onPress && <Chevron />}
       </PressableRow>
       {error !== undefined && (
@@ -49,11 +60,18 @@ export function FieldRow({
   );
 }
 
-/** A FieldRow that shows text. While `value` is undefined it shows a prompt to choose one. */
+interface ValueRowProps extends Omit<FieldRowProps, "children"> {
+  value: string | undefined;
+  /** Shown while `value` is undefined. Defaults to a prompt to choose one. */
+  placeholder?: string;
+}
+
+/** A FieldRow that shows text. */
 export function ValueRow({
   value,
+  placeholder,
   ...props
-}: Omit<FieldRowProps, "children"> & { value: string | undefined }): ReactNode {
+}: ValueRowProps): ReactNode {
   const { t } = useTranslation();
   return (
     <FieldRow {...props}>
@@ -61,7 +79,7 @@ export function ValueRow({
         color={value === undefined ? "textSecondary" : "textPrimary"}
         style={styles.valueText}
       >
-        {value ?? t("common.choose")}
+        {value ?? placeholder ?? t("common.choose")}
       </Text>
     </FieldRow>
   );
@@ -69,8 +87,12 @@ export function ValueRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_SIZE, paddingVertical: 0 },
-  label: { maxWidth: "45%", paddingVertical: spacing.xs },
-  value: { flex: 1 },
+  content: { flex: 1 },
+  columns: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  columnLabel: { maxWidth: "45%", paddingVertical: spacing.xs },
+  // The negative margin takes up part of the value's own padding.
+  stackedLabel: { marginTop: spacing.sm, marginBottom: -spacing.sm },
+  value: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center" },
   valueText: { paddingVertical: spacing.md },
   error: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

@@ -5,6 +5,8 @@ import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, spacing, typography } from "./tokens";
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
+  /** The value has no line breaks, but the input grows to show all of it. */
+  isWrapping?: boolean;
 }
 
 /** The keyboard and autofill settings of each kind of field. */
@@ -20,8 +22,25 @@ export const inputKinds = {
   amount: { inputMode: "decimal", autoComplete: "off" },
 } satisfies Record<string, TextInputProps>;
 
+function getWrappingProps({
+  submitBehavior = "blurAndSubmit",
+  onChangeText,
+}: TextInputProps): TextInputProps {
+  return {
+    multiline: true,
+    scrollEnabled: false,
+    submitBehavior,
+    // Pasted text can contain line breaks.
+    onChangeText: (text) => onChangeText?.(text.replace(/[\r\n]+/g, " ")),
+  };
+}
+
 /** A TextInput in the theme's font and colors, without a frame. */
-export function Input({ style, ...props }: InputProps): ReactNode {
+export function Input({
+  isWrapping = false,
+  style,
+  ...props
+}: InputProps): ReactNode {
   const colors = useColors();
   const styles = useStyles();
   return (
@@ -29,8 +48,14 @@ export function Input({ style, ...props }: InputProps): ReactNode {
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[styles.input, props.multiline && styles.multiline, style]}
+      style={[
+        styles.input,
+        props.multiline && styles.multiline,
+        isWrapping && styles.wrapping,
+        style,
+      ]}
       {...props}
+      {...(isWrapping && getWrappingProps(props))}
     />
   );
 }
@@ -46,6 +71,10 @@ const useStyles = createThemedStyles((colors) => ({
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
     color: colors.textPrimary,
+  },
+  wrapping: {
+    paddingVertical: spacing.md,
+    lineHeight: typography.body.lineHeight,
   },
   multiline: {
     minHeight: 96,

@@ -88,6 +88,7 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     columnGap: spacing.md,
+    rowGap: 2,
   },
   titles: { flexGrow: 1, flexShrink: 1 },
   chevron: { marginLeft: -spacing.sm },

@@ -65,6 +65,16 @@ export function SearchField({
   );
 }
 
+/** A SearchField between a TabHeader and its list. */
+export function ListSearchField(props: SearchFieldProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.listSearch}>
+      <SearchField {...props} />
+    </View>
+  );
+}
+
 const useStyles = createThemedStyles((colors) => ({
   field: {
     flexDirection: "row",
@@ -73,5 +83,10 @@ const useStyles = createThemedStyles((colors) => ({
     paddingLeft: spacing.lg,
     borderRadius: radii.md,
     backgroundColor: colors.surfaceMuted,
+  },
+  listSearch: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
   },
 }));

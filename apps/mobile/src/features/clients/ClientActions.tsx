@@ -1,18 +1,18 @@
 import type { Client } from "@tidyshift/domain/schemas/clients";
-import Building2Icon from "lucide-react-native/icons/building-2";
 import FileTextIcon from "lucide-react-native/icons/file-text";
-import PlusIcon from "lucide-react-native/icons/plus";
 import Trash2Icon from "lucide-react-native/icons/trash-2";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { CompanyAction } from "../../api/company-queries";
 import { useStackNavigation } from "../../navigation/routes";
-import { Banner } from "../../ui/Banner";
 import { BottomSheet } from "../../ui/BottomSheet";
+import { Button } from "../../ui/Button";
 import { ConfirmSheet } from "../../ui/ConfirmSheet";
 import { ListGroup } from "../../ui/ListGroup";
 import { ListRow } from "../../ui/ListRow";
+import { Text } from "../../ui/Text";
 import { useDisclosure } from "../../ui/useDisclosure";
+import { ClientSites } from "./ClientSites";
 
 export function ClientActions({
   client,
@@ -30,17 +30,12 @@ export function ClientActions({
     <>
       <ListGroup inset="icon">
         <ListRow
-          icon={PlusIcon}
-          title={t("clients.addSite")}
-          value={t("clients.siteCount", { count: siteCount })}
-          onPress={() => navigation.navigate("SiteForm", { clientId })}
-        />
-        <ListRow
           icon={FileTextIcon}
-          title={t("clients.statement")}
+          title={t("statements.title")}
           onPress={() => navigation.navigate("Statement", { clientId })}
         />
       </ListGroup>
+      <ClientSites client={client} />
       <ListGroup>
         <ListRow
           icon={Trash2Icon}
@@ -52,14 +47,16 @@ export function ClientActions({
       {deleteSheet.isOpen && siteCount > 0 && (
         <BottomSheet
           title={t("clients.deleteBlockedTitle")}
+          footer={
+            <Button
+              label={t("common.done")}
+              variant="neutral"
+              onPress={deleteSheet.close}
+            />
+          }
           onClose={deleteSheet.close}
         >
-          <Banner
-            tone="warning"
-            icon={Building2Icon}
-            title={t("clients.siteCount", { count: siteCount })}
-            message={t("errors.client_has_sites")}
-          />
+          <Text color="textSecondary">{t("errors.client_has_sites")}</Text>
         </BottomSheet>
       )}
       {deleteSheet.isOpen && siteCount === 0 && (

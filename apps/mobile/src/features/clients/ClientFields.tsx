@@ -1,15 +1,12 @@
-import { LANGUAGE_NAMES } from "@tidyshift/locales/language-names";
 import BellIcon from "lucide-react-native/icons/bell";
 import type { ReactNode } from "react";
 import { useController, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { FormTextRow, getNextFieldProps } from "../../forms/FormFields";
-import { LanguageSheet } from "../../i18n/LanguageSheet";
-import { ValueRow } from "../../ui/FieldRow";
+import { LanguageRow } from "../../forms/LanguageRow";
 import { inputKinds } from "../../ui/Input";
 import { ListGroup } from "../../ui/ListGroup";
 import { SwitchRow } from "../../ui/SwitchRow";
-import { useDisclosure } from "../../ui/useDisclosure";
 import type { ClientFormValues } from "./useClientForm";
 
 interface ClientFieldsProps {
@@ -31,7 +28,6 @@ export function ClientFields({
     control,
     name: "portalEnabled",
   });
-  const languageSheet = useDisclosure();
 
   return (
     <>
@@ -60,11 +56,7 @@ export function ClientFields({
           placeholder={t("common.optional")}
           {...inputKinds.phone}
         />
-        <ValueRow
-          label={t("common.language")}
-          value={LANGUAGE_NAMES[language.value]}
-          onPress={languageSheet.open}
-        />
+        <LanguageRow value={language.value} onChange={language.onChange} />
       </ListGroup>
       <ListGroup isOutlined={isOutlined}>
         <SwitchRow
@@ -76,13 +68,6 @@ export function ClientFields({
         />
         {portalEnabled.value && inviteRow}
       </ListGroup>
-      {languageSheet.isOpen && (
-        <LanguageSheet
-          value={language.value}
-          onChange={language.onChange}
-          onClose={languageSheet.close}
-        />
-      )}
     </>
   );
 }

@@ -5,6 +5,7 @@ import { FormLoader } from "../../forms/FormLoader";
 import { FormScreen } from "../../forms/FormScreen";
 import type { ScreenProps } from "../../navigation/routes";
 import { Button } from "../../ui/Button";
+import { CallButton } from "../../ui/CallButton";
 import { InviteStatusRow } from "../invites/InviteStatusRow";
 import {
   useClient,
@@ -51,6 +52,7 @@ function ClientForm({ client }: { client?: Client }): ReactNode {
       title={t(client ? "clients.editTitle" : "clients.newTitle")}
       isDirty={isDirty}
       isDone={isSaved || deleteAction.isSuccess}
+      navBarAction={client && <CallButton phone={client.contactPhone} />}
       footer={
         <Button
           label={t("clients.save")}

@@ -1,6 +1,6 @@
 import CheckIcon from "lucide-react-native/icons/check";
 import PlusIcon from "lucide-react-native/icons/plus";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useStackNavigation } from "../../navigation/routes";
 import { Avatar } from "../../ui/Avatar";
@@ -8,14 +8,19 @@ import { EmptyState } from "../../ui/EmptyState";
 import { Fab } from "../../ui/Fab";
 import { ListRow } from "../../ui/ListRow";
 import { PagedList } from "../../ui/PagedList";
+import { ListSearchField } from "../../ui/SearchField";
 import { StatusChip } from "../../ui/StatusChip";
+import { ImportButton } from "../import/ImportButton";
 import { useClients } from "./client-queries";
 
-export function ClientList({ search }: { search: string }): ReactNode {
+export function ClientList(): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const [search, setSearch] = useState("");
   const clientsQuery = useClients(search);
   const totalCount = clientsQuery.data?.firstPage?.totalCount ?? 0;
+  const hasNoClients =
+    search === "" && clientsQuery.isSuccess && totalCount === 0;
   const addAction = {
     label: t("clients.add"),
     onPress: () => navigation.navigate("ClientForm"),
@@ -23,6 +28,12 @@ export function ClientList({ search }: { search: string }): ReactNode {
 
   return (
     <>
+      {!hasNoClients && (
+        <ListSearchField
+          placeholder={t("clients.search")}
+          onSearch={setSearch}
+        />
+      )}
       <PagedList
         query={clientsQuery}
         search={search}
@@ -56,7 +67,9 @@ export function ClientList({ search }: { search: string }): ReactNode {
             title={t("clients.emptyTitle")}
             message={t("clients.emptyMessage")}
             action={{ ...addAction, icon: PlusIcon }}
-          />
+          >
+            <ImportButton />
+          </EmptyState>
         }
       />
       {totalCount > 0 && <Fab {...addAction} />}

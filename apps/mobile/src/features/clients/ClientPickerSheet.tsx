@@ -2,7 +2,6 @@ import type { Client } from "@tidyshift/domain/schemas/clients";
 import PlusIcon from "lucide-react-native/icons/plus";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { FormSheet } from "../../forms/FormSheet";
 import { Avatar } from "../../ui/Avatar";
 import { Button } from "../../ui/Button";
 import { CheckRow } from "../../ui/CheckRow";
@@ -10,8 +9,7 @@ import { EmptyState } from "../../ui/EmptyState";
 import { RecordPickerSheet } from "../../ui/RecordPickerSheet";
 import { useDisclosure } from "../../ui/useDisclosure";
 import { useClients } from "./client-queries";
-import { ClientFields } from "./ClientFields";
-import { useClientForm } from "./useClientForm";
+import { NewClientSheet } from "./NewClientSheet";
 
 interface ClientPickerSheetProps {
   selectedId: string | undefined;
@@ -75,33 +73,5 @@ export function ClientPickerSheet({
       }
       onClose={onClose}
     />
-  );
-}
-
-export function NewClientSheet({
-  onSaved,
-  onClose,
-}: {
-  onSaved: (client: Client) => void;
-  onClose: () => void;
-}): ReactNode {
-  const { t } = useTranslation();
-  const { form, submitForm } = useClientForm(undefined, onSaved);
-  const { isDirty, isSubmitting } = form.formState;
-  return (
-    <FormSheet
-      title={t("clients.newTitle")}
-      isDirty={isDirty}
-      footer={
-        <Button
-          label={t("clients.save")}
-          isLoading={isSubmitting}
-          onPress={submitForm}
-        />
-      }
-      onClose={onClose}
-    >
-      <ClientFields form={form} isOutlined />
-    </FormSheet>
   );
 }

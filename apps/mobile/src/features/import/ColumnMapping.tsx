@@ -115,6 +115,9 @@ export function ColumnMapping({
               key={field}
               label={t(`import.fields.${field}`)}
               value={columnOptions[columnFields.indexOf(field)]?.label}
+              placeholder={
+                missingFields.includes(field) ? undefined : t("import.noColumn")
+              }
               error={describeFieldError(field)}
               onPress={() => setEditedField(field)}
             />

@@ -21,7 +21,7 @@ import { EmptyState } from "../../ui/EmptyState";
 import { NavBar } from "../../ui/NavBar";
 import { Screen } from "../../ui/Screen";
 import { ScreenBody } from "../../ui/ScreenBody";
-import { SkeletonList } from "../../ui/Skeleton";
+import { Skeleton, SkeletonList } from "../../ui/Skeleton";
 import { FileGuide } from "./FileGuide";
 import { ImportPreview } from "./ImportPreview";
 import { useFileImport, type FileImport } from "./useFileImport";
@@ -64,7 +64,11 @@ function ImportStep({
     );
   }
   if (previewError === null) {
-    return <SkeletonList />;
+    return (
+      <Skeleton>
+        <SkeletonList />
+      </Skeleton>
+    );
   }
   return (
     <ScreenBody>

@@ -8,7 +8,7 @@ import CheckIcon from "lucide-react-native/icons/check";
 import ShieldCheckIcon from "lucide-react-native/icons/shield-check";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import type { ScreenProps } from "../../navigation/routes";
+import { useStackNavigation, type ScreenProps } from "../../navigation/routes";
 import { Banner } from "../../ui/Banner";
 import { Button } from "../../ui/Button";
 import { IconTile } from "../../ui/IconTile";
@@ -16,8 +16,10 @@ import { ListGroup } from "../../ui/ListGroup";
 import { ListRow } from "../../ui/ListRow";
 import { NavBar } from "../../ui/NavBar";
 import { PageIntro } from "../../ui/PageIntro";
+import { QueryView } from "../../ui/QueryView";
 import { Screen } from "../../ui/Screen";
 import { ScreenBody } from "../../ui/ScreenBody";
+import { SkeletonList } from "../../ui/Skeleton";
 import { StepNumber } from "../../ui/StepNumber";
 import { StickyFooter } from "../../ui/StickyFooter";
 import { useImportStatus } from "./import-requests";
@@ -30,10 +32,11 @@ const RECORD_COUNT_KEYS = {
 } as const;
 
 /** The company's founder does not count as an imported team. */
-function getRecordCounts(
-  status: ImportStatus | undefined,
-): Record<ImportKind, number> {
-  const { siteCount = 0, memberCount = 0, seriesCount = 0 } = status ?? {};
+function getRecordCounts({
+  siteCount,
+  memberCount,
+  seriesCount,
+}: ImportStatus): Record<ImportKind, number> {
   return {
     sites: siteCount,
     members: memberCount > 1 ? memberCount : 0,
@@ -42,14 +45,28 @@ function getRecordCounts(
 }
 
 export function ImportScreen({ navigation }: ScreenProps<"Import">): ReactNode {
+  const statusQuery = useImportStatus();
+  return (
+    <Screen>
+      <NavBar isModal onBack={() => navigation.goBack()} />
+      <QueryView
+        query={statusQuery}
+        skeleton={<SkeletonList rowCount={IMPORT_KINDS.length} />}
+      >
+        {(status) => <ImportSteps status={status} />}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function ImportSteps({ status }: { status: ImportStatus }): ReactNode {
   const { t } = useTranslation();
-  const { data: status } = useImportStatus();
+  const navigation = useStackNavigation();
   const recordCounts = getRecordCounts(status);
   const nextKind = IMPORT_KINDS.find((kind) => recordCounts[kind] === 0);
 
   return (
-    <Screen>
-      <NavBar isModal onBack={() => navigation.goBack()} />
+    <>
       <ScreenBody isRefreshable>
         <PageIntro title={t("import.title")}>{t("import.intro")}</PageIntro>
         <ListGroup inset="badge">
@@ -79,7 +96,7 @@ export function ImportScreen({ navigation }: ScreenProps<"Import">): ReactNode {
             );
           })}
         </ListGroup>
-        {status && <RemainingTasks status={status} />}
+        <RemainingTasks status={status} />
         <Banner
           tone="success"
           icon={ShieldCheckIcon}
@@ -103,6 +120,6 @@ export function ImportScreen({ navigation }: ScreenProps<"Import">): ReactNode {
           />
         )}
       </StickyFooter>
-    </Screen>
+    </>
   );
 }

@@ -1,18 +1,15 @@
 import type { ImportStatus } from "@tidyshift/domain/schemas/imports";
 import MailIcon from "lucide-react-native/icons/mail";
 import MapPinOffIcon from "lucide-react-native/icons/map-pin-off";
-import SendIcon from "lucide-react-native/icons/send";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { toast } from "sonner-native";
 import { useStackNavigation } from "../../navigation/routes";
-import { BottomSheet } from "../../ui/BottomSheet";
-import { Button } from "../../ui/Button";
+import { ConfirmSheet } from "../../ui/ConfirmSheet";
 import { IconTile } from "../../ui/IconTile";
 import { ListGroup } from "../../ui/ListGroup";
 import { ListRow } from "../../ui/ListRow";
 import { SectionHeader } from "../../ui/SectionHeader";
-import { Text } from "../../ui/Text";
 import { useDisclosure } from "../../ui/useDisclosure";
 import { useSendDeferredInvites } from "./import-requests";
 
@@ -42,9 +39,7 @@ export function RemainingTasks({
             leading={<IconTile icon={MailIcon} />}
             title={sendLabel}
             subtitle={t(
-              sendAction.isPending
-                ? "import.sendingInvites"
-                : "import.invitesHint",
+              sendAction.isPending ? "sync.sending" : "import.invitesHint",
             )}
             onPress={sendAction.isPending ? undefined : inviteSheet.open}
           />
@@ -59,17 +54,16 @@ export function RemainingTasks({
         )}
       </ListGroup>
       {inviteSheet.isOpen && (
-        <BottomSheet title={sendLabel} onClose={inviteSheet.close}>
-          <Text color="textSecondary">{t("team.inviteHint")}</Text>
-          <Button
-            label={t("import.sendNow")}
-            icon={SendIcon}
-            onPress={() => {
-              inviteSheet.close();
-              sendAction.run();
-            }}
-          />
-        </BottomSheet>
+        <ConfirmSheet
+          title={sendLabel}
+          message={t("team.inviteHint")}
+          confirmLabel={t("import.sendNow")}
+          onConfirm={() => {
+            inviteSheet.close();
+            sendAction.run();
+          }}
+          onClose={inviteSheet.close}
+        />
       )}
     </>
   );

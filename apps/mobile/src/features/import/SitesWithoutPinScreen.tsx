@@ -23,12 +23,7 @@ export function SitesWithoutPinScreen({
       <PagedList
         query={sitesQuery}
         inset="thumbnail"
-        renderRow={(site) => (
-          <SiteRow
-            site={site}
-            onPress={() => navigation.navigate("SiteForm", { siteId: site.id })}
-          />
-        )}
+        renderRow={(site) => <SiteRow site={site} />}
         empty={
           <EmptyState
             illustration="emptySites"

@@ -11,7 +11,8 @@ import { Screen } from "../../ui/Screen";
 import { DamageReportRow } from "../damage/DamageReportRow";
 import { usePortalDamageReports } from "./portal-queries";
 import { PortalHeader } from "./PortalHeader";
-import { SiteFilterChip, type SiteFilter } from "./SiteFilterChip";
+import { SiteFilterChip } from "./SiteFilterChip";
+import type { SiteFilter } from "./SiteFilterSheet";
 
 const STATUS_FILTERS = [undefined, "open", "resolved"] as const;
 

@@ -12,13 +12,14 @@ import { Chevron } from "../../ui/ListRow";
 import { PagedList } from "../../ui/PagedList";
 import { PressableRow } from "../../ui/PressableRow";
 import { Screen } from "../../ui/Screen";
-import { SearchField } from "../../ui/SearchField";
+import { ListSearchField } from "../../ui/SearchField";
 import { Text } from "../../ui/Text";
 import { spacing } from "../../ui/tokens";
 import { SiteThumbnail } from "../photos/SiteThumbnail";
 import { NoPortalSites } from "./NoPortalSites";
 import { usePortalSites } from "./portal-queries";
 import { PortalHeader } from "./PortalHeader";
+import { describePortalSite } from "./site-description";
 import { useVisitText } from "./useVisitText";
 
 const MAX_SITES_WITHOUT_SEARCH = 5;
@@ -26,22 +27,28 @@ const MAX_SITES_WITHOUT_SEARCH = 5;
 export function PortalSitesScreen(): ReactNode {
   const { t } = useTranslation();
   const [search, setSearch] = useState("");
-  const siteCount = usePortalSites("").data?.items.length ?? 0;
+  const allSites = usePortalSites("").data?.items ?? [];
   const sitesQuery = usePortalSites(search);
 
   return (
     <Screen>
       <PortalHeader title={t("tabs.sites")} />
-      {(siteCount > MAX_SITES_WITHOUT_SEARCH || search !== "") && (
-        <View style={styles.search}>
-          <SearchField placeholder={t("common.search")} onSearch={setSearch} />
-        </View>
+      {(allSites.length > MAX_SITES_WITHOUT_SEARCH || search !== "") && (
+        <ListSearchField
+          placeholder={t("common.search")}
+          onSearch={setSearch}
+        />
       )}
       <PagedList
         query={sitesQuery}
         search={search}
         inset="thumbnail"
-        renderRow={(site) => <PortalSiteRow site={site} />}
+        renderRow={(site) => (
+          <PortalSiteRow
+            site={site}
+            description={describePortalSite(site, allSites)}
+          />
+        )}
         empty={<NoPortalSites />}
       />
     </Screen>
@@ -49,7 +56,13 @@ export function PortalSitesScreen(): ReactNode {
 }
 
 /** Opens the site's visits. */
-function PortalSiteRow({ site }: { site: PortalSite }): ReactNode {
+function PortalSiteRow({
+  site,
+  description,
+}: {
+  site: PortalSite;
+  description: string;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { formatTime } = useFormatters();
@@ -72,7 +85,7 @@ function PortalSiteRow({ site }: { site: PortalSite }): ReactNode {
       <View style={styles.content}>
         <Text variant="headline">{name}</Text>
         <Text variant="bodySmall" color="textSecondary">
-          {site.address}
+          {description}
         </Text>
         <View style={styles.visits}>
           {lastVisit && (
@@ -99,7 +112,6 @@ function PortalSiteRow({ site }: { site: PortalSite }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   row: { paddingVertical: spacing.md },
   thumbnail: { alignSelf: "flex-start" },
   content: { flex: 1 },

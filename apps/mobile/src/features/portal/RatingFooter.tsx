@@ -1,23 +1,12 @@
 import type { PortalVisit } from "@tidyshift/domain/schemas/portal";
-import { rateVisitSchema } from "@tidyshift/domain/schemas/proof-of-service";
-import LockIcon from "lucide-react-native/icons/lock";
 import { useState, type ReactNode } from "react";
-import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { toast } from "sonner-native";
-import { FormTextField } from "../../forms/FormFields";
-import { FormSheet } from "../../forms/FormSheet";
-import { useFormSubmit } from "../../forms/useFormSubmit";
-import { useZodForm } from "../../forms/useZodForm";
-import { usePorts } from "../../ports/ports";
-import { Button } from "../../ui/Button";
-import { IconText } from "../../ui/IconText";
 import { StickyFooter } from "../../ui/StickyFooter";
 import { Text } from "../../ui/Text";
 import { TextLink } from "../../ui/TextLink";
 import { spacing } from "../../ui/tokens";
-import { useRateVisit } from "./portal-queries";
+import { RatingSheet } from "./RatingSheet";
 import { RatingInput } from "./RatingStars";
 
 /** Shows the client's rating of a visit. Choosing a star opens the sheet that sends it. */
@@ -60,63 +49,6 @@ export function RatingFooter({ visit }: { visit: PortalVisit }): ReactNode {
         />
       )}
     </StickyFooter>
-  );
-}
-
-interface RatingSheetProps {
-  visit: PortalVisit;
-  initialStars: number;
-  onClose: () => void;
-}
-
-function RatingSheet({
-  visit,
-  initialStars,
-  onClose,
-}: RatingSheetProps): ReactNode {
-  const { t } = useTranslation();
-  const { haptics } = usePorts();
-  const rateVisit = useRateVisit(visit.id);
-  const form = useZodForm(rateVisitSchema, {
-    stars: initialStars,
-    comment: visit.rating?.comment ?? "",
-  });
-  const { field: stars } = useController({
-    control: form.control,
-    name: "stars",
-  });
-  const { isDirty, isSubmitting } = form.formState;
-
-  const submitForm = useFormSubmit(form, async (rating) => {
-    await rateVisit.mutateAsync(rating);
-    haptics.play("success");
-    toast.success(t("portal.rating.sent"));
-    onClose();
-  });
-
-  return (
-    <FormSheet
-      title={t("portal.rating.question")}
-      isDirty={isDirty}
-      footer={
-        <Button
-          label={t("portal.rating.send")}
-          isLoading={isSubmitting}
-          onPress={submitForm}
-        />
-      }
-      onClose={onClose}
-    >
-      <RatingInput stars={stars.value} onChange={stars.onChange} />
-      <FormTextField
-        control={form.control}
-        name="comment"
-        label={t("portal.rating.comment")}
-        placeholder={t("common.optional")}
-        multiline
-      />
-      <IconText icon={LockIcon}>{t("portal.rating.audience")}</IconText>
-    </FormSheet>
   );
 }
 

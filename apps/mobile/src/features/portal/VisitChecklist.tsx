@@ -23,7 +23,7 @@ export function VisitChecklist({
   return (
     <View style={styles.card}>
       <SectionHeader
-        title={t("portal.checklist.title")}
+        title={t("sites.checklist.title")}
         detail={t("portal.checklist.progress", {
           doneCount: checklist.filter(({ isDone }) => isDone).length,
           totalCount: checklist.length,

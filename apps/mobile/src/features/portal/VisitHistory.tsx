@@ -54,7 +54,7 @@ export function VisitHistory({
     const isPartlyLoaded = query.hasNextPage && title === periodTitles.at(-1);
     return {
       title,
-      detail: isPartlyLoaded ? undefined : t("portal.visits.count", { count }),
+      detail: isPartlyLoaded ? undefined : t("reports.visitCount", { count }),
     };
   }
 

@@ -6,6 +6,7 @@ import { ValueRow } from "../../ui/FieldRow";
 import { ListRow } from "../../ui/ListRow";
 import { useDisclosure } from "../../ui/useDisclosure";
 import { useToday } from "../../ui/useNow";
+import { findNextRate, type RateChange } from "./rate-change";
 import { RateSheet, type RateSheetProps } from "./RateSheet";
 
 interface RateRowProps extends Omit<RateSheetProps, "onClose"> {
@@ -15,28 +16,54 @@ interface RateRowProps extends Omit<RateSheetProps, "onClose"> {
 
 /** A form's price or hourly cost. Render it only for a user with finance access. */
 export function RateRow({ icon, ...props }: RateRowProps): ReactNode {
-  const { label, savedAmount, change } = props;
+  const { label, savedAmount, history, change } = props;
   const { t } = useTranslation();
-  const { formatMoney, formatLocalDate } = useFormatters();
+  const { formatMoney, formatShortMoney, formatLocalDate } = useFormatters();
   const today = useToday();
   const sheet = useDisclosure();
 
-  const amount = change ? change.amount : savedAmount;
-  const amountText = amount === null ? t("rates.notSet") : formatMoney(amount);
-  const value =
-    change && change.effectiveFrom !== today
-      ? t("rates.amountFrom", {
-          amount: amountText,
-          date: formatLocalDate(change.effectiveFrom, "dayMonth"),
-        })
-      : amountText;
+  const notSet = t("rates.notSet");
 
+  function describeDatedRate(
+    { amount, effectiveFrom }: RateChange,
+    formatAmount: (amount: string) => string,
+  ): string {
+    return t("rates.amountFrom", {
+      amount: amount === null ? notSet : formatAmount(amount),
+      date: formatLocalDate(effectiveFrom, "dayMonth"),
+    });
+  }
+
+  /** Undefined if no rate is set or planned. */
+  function describeRate(): string | undefined {
+    if (change && change.effectiveFrom !== today) {
+      return describeDatedRate(change, formatMoney);
+    }
+    const amount = change ? change.amount : savedAmount;
+    const nextRate = findNextRate(history, today);
+    if (nextRate) {
+      return `${amount === null ? notSet : formatShortMoney(amount)} → ${describeDatedRate(nextRate, formatShortMoney)}`;
+    }
+    return amount === null ? undefined : formatMoney(amount);
+  }
+
+  const value = describeRate();
   return (
     <>
       {icon ? (
-        <ListRow icon={icon} title={label} value={value} onPress={sheet.open} />
+        <ListRow
+          icon={icon}
+          title={label}
+          value={value ?? notSet}
+          onPress={sheet.open}
+        />
       ) : (
-        <ValueRow label={label} value={value} onPress={sheet.open} />
+        <ValueRow
+          label={label}
+          value={value}
+          placeholder={notSet}
+          onPress={sheet.open}
+        />
       )}
       {sheet.isOpen && <RateSheet {...props} onClose={sheet.close} />}
     </>

@@ -64,7 +64,7 @@ export function RateSheet({
     <FormSheet
       title={label}
       isDirty={form.formState.isDirty}
-      footer={<Button label={t("rates.apply")} onPress={submitForm} />}
+      footer={<Button label={t("period.apply")} onPress={submitForm} />}
       onClose={onClose}
     >
       <FormTextField

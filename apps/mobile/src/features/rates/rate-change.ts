@@ -1,5 +1,6 @@
 import { parseTypedAmount } from "@tidyshift/domain/rules/money";
 import { localDateSchema, moneySchema } from "@tidyshift/domain/schemas/fields";
+import type { Rate } from "@tidyshift/domain/schemas/rates";
 import { reportRule } from "@tidyshift/domain/schemas/validation-rules";
 import { z } from "zod";
 
@@ -9,6 +10,20 @@ export const rateChangeSchema = z.object({
   effectiveFrom: localDateSchema,
 });
 export type RateChange = z.infer<typeof rateChangeSchema>;
+
+/** The first rate that starts after `today`. `history` is ordered newest first. */
+export function findNextRate(
+  history: Rate[],
+  today: string,
+): RateChange | undefined {
+  return history
+    .flatMap(({ amount, effectiveFrom }) =>
+      effectiveFrom !== null && effectiveFrom > today
+        ? { amount, effectiveFrom }
+        : [],
+    )
+    .at(-1);
+}
 
 /** Parses a rate change whose `amount` is text typed in `locale`. */
 export function createTypedRateSchema(

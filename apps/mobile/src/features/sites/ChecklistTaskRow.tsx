@@ -50,6 +50,7 @@ export function ChecklistTaskRow({
           placeholder={t("sites.checklist.placeholder")}
           value={value}
           onChangeText={onChange}
+          isWrapping
           enterKeyHint="next"
           submitBehavior="submit"
           onSubmitEditing={() =>

@@ -5,10 +5,8 @@ import { useTranslation } from "react-i18next";
 import { ValueRow } from "../../ui/FieldRow";
 import { useDisclosure } from "../../ui/useDisclosure";
 import { useClients } from "../clients/client-queries";
-import {
-  ClientPickerSheet,
-  NewClientSheet,
-} from "../clients/ClientPickerSheet";
+import { ClientPickerSheet } from "../clients/ClientPickerSheet";
+import { NewClientSheet } from "../clients/NewClientSheet";
 import type { SiteForm } from "./site-form-schema";
 
 export function SiteClientRow({
@@ -37,7 +35,8 @@ export function SiteClientRow({
     <>
       <ValueRow
         label={t("clients.client")}
-        value={clientName ?? (hasNoClients ? t("clients.add") : undefined)}
+        value={clientName}
+        placeholder={hasNoClients ? t("clients.add") : undefined}
         error={fieldState.error?.message}
         onPress={sheet.open}
       />

@@ -138,6 +138,7 @@ function SiteEditor({
           label={t("sites.address")}
           placeholder={t("sites.addressPlaceholder")}
           {...inputKinds.name}
+          isWrapping
           enterKeyHint="search"
           onSubmitEditing={() => void pinControls.lookUpAddress()}
         />

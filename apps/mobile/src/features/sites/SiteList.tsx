@@ -8,18 +8,23 @@ import { EmptyState } from "../../ui/EmptyState";
 import { Fab } from "../../ui/Fab";
 import { FilterChip, FilterRow } from "../../ui/FilterChip";
 import { PagedList } from "../../ui/PagedList";
+import { ListSearchField } from "../../ui/SearchField";
+import { ImportButton } from "../import/ImportButton";
 import { useSites } from "./site-queries";
 import { SiteRow } from "./SiteRow";
 
-export function SiteList({ search }: { search: string }): ReactNode {
+export function SiteList(): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { financeAccess } = useMembership();
+  const [search, setSearch] = useState("");
   const [isArchived, setIsArchived] = useState(false);
   const sitesQuery = useSites(search, { isArchived });
   const totalCount = sitesQuery.data?.firstPage?.totalCount ?? 0;
   const archivedCount =
     useSites("", { isArchived: true }).data?.firstPage?.totalCount ?? 0;
+  const hasNoSites =
+    search === "" && sitesQuery.isSuccess && totalCount + archivedCount === 0;
   const addAction = {
     label: t("sites.add"),
     onPress: () => navigation.navigate("SiteForm"),
@@ -27,6 +32,9 @@ export function SiteList({ search }: { search: string }): ReactNode {
 
   return (
     <>
+      {!hasNoSites && (
+        <ListSearchField placeholder={t("sites.search")} onSearch={setSearch} />
+      )}
       {(archivedCount > 0 || isArchived) && (
         <FilterRow>
           <FilterChip
@@ -51,12 +59,7 @@ export function SiteList({ search }: { search: string }): ReactNode {
           title: t("clients.siteCount", { count: totalCount }),
           detail: financeAccess ? t("sites.price") : undefined,
         })}
-        renderRow={(site) => (
-          <SiteRow
-            site={site}
-            onPress={() => navigation.navigate("SiteForm", { siteId: site.id })}
-          />
-        )}
+        renderRow={(site) => <SiteRow site={site} />}
         empty={
           isArchived ? (
             <EmptyState
@@ -70,7 +73,9 @@ export function SiteList({ search }: { search: string }): ReactNode {
               title={t("sites.emptyTitle")}
               message={t("sites.emptyMessage")}
               action={{ ...addAction, icon: PlusIcon }}
-            />
+            >
+              <ImportButton />
+            </EmptyState>
           )
         }
       />

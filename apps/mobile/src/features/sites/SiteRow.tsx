@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useFormatters } from "../../i18n/FormattersProvider";
+import { useStackNavigation } from "../../navigation/routes";
 import { Chevron } from "../../ui/ListRow";
 import { PressableRow } from "../../ui/PressableRow";
 import { StatusChip } from "../../ui/StatusChip";
@@ -11,17 +12,15 @@ import { Text } from "../../ui/Text";
 import { spacing } from "../../ui/tokens";
 import { SiteThumbnail } from "../photos/SiteThumbnail";
 
-export function SiteRow({
-  site,
-  onPress,
-}: {
-  site: Site;
-  onPress: () => void;
-}): ReactNode {
+/** Opens the site's form. */
+export function SiteRow({ site }: { site: Site }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const { formatShortMoney } = useFormatters();
   return (
-    <PressableRow onPress={onPress}>
+    <PressableRow
+      onPress={() => navigation.navigate("SiteForm", { siteId: site.id })}
+    >
       <SiteThumbnail photoId={site.thumbnailPhotoId} />
       <View style={styles.titles}>
         <Text variant="headline">{site.name}</Text>

@@ -17,15 +17,18 @@ import {
 
 export function useSites(
   search: string,
-  { isArchived = false } = {},
+  {
+    isArchived = false,
+    clientId,
+  }: { isArchived?: boolean; clientId?: string } = {},
 ): PagedQuery<CountedPage<Site>> {
   return useCompanyList(
-    ["sites", search, isArchived],
+    ["sites", search, isArchived, clientId],
     ({ api, companyId }, cursor) =>
       api.GET("/v1/companies/{companyId}/sites", {
         params: {
           path: { companyId },
-          query: { search, cursor, archived: String(isArchived) },
+          query: { search, cursor, clientId, archived: String(isArchived) },
         },
       }),
     getSearchOptions(search),

@@ -1,19 +1,16 @@
 import { getDefaultFirstName } from "@tidyshift/domain/rules/names";
 import type { Member } from "@tidyshift/domain/schemas/members";
-import { LANGUAGE_NAMES } from "@tidyshift/locales/language-names";
 import InfoIcon from "lucide-react-native/icons/info";
 import type { ReactNode } from "react";
 import { useController, useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useMembership } from "../../auth/membership-context";
 import { FormTextRow, getNextFieldProps } from "../../forms/FormFields";
-import { LanguageSheet } from "../../i18n/LanguageSheet";
-import { ValueRow } from "../../ui/FieldRow";
+import { LanguageRow } from "../../forms/LanguageRow";
 import { IconText } from "../../ui/IconText";
 import { inputKinds } from "../../ui/Input";
 import { ListGroup } from "../../ui/ListGroup";
 import { SectionHeader } from "../../ui/SectionHeader";
-import { useDisclosure } from "../../ui/useDisclosure";
 import { RateRow } from "../rates/RateRow";
 import type { MemberForm } from "./member-form-schema";
 import { RoleFields } from "./RoleFields";
@@ -32,7 +29,6 @@ export function MemberFields({
   const { dirtyFields } = useFormState({ control });
   const { field: language } = useController({ control, name: "language" });
   const { field: costChange } = useController({ control, name: "costChange" });
-  const languageSheet = useDisclosure();
 
   return (
     <>
@@ -88,11 +84,7 @@ export function MemberFields({
           {...inputKinds.name}
           {...getNextFieldProps(form, "weeklyLimitHours")}
         />
-        <ValueRow
-          label={t("common.language")}
-          value={LANGUAGE_NAMES[language.value]}
-          onPress={languageSheet.open}
-        />
+        <LanguageRow value={language.value} onChange={language.onChange} />
         <FormTextRow
           control={control}
           name="weeklyLimitHours"
@@ -101,13 +93,6 @@ export function MemberFields({
           {...inputKinds.amount}
         />
       </ListGroup>
-      {languageSheet.isOpen && (
-        <LanguageSheet
-          value={language.value}
-          onChange={language.onChange}
-          onClose={languageSheet.close}
-        />
-      )}
     </>
   );
 }

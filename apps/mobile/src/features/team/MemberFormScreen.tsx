@@ -7,15 +7,16 @@ import { FormLoader } from "../../forms/FormLoader";
 import { FormScreen } from "../../forms/FormScreen";
 import type { ScreenProps } from "../../navigation/routes";
 import { Button } from "../../ui/Button";
+import { CallButton } from "../../ui/CallButton";
 import { IconText } from "../../ui/IconText";
 import { ListGroup } from "../../ui/ListGroup";
 import { MemberAbsences } from "../absences/MemberAbsences";
 import { InviteStatusRow } from "../invites/InviteStatusRow";
 import { useMember, useSendMemberInvite } from "./member-queries";
-import { MemberActions } from "./MemberActions";
 import { MemberActivation } from "./MemberActivation";
 import { MemberFields } from "./MemberFields";
 import { MemberHeader } from "./MemberHeader";
+import { MemberRecordLinks } from "./MemberRecordLinks";
 import { ReadOnlyMember } from "./ReadOnlyMember";
 import { useMemberForm } from "./useMemberForm";
 
@@ -61,6 +62,7 @@ function MemberEditor({ member }: { member?: Member }): ReactNode {
       title={t(member ? "team.editTitle" : "team.newTitle")}
       isDirty={isDirty}
       isDone={isSaved}
+      navBarAction={member && <CallButton phone={member.phone} />}
       footer={
         <Button
           label={t(member ? "common.saveChanges" : "invites.send")}
@@ -89,7 +91,7 @@ function MemberEditor({ member }: { member?: Member }): ReactNode {
       )}
       <MemberFields form={form} member={member} />
       {member && <MemberAbsences member={member} />}
-      {member && <MemberActions member={member} />}
+      {member && <MemberRecordLinks memberId={memberId} />}
       {member && !isCurrentUser && <MemberActivation member={member} />}
     </FormScreen>
   );

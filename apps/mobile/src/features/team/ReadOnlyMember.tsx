@@ -7,6 +7,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormatters } from "../../i18n/FormattersProvider";
 import { useStackNavigation } from "../../navigation/routes";
+import { CallButton } from "../../ui/CallButton";
 import { ValueRow } from "../../ui/FieldRow";
 import { IconText } from "../../ui/IconText";
 import { ListGroup } from "../../ui/ListGroup";
@@ -14,8 +15,8 @@ import { NavBar } from "../../ui/NavBar";
 import { Screen } from "../../ui/Screen";
 import { ScreenBody } from "../../ui/ScreenBody";
 import { MemberAbsences } from "../absences/MemberAbsences";
-import { MemberActions } from "./MemberActions";
 import { MemberHeader } from "./MemberHeader";
+import { MemberRecordLinks } from "./MemberRecordLinks";
 
 /** How a manager sees an owner or a manager. */
 export function ReadOnlyMember({ member }: { member: Member }): ReactNode {
@@ -28,6 +29,7 @@ export function ReadOnlyMember({ member }: { member: Member }): ReactNode {
       <NavBar
         title={t("team.member")}
         isModal
+        action={<CallButton phone={phone} />}
         onBack={() => navigation.goBack()}
       />
       <ScreenBody isRefreshable>
@@ -60,7 +62,7 @@ export function ReadOnlyMember({ member }: { member: Member }): ReactNode {
         </ListGroup>
         <IconText icon={LockIcon}>{t("team.readOnlyHint")}</IconText>
         <MemberAbsences member={member} />
-        <MemberActions member={member} />
+        <MemberRecordLinks memberId={member.id} />
       </ScreenBody>
     </Screen>
   );

@@ -1,16 +1,15 @@
 import UserRoundXIcon from "lucide-react-native/icons/user-round-x";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { useStackNavigation } from "../../navigation/routes";
 import { EmptyState } from "../../ui/EmptyState";
 import { Fab } from "../../ui/Fab";
 import { FilterChip, FilterRow } from "../../ui/FilterChip";
 import { PagedList } from "../../ui/PagedList";
 import { Screen } from "../../ui/Screen";
-import { SearchField } from "../../ui/SearchField";
+import { ListSearchField } from "../../ui/SearchField";
 import { TabHeader } from "../../ui/TabHeader";
-import { spacing } from "../../ui/tokens";
+import { ImportButton } from "../import/ImportButton";
 import { useMembers } from "./member-queries";
 import { MemberRow } from "./MemberRow";
 
@@ -32,9 +31,9 @@ export function TeamScreen(): ReactNode {
   return (
     <Screen>
       <TabHeader title={t("tabs.team")} />
-      <View style={styles.search}>
-        <SearchField placeholder={t("team.search")} onSearch={setSearch} />
-      </View>
+      {!isOnlyMember && (
+        <ListSearchField placeholder={t("team.search")} onSearch={setSearch} />
+      )}
       {(deactivatedCount > 0 || !isActive) && (
         <FilterRow>
           <FilterChip
@@ -61,7 +60,9 @@ export function TeamScreen(): ReactNode {
               illustration="emptyTeam"
               title={t("team.emptyTitle")}
               message={t("team.emptyMessage")}
-            />
+            >
+              <ImportButton />
+            </EmptyState>
           ) : undefined
         }
         getSection={() => ({ title: t("team.count", { count: totalCount }) })}
@@ -90,11 +91,3 @@ export function TeamScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  search: {
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.xs,
-  },
-});
