@@ -1,9 +1,6 @@
 import { test } from "../support/browser/browser-test";
-import {
-  createTestClient,
-  createTestCompany,
-  createTestSite,
-} from "../support/scenarios";
+import { createListedSites } from "../support/browser/site-scenarios";
+import { createTestClient, createTestCompany } from "../support/scenarios";
 
 async function openClientList(phone, t, owner) {
   await phone.open(owner);
@@ -18,6 +15,13 @@ test("new client", async ({ server, phone, t }) => {
   await phone.capture("clients-empty");
 
   await phone.press(t("clients.add"));
+  await phone.waitForText(t("clients.portalHint"));
+  await phone.capture("client-form-new");
+
+  await phone.press(t("common.language"));
+  await phone.capture("client-language");
+  await phone.press("Hrvatski", "radio");
+
   await phone.fill(t("common.email"), "office@");
   await phone.press(t("clients.save"));
   await phone.waitForText(t("validation.invalidEmail"));
@@ -28,12 +32,8 @@ test("new client", async ({ server, phone, t }) => {
   await phone.capture("client-form-discard");
 });
 
-test("existing client", async ({ server, phone, t }) => {
-  const { owner } = await createTestCompany(server);
-  await createTestSite(
-    owner,
-    await createTestClient(owner, { contactEmail: "office@lumen.example" }),
-  );
+test("existing clients", async ({ server, phone, t }) => {
+  const owner = await createListedSites(server);
   await createTestClient(owner, {
     name: "Poliklinika Vita",
     portalEnabled: false,
@@ -43,7 +43,20 @@ test("existing client", async ({ server, phone, t }) => {
   await phone.capture("clients");
 
   await phone.press("Lumen d.o.o.");
+  await phone.waitForText(t("invites.resend"));
+  await phone.capture("client-form");
+
+  await phone.press(t("clients.delete"));
+  await phone.capture("client-delete-blocked");
+  await phone.press(t("common.close"));
   await phone.press(t("invites.resend"));
   await phone.waitForText(t("invites.sent", { email: "office@lumen.example" }));
-  await phone.capture("client-form");
+  await phone.capture("client-invite-sent");
+  await phone.press(t("common.close"));
+
+  await phone.press("Poliklinika Vita");
+  await phone.press(t("clients.delete"));
+  await phone.capture("client-delete");
+  await phone.press(t("common.cancel"));
+  await phone.capture("client-form-without-sites");
 });

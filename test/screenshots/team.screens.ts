@@ -1,4 +1,5 @@
 import { test } from "../support/browser/browser-test";
+import { captureLoadStates } from "../support/browser/load-states";
 import {
   createCurrentShift,
   createTestCompany,
@@ -58,6 +59,9 @@ test("existing members", async ({ server, phone, t }) => {
   }
 
   await phone.press("Ana Horvat");
+  await phone.press(t("team.hourlyCost"));
+  await phone.capture("member-hourly-cost");
+  await phone.press(t("period.apply"));
   await phone.press(t("team.deactivate"));
   await phone.capture("member-deactivate");
   await phone.press(t("common.cancel"));
@@ -67,6 +71,15 @@ test("existing members", async ({ server, phone, t }) => {
   await phone.press(t("team.deactivatedFilter"));
   await phone.waitForText("Luka Marić");
   await phone.capture("team-deactivated");
+
+  await phone.press("Luka Marić");
+  await phone.waitForText(t("team.reactivate"));
+  await phone.capture("member-form-deactivated");
+  await phone.press(t("common.close"));
+
+  await phone.fill(t("team.search"), "Zoe");
+  await phone.waitForText(t("common.noResultsMessage"));
+  await phone.capture("team-no-results");
 });
 
 test("owner as seen by a manager", async ({ server, phone, t }) => {
@@ -77,4 +90,17 @@ test("owner as seen by a manager", async ({ server, phone, t }) => {
   await phone.press("Marta Kovač");
   await phone.waitForText(t("team.readOnlyHint"));
   await phone.capture("member-read-only");
+});
+
+test("team without a response", async ({ server, page, phone, t }) => {
+  const { owner } = await createTestCompany(server);
+  await phone.open(owner);
+  await captureLoadStates(
+    { page, phone, t },
+    {
+      name: "team",
+      url: /\/members\?/,
+      openScreen: () => phone.press(t("tabs.team"), "tab"),
+    },
+  );
 });
