@@ -7,10 +7,16 @@ import {
   type RefCallBack,
   type UseFormReturn,
 } from "react-hook-form";
-import { Pressable, type TextInput, type TextInputProps } from "react-native";
+import {
+  Pressable,
+  StyleSheet,
+  type TextInput,
+  type TextInputProps,
+} from "react-native";
 import { FieldRow } from "../ui/FieldRow";
 import { Input, type InputProps } from "../ui/Input";
 import { TextField, type TextFieldProps } from "../ui/TextField";
+import { spacing } from "../ui/tokens";
 
 interface ControlledProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -66,6 +72,7 @@ export function FormTextRow<Values extends FieldValues, Output>({
             ref(input);
           }}
           aria-label={label}
+          style={styles.rowInput}
           {...inputProps}
           {...props}
         />
@@ -85,3 +92,7 @@ export function getNextFieldProps<Values extends FieldValues, Output>(
     onSubmitEditing: () => form.setFocus(nextName),
   };
 }
+
+const styles = StyleSheet.create({
+  rowInput: { paddingVertical: spacing.md },
+});

@@ -5,6 +5,7 @@ import { isAccessError } from "../api/api-error";
 import { NavBar } from "../ui/NavBar";
 import { QueryView } from "../ui/QueryView";
 import { Screen } from "../ui/Screen";
+import { SkeletonForm } from "../ui/Skeleton";
 
 interface FormLoaderProps<Data> {
   title: string;
@@ -40,7 +41,12 @@ export function FormLoader<Data>({
   return (
     <Screen>
       <NavBar title={title} isModal onBack={() => navigation.goBack()} />
-      <QueryView query={{ ...query, data: undefined }}>{() => null}</QueryView>
+      <QueryView
+        query={{ ...query, data: undefined }}
+        skeleton={<SkeletonForm />}
+      >
+        {() => null}
+      </QueryView>
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import ArrowRightIcon from "lucide-react-native/icons/arrow-right";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Icon } from "./Icon";
+import { LineIcon } from "./LineIcon";
 import { Text } from "./Text";
 import { TextLink } from "./TextLink";
 import { useColors } from "./theme";
@@ -31,7 +31,7 @@ export function Banner({
       aria-live="polite"
       style={[styles.banner, { backgroundColor: colors[fill] }]}
     >
-      <Icon icon={icon} color={content} />
+      <LineIcon icon={icon} color={content} />
       <View style={styles.content}>
         <Text variant="label" color={content}>
           {title}

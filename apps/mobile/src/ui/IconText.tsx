@@ -1,7 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Icon } from "./Icon";
+import { LineIcon } from "./LineIcon";
 import { Text } from "./Text";
 import { spacing, type ColorName } from "./tokens";
 
@@ -17,9 +17,7 @@ export function IconText({
 }): ReactNode {
   return (
     <View style={styles.line}>
-      <View style={styles.icon}>
-        <Icon icon={icon} size={16} color={color} />
-      </View>
+      <LineIcon icon={icon} size={16} color={color} />
       <Text variant="bodySmall" color={color}>
         {children}
       </Text>
@@ -29,5 +27,4 @@ export function IconText({
 
 const styles = StyleSheet.create({
   line: { flexDirection: "row", gap: spacing.sm },
-  icon: { paddingTop: 2 },
 });

@@ -1,6 +1,6 @@
 import { Image } from "expo-image";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import cameraDenied from "../../assets/illustrations/camera-denied.png";
 import emptyDamage from "../../assets/illustrations/empty-damage.png";
 import emptySchedule from "../../assets/illustrations/empty-schedule.png";
@@ -26,14 +26,24 @@ const SOURCES = {
   shiftFinished,
 };
 
+// Below this window height at font scale 1, the full size would push the explanation out of view.
+const MIN_FULL_SIZE_WINDOW_HEIGHT = 660;
+
 export type IllustrationName = keyof typeof SOURCES;
 
 export function Illustration({ name }: { name: IllustrationName }): ReactNode {
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_FULL_SIZE_WINDOW_HEIGHT;
   return (
-    <Image source={SOURCES[name]} accessible={false} style={styles.image} />
+    <Image
+      source={SOURCES[name]}
+      accessible={false}
+      style={[styles.image, isCompact && styles.compact]}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   image: { alignSelf: "center", width: 240, height: 168 },
+  compact: { width: 160, height: 112 },
 });

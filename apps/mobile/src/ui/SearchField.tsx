@@ -3,7 +3,7 @@ import SearchIcon from "lucide-react-native/icons/search";
 import XIcon from "lucide-react-native/icons/x";
 import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 import { Input } from "./Input";
@@ -11,6 +11,8 @@ import { createThemedStyles } from "./theme";
 import { radii, spacing } from "./tokens";
 
 const SEARCH_DELAY_MILLISECONDS = 200;
+// Below this window width at font scale 1, a descriptive placeholder would be cut off.
+const MIN_LONG_PLACEHOLDER_WIDTH = 300;
 
 interface SearchFieldProps {
   placeholder: string;
@@ -26,6 +28,7 @@ export function SearchField({
 }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
   const [text, setText] = useState("");
   const reportSearch = useEffectEvent(onSearch);
 
@@ -43,7 +46,11 @@ export function SearchField({
       <Input
         role="searchbox"
         aria-label={placeholder}
-        placeholder={placeholder}
+        placeholder={
+          width / fontScale < MIN_LONG_PLACEHOLDER_WIDTH
+            ? t("common.search")
+            : placeholder
+        }
         value={text}
         onChangeText={setText}
         autoFocus={autoFocus}

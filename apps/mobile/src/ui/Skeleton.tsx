@@ -106,6 +106,20 @@ export function SkeletonList({
   );
 }
 
+/** Two groups of FieldRows. */
+export function SkeletonForm(): ReactNode {
+  return [4, 3].map((rowCount) => (
+    <ListGroup key={rowCount}>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <PressableRow key={index} style={styles.fieldRow}>
+          <SkeletonBlock width={64} height={10} />
+          <SkeletonBlock width={index % 2 === 0 ? "45%" : "35%"} height={12} />
+        </PressableRow>
+      ))}
+    </ListGroup>
+  ));
+}
+
 const styles = StyleSheet.create({
   skeleton: {
     flex: 1,
@@ -116,5 +130,6 @@ const styles = StyleSheet.create({
   },
   title: { paddingTop: spacing.sm },
   row: { minHeight: 64 },
+  fieldRow: { gap: spacing.xxxl },
   lines: { flex: 1, gap: spacing.sm },
 });

@@ -22,7 +22,7 @@ export function TabHeader({
       <View style={styles.row}>
         <View style={styles.titles}>
           {subtitle !== undefined && (
-            <Text variant="bodySmall" color="textSecondary" numberOfLines={1}>
+            <Text variant="bodySmall" color="textSecondary" numberOfLines={2}>
               {subtitle}
             </Text>
           )}

@@ -1,19 +1,25 @@
 import type { Client } from "@tidyshift/domain/schemas/clients";
+import FileTextIcon from "lucide-react-native/icons/file-text";
+import Trash2Icon from "lucide-react-native/icons/trash-2";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FormLoader } from "../../forms/FormLoader";
 import { FormScreen } from "../../forms/FormScreen";
-import type { ScreenProps } from "../../navigation/routes";
+import { useStackNavigation, type ScreenProps } from "../../navigation/routes";
 import { Button } from "../../ui/Button";
 import { CallButton } from "../../ui/CallButton";
+import { DestructiveRow } from "../../ui/DestructiveRow";
+import { ListGroup } from "../../ui/ListGroup";
+import { ListRow } from "../../ui/ListRow";
 import { InviteStatusRow } from "../invites/InviteStatusRow";
 import {
   useClient,
   useDeleteClient,
   useSendPortalInvite,
 } from "./client-queries";
-import { ClientActions } from "./ClientActions";
 import { ClientFields } from "./ClientFields";
+import { ClientSites } from "./ClientSites";
+import { DeleteClientSheet } from "./DeleteClientSheet";
 import { useClientForm } from "./useClientForm";
 
 export function ClientFormScreen({
@@ -38,6 +44,7 @@ function ExistingClientForm({ clientId }: { clientId: string }): ReactNode {
 
 function ClientForm({ client }: { client?: Client }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const [isSaved, setIsSaved] = useState(false);
   const { clientId, form, submitForm } = useClientForm(client, () =>
     setIsSaved(true),
@@ -69,7 +76,29 @@ function ClientForm({ client }: { client?: Client }): ReactNode {
           )
         }
       />
-      {client && <ClientActions client={client} deleteAction={deleteAction} />}
+      {client && (
+        <>
+          <ListGroup>
+            <ListRow
+              icon={FileTextIcon}
+              title={t("statements.title")}
+              onPress={() => navigation.navigate("Statement", { clientId })}
+            />
+          </ListGroup>
+          <ClientSites client={client} />
+          <DestructiveRow
+            icon={Trash2Icon}
+            title={t("clients.delete")}
+            renderSheet={(onClose) => (
+              <DeleteClientSheet
+                client={client}
+                deleteAction={deleteAction}
+                onClose={onClose}
+              />
+            )}
+          />
+        </>
+      )}
     </FormScreen>
   );
 }

@@ -1,4 +1,3 @@
-import FileSpreadsheetIcon from "lucide-react-native/icons/file-spreadsheet";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useStackNavigation } from "../../navigation/routes";
@@ -11,7 +10,6 @@ export function ImportButton(): ReactNode {
   return (
     <Button
       label={t("settings.import")}
-      icon={FileSpreadsheetIcon}
       variant="text"
       size="small"
       onPress={() => navigation.navigate("Import")}

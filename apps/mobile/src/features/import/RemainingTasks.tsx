@@ -56,7 +56,7 @@ export function RemainingTasks({
       {inviteSheet.isOpen && (
         <ConfirmSheet
           title={sendLabel}
-          message={t("team.inviteHint")}
+          message={t("import.invitesMessage")}
           confirmLabel={t("import.sendNow")}
           onConfirm={() => {
             inviteSheet.close();

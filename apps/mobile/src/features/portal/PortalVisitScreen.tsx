@@ -19,6 +19,7 @@ import { usePortalVisit } from "./portal-queries";
 import { RatingFooter } from "./RatingFooter";
 import { SharePdfButton } from "./SharePdfButton";
 import { VisitChecklist } from "./VisitChecklist";
+import { VisitSiteCard } from "./VisitSiteCard";
 import { VisitSummary } from "./VisitSummary";
 
 export function PortalVisitScreen({
@@ -68,6 +69,7 @@ export function PortalVisitScreen({
                   ))}
                 </ListGroup>
               )}
+              <VisitSiteCard site={visit.site} />
               <TimezoneNote />
             </ScreenBody>
             <RatingFooter visit={visit} />

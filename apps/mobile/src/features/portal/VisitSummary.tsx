@@ -33,7 +33,7 @@ export function VisitSummary({ visit }: { visit: PortalVisit }): ReactNode {
     <>
       <View style={styles.heading}>
         <View style={styles.titles}>
-          <Text role="heading" variant="title1">
+          <Text role="heading" variant="title1" maxFontSizeMultiplier={1.2}>
             {visit.site.name}
           </Text>
           <Text variant="bodySmall" color="textSecondary">

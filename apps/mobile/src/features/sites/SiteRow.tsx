@@ -22,11 +22,21 @@ export function SiteRow({ site }: { site: Site }): ReactNode {
       onPress={() => navigation.navigate("SiteForm", { siteId: site.id })}
     >
       <SiteThumbnail photoId={site.thumbnailPhotoId} />
-      <View style={styles.titles}>
-        <Text variant="headline">{site.name}</Text>
-        <Text variant="bodySmall" color="textSecondary">
-          {site.address}
-        </Text>
+      <View style={styles.content}>
+        <View style={styles.line}>
+          <View style={styles.content}>
+            <Text variant="headline">{site.name}</Text>
+            <Text variant="bodySmall" color="textSecondary">
+              {site.address}
+            </Text>
+          </View>
+          {site.pricePerVisit ? (
+            <Text variant="label" isTabular>
+              {formatShortMoney(site.pricePerVisit)}
+            </Text>
+          ) : null}
+          <Chevron />
+        </View>
         {site.lat === null && (
           <View style={styles.chip}>
             <StatusChip
@@ -37,17 +47,12 @@ export function SiteRow({ site }: { site: Site }): ReactNode {
           </View>
         )}
       </View>
-      {site.pricePerVisit ? (
-        <Text variant="label" isTabular>
-          {formatShortMoney(site.pricePerVisit)}
-        </Text>
-      ) : null}
-      <Chevron />
     </PressableRow>
   );
 }
 
 const styles = StyleSheet.create({
-  titles: { flex: 1 },
+  content: { flex: 1 },
+  line: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   chip: { flexDirection: "row", marginTop: spacing.xs },
 });

@@ -12,11 +12,12 @@ import { IconText } from "../../ui/IconText";
 import { ListGroup } from "../../ui/ListGroup";
 import { MemberAbsences } from "../absences/MemberAbsences";
 import { InviteStatusRow } from "../invites/InviteStatusRow";
+import { DeactivateMemberRow } from "./DeactivateMemberRow";
 import { useMember, useSendMemberInvite } from "./member-queries";
-import { MemberActivation } from "./MemberActivation";
 import { MemberFields } from "./MemberFields";
 import { MemberHeader } from "./MemberHeader";
 import { MemberRecordLinks } from "./MemberRecordLinks";
+import { ReactivateMemberButton } from "./ReactivateMemberButton";
 import { ReadOnlyMember } from "./ReadOnlyMember";
 import { useMemberForm } from "./useMemberForm";
 
@@ -76,6 +77,9 @@ function MemberEditor({ member }: { member?: Member }): ReactNode {
       ) : (
         <IconText icon={MailIcon}>{t("team.inviteHint")}</IconText>
       )}
+      {member?.active === false && (
+        <ReactivateMemberButton memberId={memberId} />
+      )}
       {member?.active && member.inviteStatus !== "joined" && (
         <ListGroup>
           {/* An edited address gets its invite by saving, which also voids the old address's invite. */}
@@ -92,7 +96,9 @@ function MemberEditor({ member }: { member?: Member }): ReactNode {
       <MemberFields form={form} member={member} />
       {member && <MemberAbsences member={member} />}
       {member && <MemberRecordLinks memberId={memberId} />}
-      {member && !isCurrentUser && <MemberActivation member={member} />}
+      {member?.active && !isCurrentUser && (
+        <DeactivateMemberRow member={member} />
+      )}
     </FormScreen>
   );
 }

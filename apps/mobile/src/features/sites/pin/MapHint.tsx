@@ -25,7 +25,9 @@ export function MapHint({ kind }: { kind: MapHintKind }): ReactNode {
           color="textPrimary"
         />
       )}
-      <Text variant="captionStrong">{t(`sites.map.${kind}`)}</Text>
+      <Text variant="captionStrong" maxFontSizeMultiplier={1.2}>
+        {t(`sites.map.${kind}`)}
+      </Text>
     </View>
   );
 }
