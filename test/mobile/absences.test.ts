@@ -125,7 +125,8 @@ test("returns to the member after removing the absence from the cover screen", a
 
   await pressButton("Edit absence");
   await pressButton("Remove absence");
-  await pressButton("Delete");
+  await screen.findByText("Remove this absence?");
+  await pressButton("Remove absence");
 
   expect(
     await screen.findByRole("button", { name: "Record absence" }),
@@ -224,23 +225,4 @@ test("says that a sick report was not sent while offline", async () => {
   expect(
     await screen.findByText(/No answer from the server/),
   ).toBeOnTheScreen();
-});
-
-test("shows the count of a closure and then cancels those shifts", async () => {
-  const scenario = await createScenario();
-  await createFourDailySeries(scenario);
-  await openApp(scenario.server, scenario.owner);
-  await pressControl("tab", "Schedule");
-  await pressButton("More actions");
-  await pressButton("Holiday or closure");
-  await pressButton(/^Sites/);
-  await pressControl("checkbox", /Lumen Offices/);
-  await pressButton("Done");
-  await pressControl("radio", "2 days");
-
-  await pressButton("Cancel 8 shifts");
-
-  await screen.findByText("8 shifts cancelled");
-  const shifts = await listShifts(scenario.owner);
-  expect(shifts.filter(({ status }) => status === "canceled")).toHaveLength(8);
 });

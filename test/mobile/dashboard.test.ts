@@ -1,5 +1,9 @@
 import { act, screen } from "@testing-library/react-native";
-import { createTestServer, openApp } from "../support/mobile/app";
+import {
+  createTestServer,
+  openApp,
+  waitForSavedText,
+} from "../support/mobile/app";
 import { pressButton, pressControl } from "../support/mobile/interactions";
 import {
   completeShift,
@@ -54,6 +58,31 @@ test("ends the set-up of a sole trader with the first shift", async () => {
   expect(screen.queryByText("Get set up")).not.toBeOnTheScreen();
 });
 
+test("starts the first shift at the company's only site", async () => {
+  const server = await createTestServer();
+  const { owner } = await createCompanyWithSite(server);
+  const device = await openApp(server, owner);
+  await waitForSavedText(device, "Lumen Offices");
+
+  await pressButton(/Schedule the first shift/);
+
+  expect(await screen.findByRole("button", { name: "Site" })).toHaveTextContent(
+    /Lumen Offices/,
+  );
+});
+
+test("shows no totals on a day without shifts", async () => {
+  const server = await createTestServer();
+  const { owner } = await createCurrentShift(server, {
+    shift: buildTimes("06:00", "08:00", "2027-01-12"),
+  });
+
+  await openApp(server, owner);
+
+  await screen.findByText("No shifts today");
+  expect(screen.queryByText("Shifts done")).not.toBeOnTheScreen();
+});
+
 test("says that the revenue omits a shift without a price", async () => {
   const server = await createTestServer();
   const { owner } = await createCurrentShift(server);
@@ -91,6 +120,41 @@ test("calls a late cleaner", async () => {
   await pressButton("Call");
 
   expect(device.links.openedUrl.get()).toBe("tel:+385915550143");
+});
+
+test("offers a late owner the clock", async () => {
+  const server = await createTestServer();
+  const { owner, site } = await createCompanyWithSite(server);
+  await createTestShift(owner, site, [owner]);
+  server.clock.setTime(toBerlinInstant("06:20"));
+  await openApp(server, owner);
+  await screen.findByText("You haven’t clocked in");
+
+  await pressButton("Clock in");
+
+  expect(await screen.findByText("60 m away")).toBeOnTheScreen();
+});
+
+test("offers to add the time entry of a missed shift", async () => {
+  const server = await createTestServer();
+  const { owner } = await createCurrentShift(server);
+  server.clock.setTime(toBerlinInstant("08:20"));
+
+  await openApp(server, owner);
+
+  expect(
+    await screen.findByRole("button", { name: "Add a time entry" }),
+  ).toBeOnTheScreen();
+});
+
+test("marks the shift of an absent cleaner as away in today's list", async () => {
+  const server = await createTestServer();
+  const { owner, cleaner } = await createCurrentShift(server);
+  await insertAbsence(server, cleaner);
+
+  await openApp(server, owner);
+
+  expect(await screen.findByText("Away")).toBeOnTheScreen();
 });
 
 test("lists the shift of an absent cleaner", async () => {

@@ -30,8 +30,11 @@ test("cover for an absence", async ({ server, phone, t }) => {
   await phone.waitForText(t("cover.chosen"));
   await createTestAbsence(luka, luka, { from: "2027-01-15", to: "2027-01-15" });
   await phone.press(t("cover.apply", { count: 3 }));
-  await phone.press(t("cover.cancelShift"), "radio");
+  await phone.waitForText(t("cover.changedTitle"));
   await phone.capture("cover-schedule-changed");
+
+  await phone.press(t("cover.cancelShift"), "radio");
+  await phone.capture("cover-no-candidate");
 
   await phone.press(t("cover.apply", { count: 3 }));
   await phone.waitForText(t("shifts.result.updated", { count: 3 }));

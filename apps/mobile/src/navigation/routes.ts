@@ -67,7 +67,7 @@ export type StackRoutes = Routes<{
     | { absenceId: string }
     | { shiftId: string; memberId?: string }
     | { leavingMemberId: string };
-  ClosureForm: undefined;
+  ClosureForm: { date: string };
 
   Attendance: { needsReview?: boolean; memberId?: string } | undefined;
   TimeEntryDetail: { timeEntryId: string };

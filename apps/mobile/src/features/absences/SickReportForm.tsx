@@ -12,6 +12,7 @@ import { useFormSubmit } from "../../forms/useFormSubmit";
 import { usePorts } from "../../ports/ports";
 import { Button } from "../../ui/Button";
 import { IconText } from "../../ui/IconText";
+import { PageIntro } from "../../ui/PageIntro";
 import { useToday } from "../../ui/useNow";
 import { CallOfficeButton } from "../my-schedule/CallOfficeButton";
 import { useCreateAbsence } from "./absence-queries";
@@ -64,6 +65,9 @@ export function SickReportForm({
         />
       }
     >
+      <PageIntro title={t("absences.sick.introTitle")}>
+        {t("absences.sick.introMessage")}
+      </PageIntro>
       <PeriodFields
         range={values}
         error={periodError}

@@ -3,15 +3,11 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormatters } from "../../i18n/FormattersProvider";
 import { Button } from "../../ui/Button";
-import { CheckRow } from "../../ui/CheckRow";
-import { EmptyState } from "../../ui/EmptyState";
 import { ValueRow } from "../../ui/FieldRow";
 import { ListGroup } from "../../ui/ListGroup";
-import { RecordPickerSheet } from "../../ui/RecordPickerSheet";
 import { SwitchRow } from "../../ui/SwitchRow";
 import { useDisclosure } from "../../ui/useDisclosure";
-import { SiteThumbnail } from "../photos/SiteThumbnail";
-import { useSites } from "../sites/site-queries";
+import { SiteListSheet } from "../shifts/SiteListSheet";
 
 interface ClosedSitesFieldProps {
   /** Null stands for all sites. */
@@ -54,52 +50,14 @@ export function ClosedSitesField({
         )}
       </ListGroup>
       {picker.isOpen && (
-        <SiteChecklistSheet
-          checkedIds={chosenIds}
-          onToggle={toggleSite}
+        <SiteListSheet
+          role="checkbox"
+          selectedIds={chosenIds}
+          onPress={toggleSite}
+          footer={<Button label={t("common.done")} onPress={picker.close} />}
           onClose={picker.close}
         />
       )}
     </>
-  );
-}
-
-function SiteChecklistSheet({
-  checkedIds,
-  onToggle,
-  onClose,
-}: {
-  checkedIds: string[];
-  onToggle: (site: Site) => void;
-  onClose: () => void;
-}): ReactNode {
-  const { t } = useTranslation();
-  const [search, setSearch] = useState("");
-  return (
-    <RecordPickerSheet
-      title={t("tabs.sites")}
-      query={useSites(search)}
-      search={search}
-      onSearch={setSearch}
-      renderRow={(site) => (
-        <CheckRow
-          role="checkbox"
-          leading={<SiteThumbnail photoId={site.thumbnailPhotoId} />}
-          title={site.name}
-          subtitle={site.address}
-          isChecked={checkedIds.includes(site.id)}
-          onPress={() => onToggle(site)}
-        />
-      )}
-      empty={
-        <EmptyState
-          illustration="emptySites"
-          title={t("shifts.noSitesTitle")}
-          message={t("shifts.noSitesMessage")}
-        />
-      }
-      footer={<Button label={t("common.done")} onPress={onClose} />}
-      onClose={onClose}
-    />
   );
 }

@@ -1,40 +1,32 @@
-import type { UseQueryResult } from "@tanstack/react-query";
 import { addDays } from "@tidyshift/domain/rules/calendar";
-import {
-  MAX_CLOSURE_SHIFTS,
-  type Closure,
-  type ClosureCounts,
-} from "@tidyshift/domain/schemas/closures";
+import type { Closure } from "@tidyshift/domain/schemas/closures";
 import BanIcon from "lucide-react-native/icons/ban";
-import CalendarIcon from "lucide-react-native/icons/calendar";
-import CalendarXIcon from "lucide-react-native/icons/calendar-x";
-import CircleAlertIcon from "lucide-react-native/icons/circle-alert";
-import CircleDotIcon from "lucide-react-native/icons/circle-dot";
-import CloudOffIcon from "lucide-react-native/icons/cloud-off";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { toast } from "sonner-native";
-import { describeError, hasErrorCode } from "../../api/api-error";
 import { useErrorToast } from "../../api/useErrorToast";
 import { FormScreen } from "../../forms/FormScreen";
-import { useFormatters } from "../../i18n/FormattersProvider";
-import { Banner } from "../../ui/Banner";
+import type { ScreenProps } from "../../navigation/routes";
 import { Button } from "../../ui/Button";
-import { IconText } from "../../ui/IconText";
 import { Text } from "../../ui/Text";
 import { useToday } from "../../ui/useNow";
 import { PeriodFields } from "../absences/PeriodFields";
 import { ClosedSitesField } from "./ClosedSitesField";
 import { useApplyClosure, useClosurePreview } from "./closure-queries";
+import { ClosurePreview } from "./ClosurePreview";
 
-export function ClosureFormScreen(): ReactNode {
+/** The closure starts on the route's `date`, but by default no earlier than tomorrow. */
+export function ClosureFormScreen({
+  route,
+}: ScreenProps<"ClosureForm">): ReactNode {
   const { t } = useTranslation();
   const showErrorToast = useErrorToast();
   const tomorrow = addDays(useToday(), 1);
+  const firstDate = route.params.date > tomorrow ? route.params.date : tomorrow;
   const [initialClosure] = useState<Closure>({
     siteIds: [],
-    from: tomorrow,
-    to: tomorrow,
+    from: firstDate,
+    to: firstDate,
   });
   const [closure, setClosure] = useState(initialClosure);
   const preview = useClosurePreview(closure);
@@ -88,74 +80,5 @@ export function ClosureFormScreen(): ReactNode {
       />
       <ClosurePreview query={preview} />
     </FormScreen>
-  );
-}
-
-function ClosurePreview({
-  query,
-}: {
-  query: UseQueryResult<ClosureCounts>;
-}): ReactNode {
-  const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
-
-  if (query.isPaused) {
-    return (
-      <Banner
-        tone="warning"
-        icon={CloudOffIcon}
-        title={t("common.offlineTitle")}
-        message={t("common.offlineMessage")}
-      />
-    );
-  }
-  // The form sends only valid input, so this is the limit on the number of shifts.
-  if (hasErrorCode(query.error, "validation_failed")) {
-    return (
-      <Banner
-        tone="danger"
-        icon={CircleAlertIcon}
-        title={t("closures.tooMany", {
-          maximum: formatNumber(MAX_CLOSURE_SHIFTS),
-        })}
-      />
-    );
-  }
-  if (query.isError) {
-    return (
-      <Banner
-        tone="danger"
-        icon={CircleAlertIcon}
-        title={describeError(t, query.error)}
-        action={{
-          label: t("common.retry"),
-          onPress: () => void query.refetch(),
-        }}
-      />
-    );
-  }
-  if (query.data === undefined) {
-    return null;
-  }
-
-  const { shiftCount, startedCount } = query.data;
-  return (
-    <>
-      {shiftCount === 0 ? (
-        <Banner tone="neutral" icon={CalendarIcon} title={t("closures.none")} />
-      ) : (
-        <Banner
-          tone="warning"
-          icon={CalendarXIcon}
-          title={t("closures.affected", { count: shiftCount })}
-          message={t("closures.affectedHint")}
-        />
-      )}
-      {startedCount > 0 && (
-        <IconText icon={CircleDotIcon}>
-          {t("closures.started", { count: startedCount })}
-        </IconText>
-      )}
-    </>
   );
 }

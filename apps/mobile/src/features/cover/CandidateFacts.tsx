@@ -1,4 +1,3 @@
-import { HOUR_SECONDS } from "@tidyshift/domain/rules/instants";
 import type { SubstituteCandidate } from "@tidyshift/domain/schemas/substitutions";
 import type { LucideIcon } from "lucide-react-native";
 import CircleCheckIcon from "lucide-react-native/icons/circle-check";
@@ -14,6 +13,7 @@ import { useFormatters } from "../../i18n/FormattersProvider";
 import { Icon } from "../../ui/Icon";
 import { Text } from "../../ui/Text";
 import { spacing, type ColorName } from "../../ui/tokens";
+import { useFormatHourCount } from "../shifts/useFormatHourCount";
 
 interface CandidateFactsProps {
   candidate: SubstituteCandidate;
@@ -73,15 +73,7 @@ function WeekHoursFact({
   candidate: SubstituteCandidate;
 }): ReactNode {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
-
-  function formatHours(seconds: number): string {
-    return formatNumber(
-      seconds / HOUR_SECONDS,
-      seconds % HOUR_SECONDS === 0 ? 0 : 1,
-    );
-  }
-
+  const formatHours = useFormatHourCount();
   const hours = formatHours(weekSeconds);
   if (weeklyLimitSeconds === null) {
     return <Fact icon={ClockIcon} label={t("cover.weekHours", { hours })} />;

@@ -56,7 +56,6 @@ export function CandidateSheet({
         role="radio"
         selectedIds={item.substituteId === null ? [] : [item.substituteId]}
         onPress={({ id, name }) => chooseSubstitute(id, name)}
-        footer={undefined}
         onClose={onClose}
       />
     );

@@ -52,7 +52,7 @@ export function CoverHeader({
   );
   const details = [
     absence && formatDateRange(absence),
-    items.length > 0 && t("cover.shiftCount", { count: countShifts(items) }),
+    items.length > 0 && t("shifts.count", { count: countShifts(items) }),
     items.length > 0 && formatDuration(plannedSeconds),
   ];
 

@@ -136,7 +136,7 @@ function ItemHeading({
         <IconText icon={RepeatIcon}>
           {t("cover.series", {
             weekdays: series.weekdays.map(formatWeekday).join(", "),
-            shifts: t("cover.shiftCount", { count: shiftCount }),
+            shifts: t("shifts.count", { count: shiftCount }),
             date: formatLocalDate(series.lastDate, "dayMonthYear"),
           })}
         </IconText>

@@ -24,7 +24,7 @@ export interface CoverForm {
   query: UseQueryResult<SubstitutionProposal>;
   /** Newest first, so that the newest wins a conflict. */
   manualChoices: ManualChoice[];
-  /** True once the server has refused to apply because the schedule had changed. */
+  /** True from the server's refusal to apply a stale proposal until the next choice or attempt. */
   hasScheduleChanged: boolean;
   isApplying: boolean;
   isDone: boolean;
@@ -59,6 +59,7 @@ export function useCoverForm(source: SubstitutionSource): CoverForm {
     const suggestions = items.filter(
       (item) => item.substituteId !== null && !findChoice(choices, item),
     );
+    mutation.reset();
     setManualChoices(choices);
     setKeptChoices(
       [...choices, ...suggestions].map(({ shiftId, substituteId }) => ({

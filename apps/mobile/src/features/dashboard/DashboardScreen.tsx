@@ -70,10 +70,12 @@ function DayOverview({ dashboard }: { dashboard: Dashboard }): ReactNode {
   return (
     <ScreenBody isRefreshable>
       <PlanBanner />
-      <View style={tileStyles.row}>
-        <ProgressTile progress={dashboard.progress} />
-        {dashboard.revenue && <RevenueTile revenue={dashboard.revenue} />}
-      </View>
+      {dashboard.progress.totalCount > 0 && (
+        <View style={tileStyles.row}>
+          <ProgressTile progress={dashboard.progress} />
+          {dashboard.revenue && <RevenueTile revenue={dashboard.revenue} />}
+        </View>
+      )}
       <MyScheduleLink />
       <AttentionSection attention={dashboard.attention} />
       <TodayShiftsSection dashboard={dashboard} />

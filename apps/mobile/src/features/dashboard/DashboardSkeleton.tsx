@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View, type ViewStyle } from "react-native";
 import { useMembership } from "../../auth/membership-context";
 import { SkeletonBlock, SkeletonList } from "../../ui/Skeleton";
-import { useColors } from "../../ui/theme";
+import { createThemedStyles } from "../../ui/theme";
 import { tileStyles } from "./tile-styles";
 
 export function DashboardSkeleton(): ReactNode {
@@ -21,10 +21,10 @@ export function DashboardSkeleton(): ReactNode {
 }
 
 function SkeletonTile({ style }: { style: ViewStyle }): ReactNode {
-  const colors = useColors();
+  const styles = useStyles();
 
   return (
-    <View style={[style, { backgroundColor: colors.surface }]}>
+    <View style={[style, styles.tile]}>
       <SkeletonBlock width={56} height={8} />
       <SkeletonBlock width={76} height={28} />
       <SkeletonBlock height={8} />
@@ -32,3 +32,7 @@ function SkeletonTile({ style }: { style: ViewStyle }): ReactNode {
     </View>
   );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  tile: { justifyContent: "space-between", backgroundColor: colors.surface },
+}));

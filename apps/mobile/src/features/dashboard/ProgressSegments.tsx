@@ -35,9 +35,6 @@ export function ProgressSegments({
           style={[styles.segment, style, { flexGrow: shiftCount }]}
         />
       ))}
-      {segments.length === 0 && (
-        <View style={[styles.segment, styles.scheduled]} />
-      )}
     </View>
   );
 }
@@ -46,7 +43,6 @@ const useStyles = createThemedStyles((colors) => ({
   bar: { flexDirection: "row", gap: spacing.xs },
   // The minimum width keeps one late shift visible among thousands.
   segment: {
-    flexGrow: 1,
     flexBasis: 0,
     minWidth: 6,
     height: 8,

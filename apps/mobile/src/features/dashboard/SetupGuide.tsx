@@ -6,20 +6,17 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useStackNavigation } from "../../navigation/routes";
 import { Button } from "../../ui/Button";
-import { CheckMark } from "../../ui/CheckRow";
 import { EmptyState } from "../../ui/EmptyState";
 import { ListGroup } from "../../ui/ListGroup";
-import { Chevron } from "../../ui/ListRow";
-import { PressableRow } from "../../ui/PressableRow";
 import { ProgressBar } from "../../ui/ProgressBar";
 import { ScreenBody } from "../../ui/ScreenBody";
 import { SectionHeader } from "../../ui/SectionHeader";
-import { StepNumber } from "../../ui/StepNumber";
 import { StickyFooter } from "../../ui/StickyFooter";
-import { Text } from "../../ui/Text";
 import { TextLink } from "../../ui/TextLink";
 import { spacing } from "../../ui/tokens";
 import { PlanBanner } from "../plan/PlanBanner";
+import { useSites } from "../sites/site-queries";
+import { DoneStepRow, PendingStepRow } from "./SetupStepRows";
 
 const STEPS = {
   site: { flag: "hasSite", illustration: "emptySites", screen: "SiteForm" },
@@ -39,12 +36,17 @@ const TOTAL_STEP_COUNT = STEP_NAMES.length + 1;
 export function SetupGuide({ setup }: { setup: SetupProgress }): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const sites = useSites("").data?.items ?? [];
   const pendingNames = STEP_NAMES.filter((name) => !setup[STEPS[name].flag]);
   const [currentName = "shift"] = pendingNames;
   const doneCount = TOTAL_STEP_COUNT - pendingNames.length;
 
   function openStep(name: keyof typeof STEPS): void {
-    navigation.navigate(STEPS[name].screen);
+    if (name === "shift" && sites.length === 1) {
+      navigation.navigate("ShiftForm", { siteId: sites[0]?.id });
+    } else {
+      navigation.navigate(STEPS[name].screen);
+    }
   }
 
   return (
@@ -100,56 +102,7 @@ export function SetupGuide({ setup }: { setup: SetupProgress }): ReactNode {
   );
 }
 
-function DoneStepRow({ label }: { label: string }): ReactNode {
-  const { t } = useTranslation();
-
-  return (
-    <PressableRow>
-      <CheckMark isChecked />
-      <Text color="textSecondary" style={styles.label}>
-        {label}
-      </Text>
-      <Text variant="bodySmall" color="textSecondary">
-        {t("common.done")}
-      </Text>
-    </PressableRow>
-  );
-}
-
-interface PendingStepRowProps {
-  label: string;
-  number: number;
-  isCurrent: boolean;
-  onPress: () => void;
-}
-
-function PendingStepRow({
-  label,
-  number,
-  isCurrent,
-  onPress,
-}: PendingStepRowProps): ReactNode {
-  const { t } = useTranslation();
-
-  return (
-    <PressableRow onPress={onPress}>
-      <StepNumber number={number} isCurrent={isCurrent} />
-      <Text variant={isCurrent ? "headline" : "body"} style={styles.label}>
-        {label}
-      </Text>
-      {isCurrent ? (
-        <Text variant="label" color="primary">
-          {t("dashboard.setup.next")}
-        </Text>
-      ) : (
-        <Chevron />
-      )}
-    </PressableRow>
-  );
-}
-
 const styles = StyleSheet.create({
   body: { paddingTop: 0, paddingBottom: spacing.xs },
   importLink: { alignItems: "center", marginTop: -spacing.md },
-  label: { flex: 1 },
 });

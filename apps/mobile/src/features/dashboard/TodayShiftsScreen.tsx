@@ -1,16 +1,15 @@
 import { capitalizeText } from "@tidyshift/locales/formatters";
-import PlusIcon from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormatters } from "../../i18n/FormattersProvider";
 import type { ScreenProps } from "../../navigation/routes";
-import { EmptyState } from "../../ui/EmptyState";
 import { NavBar } from "../../ui/NavBar";
 import { PagedList } from "../../ui/PagedList";
 import { Screen } from "../../ui/Screen";
 import { useToday } from "../../ui/useNow";
 import { ShiftRow } from "../shifts/ShiftRow";
 import { useDayShifts } from "./dashboard-queries";
+import { NoShiftsToday } from "./NoShiftsToday";
 
 export function TodayShiftsScreen({
   navigation,
@@ -31,18 +30,7 @@ export function TodayShiftsScreen({
         inset="avatar"
         getSection={() => section}
         renderRow={(shift) => <ShiftRow shift={shift} />}
-        empty={
-          <EmptyState
-            illustration="emptySchedule"
-            title={t("dashboard.noShiftsTitle")}
-            message={t("dashboard.setup.shift.message")}
-            action={{
-              label: t("dashboard.setup.shift.action"),
-              icon: PlusIcon,
-              onPress: () => navigation.navigate("ShiftForm", { date }),
-            }}
-          />
-        }
+        empty={<NoShiftsToday />}
       />
     </Screen>
   );

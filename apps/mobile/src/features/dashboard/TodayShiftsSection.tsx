@@ -1,6 +1,5 @@
 import { addDays } from "@tidyshift/domain/rules/calendar";
 import type { Dashboard } from "@tidyshift/domain/schemas/dashboard";
-import CalendarPlusIcon from "lucide-react-native/icons/calendar-plus";
 import MoonIcon from "lucide-react-native/icons/moon";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -12,6 +11,7 @@ import { ListRow } from "../../ui/ListRow";
 import { SectionHeader } from "../../ui/SectionHeader";
 import { TextLink } from "../../ui/TextLink";
 import { ShiftRow } from "../shifts/ShiftRow";
+import { NoShiftsToday } from "./NoShiftsToday";
 
 const MAX_LISTED_SHIFTS = 10;
 
@@ -26,6 +26,9 @@ export function TodayShiftsSection({
   const listedShifts = shifts.items
     .filter(({ status }) => status !== "canceled")
     .slice(0, MAX_LISTED_SHIFTS);
+  if (progress.totalCount + overnightShiftCount === 0) {
+    return <NoShiftsToday />;
+  }
 
   return (
     <>
@@ -44,7 +47,7 @@ export function TodayShiftsSection({
           <ListRow
             leading={<IconTile icon={MoonIcon} />}
             title={t("dashboard.overnightTitle")}
-            subtitle={t("dashboard.overnightCount", {
+            subtitle={t("shifts.count", {
               count: overnightShiftCount,
             })}
             onPress={() =>
@@ -58,14 +61,6 @@ export function TodayShiftsSection({
         {listedShifts.map((shift) => (
           <ShiftRow key={shift.id} shift={shift} />
         ))}
-        {progress.totalCount === 0 && (
-          <ListRow
-            leading={<IconTile icon={CalendarPlusIcon} tone="neutral" />}
-            title={t("dashboard.noShiftsTitle")}
-            subtitle={t("dashboard.setup.shift.action")}
-            onPress={() => navigation.navigate("ShiftForm", { date })}
-          />
-        )}
       </ListGroup>
     </>
   );

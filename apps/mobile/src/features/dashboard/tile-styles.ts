@@ -3,7 +3,6 @@ import { radii, spacing } from "../../ui/tokens";
 
 const tile = {
   minHeight: 120,
-  justifyContent: "space-between",
   gap: spacing.xs,
   padding: spacing.lg,
   borderRadius: radii.xl,

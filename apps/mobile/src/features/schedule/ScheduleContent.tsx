@@ -3,19 +3,15 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { EmptyState, NoSearchResults } from "../../ui/EmptyState";
 import { FAB_CLEARANCE } from "../../ui/Fab";
-import { ListGroup } from "../../ui/ListGroup";
 import { QueryView } from "../../ui/QueryView";
 import { ScreenBody } from "../../ui/ScreenBody";
-import { SkeletonBlock } from "../../ui/Skeleton";
 import { createThemedStyles } from "../../ui/theme";
-import { radii, spacing } from "../../ui/tokens";
+import { radii } from "../../ui/tokens";
 import { DayTimeline } from "./day/DayTimeline";
 import { useScheduleRows } from "./schedule-queries";
+import { ScheduleSkeleton } from "./ScheduleSkeleton";
 import type { ScheduleView } from "./useScheduleView";
 import { WeekGrid } from "./week/WeekGrid";
-
-const SKELETON_ROW_COUNT = 6;
-const SKELETON_COLUMN_COUNT = 5;
 
 /** `children` float above the loaded schedule. */
 export function ScheduleContent({
@@ -92,25 +88,6 @@ function EmptySchedule({
   );
 }
 
-function ScheduleSkeleton(): ReactNode {
-  const styles = useStyles();
-
-  return (
-    <ListGroup>
-      {Array.from({ length: SKELETON_ROW_COUNT }, (_, rowIndex) => (
-        <View key={rowIndex} style={styles.skeletonRow}>
-          <SkeletonBlock width={rowIndex % 2 === 0 ? 120 : 96} height={12} />
-          <View style={styles.skeletonBlocks}>
-            {Array.from({ length: SKELETON_COLUMN_COUNT }, (_, columnIndex) => (
-              <SkeletonBlock key={columnIndex} width="18.5%" height={40} />
-            ))}
-          </View>
-        </View>
-      ))}
-    </ListGroup>
-  );
-}
-
 const useStyles = createThemedStyles((colors) => ({
   surface: {
     flex: 1,
@@ -120,6 +97,4 @@ const useStyles = createThemedStyles((colors) => ({
     overflow: "hidden",
   },
   empty: { paddingBottom: FAB_CLEARANCE },
-  skeletonRow: { gap: spacing.md, padding: spacing.lg },
-  skeletonBlocks: { flexDirection: "row", justifyContent: "space-between" },
 }));

@@ -22,7 +22,7 @@ export function ScheduleMenu({ date }: { date: string }): ReactNode {
 
   function openClosureForm(): void {
     sheet.close();
-    navigation.navigate("ClosureForm");
+    navigation.navigate("ClosureForm", { date });
   }
 
   return (

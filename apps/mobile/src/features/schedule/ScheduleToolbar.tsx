@@ -1,33 +1,22 @@
 import { addDays, countDays } from "@tidyshift/domain/rules/calendar";
 import { capitalizeText } from "@tidyshift/locales/formatters";
-import Building2Icon from "lucide-react-native/icons/building-2";
-import ChevronDownIcon from "lucide-react-native/icons/chevron-down";
 import SearchIcon from "lucide-react-native/icons/search";
-import UsersIcon from "lucide-react-native/icons/users";
 import XIcon from "lucide-react-native/icons/x";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useFormatters } from "../../i18n/FormattersProvider";
 import { TimezoneNote } from "../../i18n/TimezoneNote";
 import { usePorts } from "../../ports/ports";
-import { Icon } from "../../ui/Icon";
 import { IconButton } from "../../ui/IconButton";
-import { pressedStyle } from "../../ui/motion";
-import { OptionSheet } from "../../ui/OptionSheet";
 import { PeriodStepper } from "../../ui/PeriodStepper";
 import { SearchField } from "../../ui/SearchField";
-import { Text } from "../../ui/Text";
-import { MIN_TOUCH_SIZE, spacing } from "../../ui/tokens";
+import { spacing } from "../../ui/tokens";
 import { useDisclosure } from "../../ui/useDisclosure";
 import { useToday } from "../../ui/useNow";
+import { GroupingButton } from "./GroupingButton";
 import { ScheduleMenu } from "./ScheduleMenu";
 import type { ScheduleView } from "./useScheduleView";
-
-// Below this width, in points at normal text size, the grouping's name does not fit beside the dates.
-const MIN_WIDTH_FOR_GROUPING_LABEL = 390;
-
-const GROUPING_ICONS = { cleaner: UsersIcon, site: Building2Icon };
 
 export function ScheduleToolbar({ view }: { view: ScheduleView }): ReactNode {
   const { t } = useTranslation();
@@ -100,52 +89,6 @@ export function ScheduleToolbar({ view }: { view: ScheduleView }): ReactNode {
   );
 }
 
-function GroupingButton({ view }: { view: ScheduleView }): ReactNode {
-  const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const sheet = useDisclosure();
-  const label = t(`schedule.grouping.${view.grouping}`);
-
-  return (
-    <>
-      <Pressable
-        role="button"
-        aria-label={label}
-        hitSlop={{ left: 6, right: 6 }}
-        onPress={sheet.open}
-        style={({ pressed }) => [styles.grouping, pressed && pressedStyle]}
-      >
-        {width / fontScale >= MIN_WIDTH_FOR_GROUPING_LABEL ? (
-          <>
-            <Text variant="label" color="primary">
-              {label}
-            </Text>
-            <Icon icon={ChevronDownIcon} size={16} color="primary" />
-          </>
-        ) : (
-          <Icon
-            icon={GROUPING_ICONS[view.grouping]}
-            size={22}
-            color="primary"
-          />
-        )}
-      </Pressable>
-      {sheet.isOpen && (
-        <OptionSheet
-          title={t("schedule.grouping.title")}
-          options={[
-            { value: "cleaner", label: t("schedule.grouping.cleaner") },
-            { value: "site", label: t("schedule.grouping.site") },
-          ]}
-          value={view.grouping}
-          onChange={view.setGrouping}
-          onClose={sheet.close}
-        />
-      )}
-    </>
-  );
-}
-
 const styles = StyleSheet.create({
   toolbar: {
     gap: spacing.xs,
@@ -161,12 +104,4 @@ const styles = StyleSheet.create({
   },
   menu: { marginLeft: -spacing.sm },
   stepper: { flex: 1, flexDirection: "row" },
-  grouping: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.xs,
-    minHeight: MIN_TOUCH_SIZE,
-    minWidth: 36,
-    justifyContent: "center",
-  },
 });

@@ -6,9 +6,9 @@ import type { TextStyle, ViewStyle } from "react-native";
 import { useFormatters } from "../../i18n/FormattersProvider";
 import { useColors } from "../../ui/theme";
 import { tones, type ColorName } from "../../ui/tokens";
-import { getDisplayStatus } from "../shifts/display-status";
 import {
   describeStaffingStatus,
+  getStaffingStatus,
   STAFFING_STATUS_STYLES,
   STATUSES_BY_CLEANER_STATE,
   type StaffingStatus,
@@ -32,20 +32,9 @@ function getBlockStatus(
   row: ScheduleRow,
 ): StaffingStatus {
   const rowCleaner = block.cleaners.find(({ id }) => id === row.id);
-  if (rowCleaner) {
-    return STATUSES_BY_CLEANER_STATE[rowCleaner.state];
-  }
-
-  const status = getDisplayStatus(block);
-  if (status !== "scheduled") {
-    return status;
-  }
-  if (block.cleaners.length === 0) {
-    return "unassigned";
-  }
-  return block.cleaners.some(({ state }) => state === "absent")
-    ? "absent"
-    : status;
+  return rowCleaner
+    ? STATUSES_BY_CLEANER_STATE[rowCleaner.state]
+    : getStaffingStatus(block);
 }
 
 function getBlockTitles(

@@ -24,9 +24,10 @@ interface CleanerPickerSheetProps {
   interval: Pick<AvailabilityQuery, "start" | "end" | "excludeShiftId">;
   role: "radio" | "checkbox";
   selectedIds: string[];
-  disabledIds?: string[];
+  /** Members who are on the shift already and cannot be chosen. */
+  assignedIds?: string[];
   onPress: (member: MemberAvailability) => void;
-  footer: ReactNode;
+  footer?: ReactNode;
   onClose: () => void;
 }
 
@@ -35,7 +36,7 @@ export function CleanerPickerSheet({
   interval,
   role,
   selectedIds,
-  disabledIds = [],
+  assignedIds = [],
   onPress,
   ...sheetProps
 }: CleanerPickerSheetProps): ReactNode {
@@ -52,7 +53,7 @@ export function CleanerPickerSheet({
           member={member}
           role={role}
           isChecked={selectedIds.includes(member.id)}
-          isDisabled={disabledIds.includes(member.id)}
+          isAssigned={assignedIds.includes(member.id)}
           onPress={() => onPress(member)}
         />
       )}
@@ -65,7 +66,7 @@ interface AvailabilityRowProps {
   member: MemberAvailability;
   role: "radio" | "checkbox";
   isChecked: boolean;
-  isDisabled: boolean;
+  isAssigned: boolean;
   onPress: () => void;
 }
 
@@ -73,7 +74,7 @@ function AvailabilityRow({
   member,
   role,
   isChecked,
-  isDisabled,
+  isAssigned,
   onPress,
 }: AvailabilityRowProps): ReactNode {
   const { t } = useTranslation();
@@ -85,7 +86,7 @@ function AvailabilityRow({
     <PressableRow
       role={role}
       aria-checked={isChecked}
-      disabled={isDisabled}
+      disabled={isAssigned}
       onPress={handlePress}
     >
       <Avatar name={name} />
@@ -93,9 +94,15 @@ function AvailabilityRow({
         <Text variant="headline">
           {id === memberId ? t("shifts.ownName", { name }) : name}
         </Text>
-        <AvailabilityText member={member} />
+        {isAssigned ? (
+          <Text variant="bodySmall" color="textSecondary">
+            {t("shifts.alreadyAssigned")}
+          </Text>
+        ) : (
+          <AvailabilityText member={member} />
+        )}
       </View>
-      {!isDisabled && <CheckMark isChecked={isChecked} />}
+      {!isAssigned && <CheckMark isChecked={isChecked} />}
     </PressableRow>
   );
 }

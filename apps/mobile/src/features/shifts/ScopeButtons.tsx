@@ -20,12 +20,15 @@ export function listShiftScopes(
 }
 
 interface ScopeButtonsProps {
+  /** Narrowest first. */
   scopes: ShiftScope[];
   /** Replaces "Only this shift" when there is no other scope. */
   label: string;
   isDestructive?: boolean;
   isDisabled?: boolean;
   pendingScope?: ShiftScope;
+  /** The scope that the server refused. Only a narrower one stays on offer. */
+  refusedScope?: ShiftScope;
   onSelect: (scope: ShiftScope) => void;
 }
 
@@ -36,14 +39,19 @@ export function ScopeButtons({
   isDestructive = false,
   isDisabled = false,
   pendingScope,
+  refusedScope,
   onSelect,
 }: ScopeButtonsProps): ReactNode {
   const { t } = useTranslation();
   const firstVariant = isDestructive ? "danger" : "primary";
+  const offeredScopes =
+    refusedScope === undefined
+      ? scopes
+      : scopes.slice(0, scopes.indexOf(refusedScope));
 
   return (
     <View style={styles.buttons}>
-      {scopes.map((scope, index) => (
+      {offeredScopes.map((scope, index) => (
         <Button
           key={scope}
           label={scopes.includes("future") ? t(`shifts.scope.${scope}`) : label}

@@ -18,6 +18,7 @@ import {
   useShiftDamageReports,
   useShiftTimeEntries,
 } from "./overview/overview-queries";
+import { OwnShiftLink } from "./overview/OwnShiftLink";
 import { ShiftActions } from "./overview/ShiftActions";
 import { ShiftCleaners } from "./overview/ShiftCleaners";
 import { ShiftRatingCard } from "./overview/ShiftRatingCard";
@@ -57,6 +58,7 @@ export function ShiftOverviewScreen({
           <ScreenBody isRefreshable>
             <ConnectionNotice />
             <ShiftSummary shift={shift} />
+            <OwnShiftLink shiftId={shift.id} />
             <CoverBanners shift={shift} />
             <ShiftActions
               shift={shift}

@@ -1,11 +1,6 @@
 import type { Site } from "@tidyshift/domain/schemas/sites";
-import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { CheckRow } from "../../ui/CheckRow";
-import { EmptyState } from "../../ui/EmptyState";
-import { RecordPickerSheet } from "../../ui/RecordPickerSheet";
-import { SiteThumbnail } from "../photos/SiteThumbnail";
-import { useSites } from "../sites/site-queries";
+import type { ReactNode } from "react";
+import { SiteListSheet } from "./SiteListSheet";
 
 interface SitePickerSheetProps {
   selectedId: string | undefined;
@@ -21,35 +16,14 @@ export function SitePickerSheet({
   onClose,
   footer,
 }: SitePickerSheetProps): ReactNode {
-  const { t } = useTranslation();
-  const [search, setSearch] = useState("");
-
   return (
-    <RecordPickerSheet
-      title={t("shifts.site")}
-      query={useSites(search)}
-      search={search}
-      onSearch={setSearch}
-      renderRow={(site) => (
-        <CheckRow
-          role="radio"
-          leading={<SiteThumbnail photoId={site.thumbnailPhotoId} />}
-          title={site.name}
-          subtitle={site.address}
-          isChecked={site.id === selectedId}
-          onPress={() => {
-            onClose();
-            onSelect(site);
-          }}
-        />
-      )}
-      empty={
-        <EmptyState
-          illustration="emptySites"
-          title={t("shifts.noSitesTitle")}
-          message={t("shifts.noSitesMessage")}
-        />
-      }
+    <SiteListSheet
+      role="radio"
+      selectedIds={selectedId === undefined ? [] : [selectedId]}
+      onPress={(site) => {
+        onClose();
+        onSelect(site);
+      }}
       footer={footer}
       onClose={onClose}
     />

@@ -1,7 +1,8 @@
-import type { CleanerState } from "@tidyshift/domain/schemas/shifts";
+import type { CleanerState, Shift } from "@tidyshift/domain/schemas/shifts";
 import type { TFunction } from "i18next";
 import CalendarOffIcon from "lucide-react-native/icons/calendar-off";
 import UserXIcon from "lucide-react-native/icons/user-x";
+import { getDisplayStatus } from "./display-status";
 import { SHIFT_STATUS_STYLES } from "./ShiftStatusChip";
 
 /** The statuses of a shift, and the two in which it lacks a cleaner. */
@@ -22,6 +23,22 @@ export const STATUSES_BY_CLEANER_STATE: Record<CleanerState, StaffingStatus> = {
   absent: "absent",
   canceled: "canceled",
 };
+
+/** A shift that is merely scheduled shows whether it lacks a cleaner. */
+export function getStaffingStatus(
+  shift: Pick<Shift, "status" | "cleaners">,
+): StaffingStatus {
+  const status = getDisplayStatus(shift);
+  if (status !== "scheduled") {
+    return status;
+  }
+  if (shift.cleaners.length === 0) {
+    return "unassigned";
+  }
+  return shift.cleaners.some(({ state }) => state === "absent")
+    ? "absent"
+    : status;
+}
 
 export function describeStaffingStatus(
   t: TFunction,

@@ -16,7 +16,7 @@ interface AttentionRowProps {
   /** Wraps below the text when it does not fit beside it. */
   trailing?: ReactNode;
   onPress: () => void;
-  /** AttentionAction buttons, shown below the row. */
+  /** Shown below the row. */
   actions?: ReactNode;
 }
 

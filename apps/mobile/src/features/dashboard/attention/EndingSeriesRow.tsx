@@ -17,6 +17,7 @@ export function EndingSeriesRow({
   const { t } = useTranslation();
   const { formatLocalDate, formatTimeRange } = useFormatters();
   const extendSheet = useDisclosure();
+  const description = `${siteName} · ${formatTimeRange(start, end)}`;
 
   return (
     <>
@@ -25,7 +26,7 @@ export function EndingSeriesRow({
         title={t("dashboard.seriesEnds", {
           date: formatLocalDate(untilDate, "dayMonth"),
         })}
-        subtitle={`${siteName} · ${formatTimeRange(start, end)}`}
+        subtitle={description}
         trailing={
           <Text variant="label" color="primary">
             {t("dashboard.extend")}
@@ -36,6 +37,7 @@ export function EndingSeriesRow({
       {extendSheet.isOpen && (
         <ExtendSeriesSheet
           shiftId={shiftId}
+          description={description}
           untilDate={untilDate}
           onClose={extendSheet.close}
         />

@@ -9,6 +9,7 @@ import { BottomSheet } from "../../../ui/BottomSheet";
 import { Button } from "../../../ui/Button";
 import { CheckRow } from "../../../ui/CheckRow";
 import { ListGroup } from "../../../ui/ListGroup";
+import { Text } from "../../../ui/Text";
 import { findShiftOverlap, OverlapBanner } from "../../shifts/OverlapBanner";
 import { useExtendSeries } from "../dashboard-queries";
 
@@ -17,6 +18,7 @@ const DEFAULT_MONTH_COUNT = 3;
 
 interface ExtendSeriesSheetProps {
   shiftId: string;
+  description: string;
   /** The series' current end. */
   untilDate: string;
   onClose: () => void;
@@ -24,6 +26,7 @@ interface ExtendSeriesSheetProps {
 
 export function ExtendSeriesSheet({
   shiftId,
+  description,
   untilDate,
   onClose,
 }: ExtendSeriesSheetProps): ReactNode {
@@ -69,6 +72,7 @@ export function ExtendSeriesSheet({
       }
       onClose={onClose}
     >
+      <Text color="textSecondary">{description}</Text>
       {overlap && <OverlapBanner overlap={overlap} />}
       <View role="radiogroup">
         <ListGroup isOutlined>

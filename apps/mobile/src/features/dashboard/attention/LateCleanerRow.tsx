@@ -1,11 +1,7 @@
-import { toLocalDate } from "@tidyshift/domain/rules/calendar";
 import { LATE_AFTER_SECONDS } from "@tidyshift/domain/rules/clock-in-window";
 import { getSecondsBetween } from "@tidyshift/domain/rules/instants";
 import type { AssigneeItem } from "@tidyshift/domain/schemas/dashboard";
 import { formatDuration } from "@tidyshift/locales/formatters";
-import CalendarOffIcon from "lucide-react-native/icons/calendar-off";
-import PhoneIcon from "lucide-react-native/icons/phone";
-import UserSearchIcon from "lucide-react-native/icons/user-search";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useMembership } from "../../../auth/membership-context";
@@ -13,13 +9,14 @@ import { useFormatters } from "../../../i18n/FormattersProvider";
 import { useStackNavigation } from "../../../navigation/routes";
 import { Avatar } from "../../../ui/Avatar";
 import { CLOCK_UPDATE_SECONDS, useNow } from "../../../ui/useNow";
-import { useOpenUrl } from "../../../ui/useOpenUrl";
 import { ShiftStatusChip } from "../../shifts/ShiftStatusChip";
-import { AttentionAction, AttentionRow } from "./AttentionRow";
+import { AttentionRow } from "./AttentionRow";
+import { LateCleanerActions } from "./LateCleanerActions";
 
 export function LateCleanerRow({ item }: { item: AssigneeItem }): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const { memberId } = useMembership();
   const { formatTimeRange } = useFormatters();
   const now = useNow(CLOCK_UPDATE_SECONDS);
   const { shiftId, siteName, start, end, cleaner } = item;
@@ -36,55 +33,15 @@ export function LateCleanerRow({ item }: { item: AssigneeItem }): ReactNode {
   return (
     <AttentionRow
       leading={<Avatar name={cleaner.name} />}
-      title={t("dashboard.notClockedIn", { name: cleaner.firstName })}
+      title={
+        cleaner.id === memberId
+          ? t("dashboard.selfNotClockedIn")
+          : t("dashboard.notClockedIn", { name: cleaner.firstName })
+      }
       subtitle={`${siteName} · ${timeText}`}
       trailing={<ShiftStatusChip status={isMissed ? "missed" : "late"} />}
       onPress={() => navigation.navigate("ShiftOverview", { shiftId })}
       actions={<LateCleanerActions item={item} />}
     />
-  );
-}
-
-function LateCleanerActions({
-  item: { shiftId, start, cleaner },
-}: {
-  item: AssigneeItem;
-}): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useStackNavigation();
-  const { timezone } = useMembership().company;
-  const openUrl = useOpenUrl();
-  const { id: memberId, phone, state } = cleaner;
-
-  return (
-    <>
-      {phone !== null && (
-        <AttentionAction
-          label={t("dashboard.call")}
-          icon={PhoneIcon}
-          onPress={() => openUrl(`tel:${phone}`)}
-        />
-      )}
-      <AttentionAction
-        label={t("absences.record")}
-        icon={CalendarOffIcon}
-        onPress={() =>
-          navigation.navigate("AbsenceForm", {
-            memberId,
-            date: toLocalDate(start, timezone),
-          })
-        }
-      />
-      {state === "late" && (
-        <AttentionAction
-          label={t("cover.title")}
-          icon={UserSearchIcon}
-          variant="primary"
-          onPress={() =>
-            navigation.navigate("FindCover", { shiftId, memberId })
-          }
-        />
-      )}
-    </>
   );
 }

@@ -29,7 +29,7 @@ export function LowRatingRow({
       subtitle={`${siteName} · ${formatDayTime(start)}`}
       trailing={
         <StatusChip
-          label={t("dashboard.starCount", { count: stars })}
+          label={t("portal.rating.stars", { count: stars })}
           icon={StarIcon}
           tone="warning"
         />

@@ -1,11 +1,9 @@
 import type { ShiftReference } from "@tidyshift/domain/schemas/schedule";
 import UserSearchIcon from "lucide-react-native/icons/user-search";
-import UserXIcon from "lucide-react-native/icons/user-x";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { useStackNavigation } from "../../../navigation/routes";
 import { IconTile } from "../../../ui/IconTile";
-import { StatusChip } from "../../../ui/StatusChip";
+import { StaffingStatusChip } from "../../shifts/StaffingStatusChip";
 import { AttentionRow } from "./AttentionRow";
 import { useFormatDayTime } from "./useFormatDayTime";
 
@@ -14,7 +12,6 @@ export function UnassignedShiftRow({
 }: {
   item: ShiftReference;
 }): ReactNode {
-  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const formatDayTime = useFormatDayTime();
 
@@ -23,13 +20,7 @@ export function UnassignedShiftRow({
       leading={<IconTile icon={UserSearchIcon} tone="warning" />}
       title={siteName}
       subtitle={formatDayTime(start)}
-      trailing={
-        <StatusChip
-          label={t("shifts.unassigned")}
-          icon={UserXIcon}
-          tone="warning"
-        />
-      }
+      trailing={<StaffingStatusChip status="unassigned" />}
       onPress={() => navigation.navigate("FindCover", { shiftId })}
     />
   );

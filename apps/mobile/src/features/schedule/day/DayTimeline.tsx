@@ -97,7 +97,7 @@ export function DayTimeline({
         height: TIMELINE_TOP + HOURS_PER_DAY * hourHeight + FAB_CLEARANCE,
       }}
     >
-      <HourAxis hourHeight={hourHeight} />
+      <HourAxis scale={scale} />
       <Animated.View
         style={[
           styles.headerBackground,

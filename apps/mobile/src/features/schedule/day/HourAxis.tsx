@@ -3,13 +3,29 @@ import { View } from "react-native";
 import { useFormatters } from "../../../i18n/FormattersProvider";
 import { createThemedStyles } from "../../../ui/theme";
 import { GridText } from "../GridText";
-import { AXIS_WIDTH, FULL_HOURS, TIMELINE_TOP } from "./day-layout";
+import {
+  AXIS_WIDTH,
+  FULL_HOURS,
+  TIMELINE_TOP,
+  type DayScale,
+} from "./day-layout";
 
 const LINE_HEIGHT = 20;
 
-export function HourAxis({ hourHeight }: { hourHeight: number }): ReactNode {
+export function HourAxis({
+  scale: { hourHeight, nowOffset },
+}: {
+  scale: DayScale;
+}): ReactNode {
   const styles = useStyles();
   const { formatLocalTime } = useFormatters();
+
+  function isCoveredByNowLabel(hour: number): boolean {
+    return (
+      nowOffset !== undefined &&
+      Math.abs(nowOffset - hour * hourHeight) < LINE_HEIGHT
+    );
+  }
 
   return FULL_HOURS.map((time, hour) => (
     <View
@@ -26,7 +42,7 @@ export function HourAxis({ hourHeight }: { hourHeight: number }): ReactNode {
         adjustsFontSizeToFit
         style={styles.label}
       >
-        {formatLocalTime(time)}
+        {isCoveredByNowLabel(hour) ? "" : formatLocalTime(time)}
       </GridText>
       <View style={styles.line} />
     </View>

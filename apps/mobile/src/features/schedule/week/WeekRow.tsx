@@ -1,13 +1,12 @@
-import { HOUR_SECONDS } from "@tidyshift/domain/rules/instants";
 import TriangleAlertIcon from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useFormatters } from "../../../i18n/FormattersProvider";
 import { Icon } from "../../../ui/Icon";
 import { Strong, Text } from "../../../ui/Text";
 import { createThemedStyles } from "../../../ui/theme";
 import { spacing } from "../../../ui/tokens";
+import { useFormatHourCount } from "../../shifts/useFormatHourCount";
 import type { ScheduleRow } from "../schedule-rows";
 import type { WeekLayout } from "./week-layout";
 import { WeekCell } from "./WeekCell";
@@ -55,17 +54,11 @@ function PlannedHours({
   row: ScheduleRow;
 }): ReactNode {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
+  const formatHours = useFormatHourCount();
   if (plannedSeconds === undefined) {
     return null;
   }
 
-  function formatHours(seconds: number): string {
-    return formatNumber(
-      seconds / HOUR_SECONDS,
-      seconds % HOUR_SECONDS === 0 ? 0 : 1,
-    );
-  }
   const isOverLimit = plannedSeconds > (weeklyLimitSeconds ?? Infinity);
 
   return (

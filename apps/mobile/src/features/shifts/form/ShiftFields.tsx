@@ -1,8 +1,15 @@
-import { isOvernight } from "@tidyshift/domain/rules/shift-times";
+import { useIsFocused } from "@react-navigation/native";
+import { getSecondsBetween } from "@tidyshift/domain/rules/instants";
+import {
+  isOvernight,
+  toShiftInterval,
+} from "@tidyshift/domain/rules/shift-times";
+import { formatDuration } from "@tidyshift/locales/formatters";
 import PlusIcon from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useMembership } from "../../../auth/membership-context";
 import { useFormatters } from "../../../i18n/FormattersProvider";
 import { useStackNavigation } from "../../../navigation/routes";
 import { Button } from "../../../ui/Button";
@@ -31,7 +38,9 @@ export function ShiftFields({
 }: ShiftFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { formatLocalDate, formatLocalTime } = useFormatters();
+  const { timezone } = useMembership().company;
   const { values, errors, overlap, changeValues } = form;
+  const { start, end } = toShiftInterval(values, timezone);
 
   return (
     <>
@@ -67,7 +76,11 @@ export function ShiftFields({
         )}
         <TimeField
           label={t("shifts.end")}
-          note={isOvernight(values) ? t("shifts.nextDay") : undefined}
+          note={
+            isOvernight(values)
+              ? t("shifts.nextDay")
+              : formatDuration(getSecondsBetween(start, end))
+          }
           value={values.endTime}
           hasError={errors.endTime !== undefined}
           onChange={(endTime) => changeValues({ endTime })}
@@ -83,11 +96,8 @@ function SiteField({ form }: { form: ShiftFormState }): ReactNode {
   const navigation = useStackNavigation();
   const picker = useDisclosure();
   const { site } = form.values;
-
-  function openSiteForm(): void {
-    picker.close();
-    navigation.navigate("SiteForm");
-  }
+  // The picker is hidden while the site form is open, and then returns with the new site listed.
+  const isFocused = useIsFocused();
 
   return (
     <>
@@ -97,7 +107,7 @@ function SiteField({ form }: { form: ShiftFormState }): ReactNode {
         error={form.errors.site?.message}
         onPress={picker.open}
       />
-      {picker.isOpen && (
+      {picker.isOpen && isFocused && (
         <SitePickerSheet
           selectedId={site?.id}
           onSelect={({ id, name }) => form.changeValues({ site: { id, name } })}
@@ -107,7 +117,7 @@ function SiteField({ form }: { form: ShiftFormState }): ReactNode {
               label={t("clients.addSite")}
               icon={PlusIcon}
               variant="neutral"
-              onPress={openSiteForm}
+              onPress={() => navigation.navigate("SiteForm")}
             />
           }
         />

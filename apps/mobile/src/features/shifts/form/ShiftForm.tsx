@@ -1,5 +1,6 @@
 import { CommonActions } from "@react-navigation/native";
 import type { Shift } from "@tidyshift/domain/schemas/shifts";
+import CreditCardIcon from "lucide-react-native/icons/credit-card";
 import LockIcon from "lucide-react-native/icons/lock";
 import { useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -9,21 +10,21 @@ import {
   type LayoutChangeEvent,
 } from "react-native";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
+import { useMembership } from "../../../auth/membership-context";
 import { FormScreen } from "../../../forms/FormScreen";
 import { TimezoneNote } from "../../../i18n/TimezoneNote";
 import { useStackNavigation } from "../../../navigation/routes";
 import { Banner } from "../../../ui/Banner";
-import { BottomSheet } from "../../../ui/BottomSheet";
 import { Button } from "../../../ui/Button";
-import { Text } from "../../../ui/Text";
 import { useDisclosure } from "../../../ui/useDisclosure";
 import { isShiftStarted } from "../display-status";
 import { OverlapBanner } from "../OverlapBanner";
-import { listShiftScopes, ScopeButtons } from "../ScopeButtons";
+import { EditScopeSheet } from "./EditScopeSheet";
 import { RepeatFields } from "./RepeatFields";
 import { countPlannedShifts, type ShiftPrefill } from "./shift-form-values";
 import { ShiftFields } from "./ShiftFields";
-import { useShiftForm, type ShiftFormState } from "./useShiftForm";
+import { useShiftForm } from "./useShiftForm";
+
 // The part of the window, below the navigation bar, that the footer never covers.
 const VISIBLE_BODY_FRACTION = 0.55;
 
@@ -36,6 +37,7 @@ export function ShiftForm({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const { planStatus } = useMembership().company;
   const form = useShiftForm(shift, prefill, (savedShift) => {
     // An edit of the series can remove the occurrence that the overview below shows.
     const previousRoute = navigation.getState().routes.at(-2);
@@ -92,6 +94,13 @@ export function ShiftForm({
         />
       }
     >
+      {shift === undefined && planStatus === "canceled" && (
+        <Banner
+          tone="danger"
+          icon={CreditCardIcon}
+          title={t("errors.plan_canceled")}
+        />
+      )}
       {isStarted && (
         <Banner
           tone="neutral"
@@ -111,47 +120,10 @@ export function ShiftForm({
         </View>
       )}
       <TimezoneNote />
-      {(shift === undefined || values.isRepeating) && (
-        <RepeatFields form={form} isOptional={shift === undefined} />
-      )}
+      <RepeatFields form={form} isOptional={!shift?.recurrence} />
       {shift && scopeSheet.isOpen && (
         <EditScopeSheet shift={shift} form={form} onClose={scopeSheet.close} />
       )}
     </FormScreen>
-  );
-}
-
-function EditScopeSheet({
-  shift,
-  form,
-  onClose,
-}: {
-  shift: Shift;
-  form: ShiftFormState;
-  onClose: () => void;
-}): ReactNode {
-  const { t } = useTranslation();
-
-  return (
-    <BottomSheet
-      title={t("shifts.scope.title")}
-      onClose={onClose}
-      footer={
-        <ScopeButtons
-          scopes={
-            form.isRuleEdited
-              ? ["future"]
-              : listShiftScopes(shift, form.values.date)
-          }
-          label={t("shifts.scope.single")}
-          onSelect={(scope) => {
-            onClose();
-            form.submitForm(scope);
-          }}
-        />
-      }
-    >
-      <Text color="textSecondary">{t("shifts.scope.editHint")}</Text>
-    </BottomSheet>
   );
 }

@@ -51,6 +51,9 @@ export function buildShiftChanges(
   if (recurrence === undefined || !isRepeatRuleEdited(initial, values)) {
     return changes;
   }
+  if (!initial.isRepeating) {
+    return { ...changes, recurrence };
+  }
 
   return {
     ...changes,

@@ -1,4 +1,3 @@
-import { MAX_CLEANERS_PER_SHIFT } from "@tidyshift/domain/limits";
 import {
   addMonths,
   getIsoWeekday,
@@ -11,20 +10,7 @@ import {
   listOccurrenceDates,
   replaceWeekday,
 } from "@tidyshift/domain/rules/recurrence";
-import { toShiftInterval } from "@tidyshift/domain/rules/shift-times";
-import {
-  localDateSchema,
-  localTimeSchema,
-} from "@tidyshift/domain/schemas/fields";
-import {
-  isWithinMaxDuration,
-  type Shift,
-} from "@tidyshift/domain/schemas/shifts";
-import {
-  reportRule,
-  type ValidationRule,
-} from "@tidyshift/domain/schemas/validation-rules";
-import { z } from "zod";
+import type { Shift } from "@tidyshift/domain/schemas/shifts";
 import { addToLocalTime, toLocalShiftTimes } from "../local-times";
 
 const DEFAULT_START_TIME = "08:00";
@@ -32,21 +18,18 @@ const LAST_FULL_HOUR = "23:00";
 const DEFAULT_DURATION_SECONDS = 2 * HOUR_SECONDS;
 const DEFAULT_SERIES_MONTHS = 3;
 
-const valuesSchema = z.object({
-  site: z.object({ id: z.string(), name: z.string() }).nullable(),
-  cleaners: z
-    .array(z.object({ id: z.string(), firstName: z.string() }))
-    .max(MAX_CLEANERS_PER_SHIFT),
-  date: localDateSchema,
-  startTime: localTimeSchema,
-  endTime: localTimeSchema,
-  isRepeating: z.boolean(),
-  weekdays: z.array(z.int()),
-  intervalWeeks: z.int(),
-  untilDate: z.string(),
-});
+export interface ShiftFormValues {
+  site: { id: string; name: string } | null;
+  cleaners: { id: string; firstName: string }[];
+  date: string;
+  startTime: string;
+  endTime: string;
+  isRepeating: boolean;
+  weekdays: number[];
+  intervalWeeks: number;
+  untilDate: string;
+}
 
-export type ShiftFormValues = z.infer<typeof valuesSchema>;
 export type ShiftPrefill = Partial<
   Pick<ShiftFormValues, "site" | "cleaners" | "date" | "startTime">
 >;
@@ -100,9 +83,9 @@ export function buildSavedShiftValues(
     cleaners: cleaners.map(({ id, firstName }) => ({ id, firstName })),
     ...times,
     isRepeating: recurrence !== null,
-    weekdays: recurrence?.weekdays ?? [],
+    weekdays: recurrence?.weekdays ?? [getIsoWeekday(times.date)],
     intervalWeeks: recurrence?.intervalWeeks ?? 1,
-    untilDate: recurrence?.untilDate ?? times.date,
+    untilDate: recurrence?.untilDate ?? getDefaultUntilDate(times.date),
   };
 }
 
@@ -130,6 +113,7 @@ export function isRepeatRuleEdited(
   values: ShiftFormValues,
 ): boolean {
   return (
+    values.isRepeating !== initial.isRepeating ||
     hasCustomWeekdays(initial, values) ||
     values.intervalWeeks !== initial.intervalWeeks ||
     values.untilDate !== initial.untilDate
@@ -144,50 +128,4 @@ export function countPlannedShifts(values: ShiftFormValues): number {
   return findUntilDateViolation(values.date, values.untilDate) === null
     ? listOccurrenceDates({ ...values, startDate: values.date }).length
     : 0;
-}
-
-/** A saved shift may be left unassigned, and its repeat rule is checked only if it was edited. */
-export function createShiftFormSchema(
-  initial: ShiftFormValues,
-  isNew: boolean,
-  timezone: string,
-): z.ZodType<ShiftFormValues, ShiftFormValues> {
-  return valuesSchema.superRefine((values, context) => {
-    function reportViolation(
-      rule: ValidationRule,
-      fieldName: keyof ShiftFormValues,
-    ): void {
-      context.addIssue({ code: "custom", ...reportRule(rule, fieldName) });
-    }
-    function reportEmptyList(fieldName: keyof ShiftFormValues): void {
-      context.addIssue({
-        code: "too_small",
-        origin: "array",
-        minimum: 1,
-        path: [fieldName],
-      });
-    }
-
-    if (values.site === null) {
-      reportViolation("required", "site");
-    }
-    if (isNew && values.cleaners.length === 0) {
-      reportEmptyList("cleaners");
-    }
-    if (!isWithinMaxDuration(toShiftInterval(values, timezone))) {
-      reportViolation("shift_too_long", "endTime");
-    }
-
-    const hasNewRule =
-      values.isRepeating && (isNew || isRepeatRuleEdited(initial, values));
-    if (hasNewRule && values.weekdays.length === 0) {
-      reportEmptyList("weekdays");
-    } else if (hasNewRule && countPlannedShifts(values) === 0) {
-      reportViolation(
-        findUntilDateViolation(values.date, values.untilDate) ??
-          "no_occurrence",
-        "untilDate",
-      );
-    }
-  });
 }

@@ -11,10 +11,10 @@ import { useZodForm } from "../../../forms/useZodForm";
 import { usePorts } from "../../../ports/ports";
 import { moveStartTime } from "../local-times";
 import { findShiftOverlap } from "../OverlapBanner";
+import { createShiftFormSchema } from "./shift-form-schema";
 import {
   buildNewShiftValues,
   buildSavedShiftValues,
-  createShiftFormSchema,
   getDefaultUntilDate,
   getImpliedWeekdays,
   hasCustomWeekdays,
@@ -86,7 +86,11 @@ export function useShiftForm(
     if (date !== undefined && !hasCustomWeekdays(initialValues, values)) {
       changes.weekdays = getImpliedWeekdays(initialValues, date);
     }
-    if (date !== undefined && isNew && !touchedFields.untilDate) {
+    if (
+      date !== undefined &&
+      !initialValues.isRepeating &&
+      !touchedFields.untilDate
+    ) {
       changes.untilDate = getDefaultUntilDate(date);
     }
     return changes;

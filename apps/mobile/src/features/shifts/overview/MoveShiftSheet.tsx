@@ -67,7 +67,9 @@ export function MoveShiftSheet(props: ShiftSheetProps): ReactNode {
           {change.overlap && (
             <OverlapBanner
               overlap={change.overlap}
-              requestedDate={change.scope === "single" ? times.date : undefined}
+              requestedDate={
+                change.refusedScope === "single" ? times.date : undefined
+              }
               onMove={changeTimes}
             />
           )}
@@ -79,6 +81,7 @@ export function MoveShiftSheet(props: ShiftSheetProps): ReactNode {
               times.startTime === savedTimes.startTime
             }
             pendingScope={change.pendingScope}
+            refusedScope={change.refusedScope}
             onSelect={(scope) => change.applyChange({ scope, start, end })}
           />
         </>

@@ -15,11 +15,8 @@ export function ReassignShiftSheet(props: ReassignShiftSheetProps): ReactNode {
   const { t } = useTranslation();
   const { shift, replacedCleaner, onClose } = props;
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  const { applyChange, pendingScope, overlap, clearOverlap } = useShiftChange(
-    useUpdateShift(shift.id),
-    "updated",
-    props,
-  );
+  const { applyChange, pendingScope, refusedScope, overlap, clearOverlap } =
+    useShiftChange(useUpdateShift(shift.id), "updated", props);
   const remainingIds = replacedCleaner
     ? shift.cleanerIds.filter((id) => id !== replacedCleaner.id)
     : [];
@@ -31,11 +28,10 @@ export function ReassignShiftSheet(props: ReassignShiftSheetProps): ReactNode {
           ? t("shifts.replaceCleaner", { name: replacedCleaner.firstName })
           : t("shifts.assignTitle")
       }
-      // Without excludeShiftId, those who are already on this shift show as busy.
       interval={{ start: shift.start, end: shift.end }}
       role="radio"
       selectedIds={selectedIds}
-      disabledIds={shift.cleanerIds}
+      assignedIds={shift.cleanerIds}
       onPress={({ id }) => {
         clearOverlap();
         setSelectedIds([id]);
@@ -48,6 +44,7 @@ export function ReassignShiftSheet(props: ReassignShiftSheetProps): ReactNode {
             label={t("shifts.assignConfirm")}
             isDisabled={selectedIds.length === 0}
             pendingScope={pendingScope}
+            refusedScope={refusedScope}
             onSelect={(scope) =>
               applyChange({
                 scope,

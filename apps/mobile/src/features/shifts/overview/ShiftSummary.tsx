@@ -19,9 +19,9 @@ import { ListRow } from "../../../ui/ListRow";
 import { Text } from "../../../ui/Text";
 import { spacing } from "../../../ui/tokens";
 import { SiteThumbnail } from "../../photos/SiteThumbnail";
-import { getDisplayStatus } from "../display-status";
 import { describeRepeatInterval } from "../shift-messages";
-import { ShiftStatusChip } from "../ShiftStatusChip";
+import { getStaffingStatus } from "../staffing-status";
+import { StaffingStatusChip } from "../StaffingStatusChip";
 import { useFormatWeekday } from "../useFormatWeekday";
 
 export function ShiftSummary({ shift }: { shift: Shift }): ReactNode {
@@ -44,7 +44,7 @@ export function ShiftSummary({ shift }: { shift: Shift }): ReactNode {
           <Text role="heading" variant="title1">
             {formatTimeRange(start, end)}
           </Text>
-          <ShiftStatusChip status={getDisplayStatus(shift)} />
+          <StaffingStatusChip status={getStaffingStatus(shift)} />
         </View>
         <IconText icon={endsOnLaterDate ? MoonIcon : ClockIcon}>
           {endsOnLaterDate ? t("shifts.endsNextDay", { duration }) : duration}

@@ -23,8 +23,8 @@ interface ShiftChange<Variables> {
   applyChange: (variables: Variables) => void;
   pendingScope: ShiftScope | undefined;
   overlap: ShiftOverlapDetails | undefined;
-  /** The scope of the latest attempt. */
-  scope: ShiftScope | undefined;
+  /** The scope of the attempt that caused `overlap`. */
+  refusedScope: ShiftScope | undefined;
   clearOverlap: () => void;
 }
 
@@ -59,7 +59,7 @@ export function useShiftChange<Variables extends ScopedRequest>(
     applyChange: (variables) => void applyChange(variables),
     pendingScope: mutation.isPending ? mutation.variables.scope : undefined,
     overlap,
-    scope: mutation.variables?.scope,
+    refusedScope: overlap && mutation.variables?.scope,
     clearOverlap() {
       if (overlap) {
         mutation.reset();

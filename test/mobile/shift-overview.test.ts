@@ -1,0 +1,144 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { createTestDamageReport } from "../support/damage-reports";
+import { createTestServer } from "../support/mobile/app";
+import { pressButton, pressControl } from "../support/mobile/interactions";
+import { openSeriesShift, openShift } from "../support/mobile/shifts";
+import { createCompletedVisit } from "../support/portal";
+import {
+  createCurrentShift,
+  createTestClient,
+  createTestCompany,
+  createTestShift,
+  createTestSite,
+} from "../support/scenarios";
+import { buildTimes } from "../support/schedule";
+import { toBerlinInstant } from "../support/times";
+
+test("restores all future shifts after canceling them", async () => {
+  await openSeriesShift();
+  await pressButton("Cancel shift");
+  await pressButton("This and all future shifts");
+  await pressButton("Restore shift");
+
+  await pressButton("This and all future shifts");
+
+  expect(await screen.findByText("4 shifts restored")).toBeOnTheScreen();
+});
+
+test("names the conflict that prevents a restore", async () => {
+  await openSeriesShift(async ({ owner, site, cleaner, shiftsByDay }) => {
+    await owner.post(`/shifts/${shiftsByDay[15].id}/cancel`);
+    await createTestShift(
+      owner,
+      site,
+      [cleaner],
+      buildTimes("07:00", "09:00", "2027-02-15"),
+    );
+  });
+  await pressButton("Restore shift");
+
+  await pressButton("Only this shift");
+
+  expect(
+    await screen.findByText("Ana Horvat already has a shift"),
+  ).toBeOnTheScreen();
+});
+
+test("shows the entry, finish note, damage and checklist of a completed shift", async () => {
+  const server = await createTestServer();
+  const { owner, cleaner, shift } = await createCurrentShift(server, {
+    site: { checklist: ["Washrooms"] },
+  });
+  const timeEntry = await cleaner.clockIn(shift.id);
+  await createTestDamageReport(server, cleaner, shift);
+  server.clock.setTime(toBerlinInstant("07:58"));
+  await cleaner.clockOut(timeEntry.id, { finishNote: "Low on paper towels" });
+
+  await openShift(server, owner);
+
+  expect(
+    await screen.findByRole("button", { name: /06:00–07:58/ }),
+  ).toBeOnTheScreen();
+  expect(
+    await screen.findByRole("button", { name: /Cracked glass panel/ }),
+  ).toBeOnTheScreen();
+  expect(screen.getByText("Low on paper towels")).toBeOnTheScreen();
+  expect(screen.getByText("Washrooms")).toBeOnTheScreen();
+});
+
+test("acknowledges a low rating", async () => {
+  const server = await createTestServer();
+  const { owner, contact, shift } = await createCompletedVisit(server);
+  await contact.put(`/portal/visits/${shift.id}/rating`, { stars: 2 });
+  await openShift(server, owner);
+
+  await pressButton("Mark as seen");
+
+  expect(await screen.findByText("Seen")).toBeOnTheScreen();
+});
+
+test("shares a completed visit as PDF", async () => {
+  const server = await createTestServer();
+  const device = await openShift(
+    server,
+    (await createCompletedVisit(server)).owner,
+  );
+
+  await pressButton("Share visit as PDF");
+
+  await waitFor(() =>
+    expect(device.documents.sharedFile.get()).toMatchObject({
+      mimeType: "application/pdf",
+    }),
+  );
+});
+
+test("calls a late cleaner", async () => {
+  const server = await createTestServer();
+  const { owner } = await createCurrentShift(server, {
+    cleaner: { phone: "+385 91 555 0143" },
+  });
+  server.clock.setTime(toBerlinInstant("06:20"));
+  const device = await openShift(server, owner);
+
+  await pressButton("Call Ana");
+
+  expect(device.links.openedUrl.get()).toBe("tel:+385915550143");
+});
+
+test("leads an owner from their own shift to the clock", async () => {
+  const server = await createTestServer();
+  const { owner } = await createTestCompany(server, {
+    ownerName: "Ana Horvat",
+  });
+  const site = await createTestSite(owner, await createTestClient(owner));
+  await createTestShift(owner, site, [owner]);
+  await openShift(server, owner);
+
+  await pressButton(/You’re on this shift/);
+
+  expect(
+    await screen.findByRole("button", { name: "Clock in" }),
+  ).toBeOnTheScreen();
+});
+
+test("still offers to move one shift after a later one of its series overlaps", async () => {
+  await openSeriesShift(({ owner, site, cleaner }) =>
+    createTestShift(
+      owner,
+      site,
+      [cleaner],
+      buildTimes("09:00", "10:00", "2027-02-22"),
+    ),
+  );
+  await pressButton("Move");
+  await pressControl("radio", "08:00");
+
+  await pressButton("This and all future shifts");
+
+  await screen.findByText("Ana Horvat already has a shift");
+  expect(screen.getByText("Only this shift")).toBeOnTheScreen();
+  expect(
+    screen.queryByText("This and all future shifts"),
+  ).not.toBeOnTheScreen();
+});
