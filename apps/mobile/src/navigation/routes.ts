@@ -67,7 +67,7 @@ export type StackRoutes = Routes<{
     | { absenceId: string }
     | { shiftId: string; memberId?: string }
     | { leavingMemberId: string };
-  ClosureForm: { date: string };
+  ClosureForm: { date: string } | undefined;
 
   Attendance: { needsReview?: boolean; memberId?: string } | undefined;
   TimeEntryDetail: { timeEntryId: string };

@@ -15,14 +15,15 @@ import { ClosedSitesField } from "./ClosedSitesField";
 import { useApplyClosure, useClosurePreview } from "./closure-queries";
 import { ClosurePreview } from "./ClosurePreview";
 
-/** The closure starts on the route's `date`, but by default no earlier than tomorrow. */
+/** The first day defaults to the later of the route's `date` and tomorrow. */
 export function ClosureFormScreen({
   route,
 }: ScreenProps<"ClosureForm">): ReactNode {
   const { t } = useTranslation();
   const showErrorToast = useErrorToast();
   const tomorrow = addDays(useToday(), 1);
-  const firstDate = route.params.date > tomorrow ? route.params.date : tomorrow;
+  const { date = tomorrow } = route.params ?? {};
+  const firstDate = date > tomorrow ? date : tomorrow;
   const [initialClosure] = useState<Closure>({
     siteIds: [],
     from: firstDate,
