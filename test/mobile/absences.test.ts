@@ -109,6 +109,17 @@ test("cancels a shift that has no candidate", async () => {
   expect(await listShifts(cleaner)).toMatchObject([{ status: "canceled" }]);
 });
 
+test("lets the owner take a shift that has no candidate", async () => {
+  const { owner } = await openCoverScreen(makeSubstituteBusy);
+  await pressButton(/I’ll take it myself/);
+  await screen.findByText(/^Your choice/);
+
+  await pressButton("Apply to 1 shift");
+
+  await screen.findByText("1 shift changed");
+  expect(await listShiftCleanerIds(owner)).toContainEqual([owner.memberId]);
+});
+
 test("says that a chosen member is busy", async () => {
   await openCoverScreen(makeSubstituteBusy);
 

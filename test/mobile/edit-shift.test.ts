@@ -14,7 +14,7 @@ async function saveAsSeries(untilDate) {
   await pressControl("checkbox", "Thu");
   await pickDateOrTime(/^Until/, untilDate);
   await pressButton("Save changes");
-  await screen.findByText(/^Every week · /);
+  await screen.findByText(/^The shift now repeats/);
 }
 
 test("an edit of all future shifts says how many were left alone", async () => {

@@ -93,6 +93,27 @@ test("shares a completed visit as PDF", async () => {
   );
 });
 
+test.each([
+  [[1, 2, 3, 4, 5], "Mon–Fri"],
+  [[1, 3, 5], "Mon, Wed, Fri"],
+])(
+  "describes a series on weekdays %j as %s",
+  async (weekdays, expectedText) => {
+    const server = await createTestServer();
+    const { owner } = await createCurrentShift(server, {
+      shift: { recurrence: { weekdays, untilDate: "2027-01-31" } },
+    });
+
+    await openShift(server, owner);
+
+    expect(
+      await screen.findByText(
+        `Every week · ${expectedText} · until 31 Jan 2027`,
+      ),
+    ).toBeOnTheScreen();
+  },
+);
+
 test("calls a late cleaner", async () => {
   const server = await createTestServer();
   const { owner } = await createCurrentShift(server, {

@@ -15,12 +15,13 @@ import { IconTile } from "../../ui/IconTile";
 import { ListGroup } from "../../ui/ListGroup";
 import { ListRow } from "../../ui/ListRow";
 import { SectionHeader } from "../../ui/SectionHeader";
-import { SegmentedControl } from "../../ui/SegmentedControl";
 import { Text } from "../../ui/Text";
 import { spacing } from "../../ui/tokens";
-import { useFormatWeekday } from "../shifts/useFormatWeekday";
+import { useFormatWeekdayList } from "../shifts/useFormatWeekdayList";
 import { CandidateFacts } from "./CandidateFacts";
 import { findSubstitute } from "./proposal-items";
+import { TakeOverRow } from "./TakeOverRow";
+import { UnfilledShiftOptions } from "./UnfilledShiftOptions";
 import { findChoice, type CoverForm } from "./useCoverForm";
 import { useDescribeFreeTime } from "./useDescribeFreeTime";
 
@@ -77,34 +78,10 @@ export function ProposalCard({
             )}
             onPress={onChangePress}
           />
+          {!hasCandidates && <TakeOverRow item={item} form={form} />}
           {!item.isStarted && (
             <View style={styles.details}>
-              <SegmentedControl
-                options={[
-                  {
-                    value: "keep",
-                    label: t(
-                      item.hasTeammates
-                        ? "cover.keepTeammates"
-                        : "cover.leaveUnassigned",
-                    ),
-                  },
-                  {
-                    value: "cancel",
-                    label: t(
-                      item.series ? "closures.submit" : "cover.cancelShift",
-                    ),
-                  },
-                ]}
-                value={choice?.cancel ? "cancel" : "keep"}
-                onChange={(value) =>
-                  form.setChoice({
-                    shiftId: item.shiftId,
-                    substituteId: null,
-                    cancel: value === "cancel",
-                  })
-                }
-              />
+              <UnfilledShiftOptions item={item} form={form} />
             </View>
           )}
         </ListGroup>
@@ -125,7 +102,7 @@ function ItemHeading({
   const { timezone } = useMembership().company;
   const { formatTimeRange, formatLocalDate } = useFormatters();
   const formatDay = useFormatDay();
-  const formatWeekday = useFormatWeekday();
+  const formatWeekdayList = useFormatWeekdayList();
   return (
     <>
       <SectionHeader
@@ -135,7 +112,7 @@ function ItemHeading({
       {series && (
         <IconText icon={RepeatIcon}>
           {t("cover.series", {
-            weekdays: series.weekdays.map(formatWeekday).join(", "),
+            weekdays: formatWeekdayList(series.weekdays),
             shifts: t("shifts.count", { count: shiftCount }),
             date: formatLocalDate(series.lastDate, "dayMonthYear"),
           })}

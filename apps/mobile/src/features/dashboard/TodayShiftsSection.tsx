@@ -33,7 +33,7 @@ export function TodayShiftsSection({
   return (
     <>
       <SectionHeader title={t("dashboard.todayShifts")}>
-        {progress.totalCount > 0 && (
+        {progress.totalCount > 1 && (
           <TextLink
             label={t("dashboard.seeAll", {
               total: formatNumber(progress.totalCount),

@@ -117,6 +117,13 @@ function AvailabilityText({
   const [absence] = member.absences;
   const [otherShift] = member.overlappingShifts;
 
+  if (absence) {
+    return (
+      <IconText icon={CalendarOffIcon} color="warning">
+        {`${t(`shifts.absence.${absence.kind}`)} · ${formatDateRange(absence)}`}
+      </IconText>
+    );
+  }
   if (otherShift) {
     return (
       <IconText icon={CircleAlertIcon} color="danger">
@@ -124,13 +131,6 @@ function AvailabilityText({
           site: otherShift.siteName,
           time: formatTimeRange(otherShift.start, otherShift.end),
         })}
-      </IconText>
-    );
-  }
-  if (absence) {
-    return (
-      <IconText icon={CalendarOffIcon} color="warning">
-        {`${t(`shifts.absence.${absence.kind}`)} · ${formatDateRange(absence)}`}
       </IconText>
     );
   }

@@ -1,7 +1,7 @@
 import type { ChangedShift } from "@tidyshift/domain/schemas/shifts";
 import type { TFunction } from "i18next";
 
-export type ShiftChangeKind = "updated" | "canceled" | "restored";
+export type ShiftChangeKind = "updated" | "repeating" | "canceled" | "restored";
 
 export function describeShiftChange(
   t: TFunction,

@@ -41,7 +41,10 @@ export function useSaveShift(
         ...buildShiftChanges(initialValues, values, timezone),
         scope,
       });
-      toast.success(describeShiftChange(t, "updated", result));
+      const isNewSeries = values.isRepeating && !initialValues.isRepeating;
+      toast.success(
+        describeShiftChange(t, isNewSeries ? "repeating" : "updated", result),
+      );
       return result;
     }
 

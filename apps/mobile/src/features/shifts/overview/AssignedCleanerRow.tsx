@@ -97,8 +97,18 @@ const styles = StyleSheet.create({
   titles: {
     flexGrow: 1,
     flexBasis: MIN_CONTENT_WIDTH,
-    alignItems: "flex-start",
-    gap: 2,
+    minHeight: 40,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    alignContent: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.sm,
+    rowGap: 2,
   },
-  actions: { flexDirection: "row", gap: spacing.sm },
+  actions: {
+    flexDirection: "row",
+    gap: spacing.sm,
+    marginVertical: -spacing.xs,
+  },
 });

@@ -3,6 +3,7 @@ import type { Shift } from "@tidyshift/domain/schemas/shifts";
 import UserXIcon from "lucide-react-native/icons/user-x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useMembership } from "../../../auth/membership-context";
 import { useStackNavigation } from "../../../navigation/routes";
 import { Banner } from "../../../ui/Banner";
 import { useNow } from "../../../ui/useNow";
@@ -12,6 +13,7 @@ import { STAFFING_STATUS_STYLES } from "../staffing-status";
 export function CoverBanners({ shift }: { shift: Shift }): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const ownMemberId = useMembership().memberId;
   const now = useNow(MINUTE_SECONDS);
   if (shift.status === "canceled" || now >= new Date(shift.end)) {
     return null;
@@ -45,7 +47,11 @@ export function CoverBanners({ shift }: { shift: Shift }): ReactNode {
           key={id}
           tone="warning"
           icon={STAFFING_STATUS_STYLES[state].icon}
-          title={t(`shifts.needsCover.${state}`, { name: firstName })}
+          title={
+            id === ownMemberId && state === "late"
+              ? t("dashboard.selfNotClockedIn")
+              : t(`shifts.needsCover.${state}`, { name: firstName })
+          }
           action={buildCoverAction(id)}
         />
       ),

@@ -22,7 +22,7 @@ import { SiteThumbnail } from "../../photos/SiteThumbnail";
 import { describeRepeatInterval } from "../shift-messages";
 import { getStaffingStatus } from "../staffing-status";
 import { StaffingStatusChip } from "../StaffingStatusChip";
-import { useFormatWeekday } from "../useFormatWeekday";
+import { useFormatWeekdayList } from "../useFormatWeekdayList";
 
 export function ShiftSummary({ shift }: { shift: Shift }): ReactNode {
   const { t } = useTranslation();
@@ -67,13 +67,13 @@ export function ShiftSummary({ shift }: { shift: Shift }): ReactNode {
 function RecurrenceText({ rule }: { rule: RecurrenceRule }): ReactNode {
   const { t } = useTranslation();
   const { formatLocalDate } = useFormatters();
-  const formatWeekday = useFormatWeekday();
+  const formatWeekdayList = useFormatWeekdayList();
 
   return (
     <IconText icon={RepeatIcon}>
       {t("shifts.series", {
         interval: describeRepeatInterval(t, rule.intervalWeeks),
-        weekdays: rule.weekdays.map(formatWeekday).join(", "),
+        weekdays: formatWeekdayList(rule.weekdays),
         date: formatLocalDate(rule.untilDate, "dayMonthYear"),
       })}
     </IconText>
