@@ -136,8 +136,7 @@ test("returns to the member after removing the absence from the cover screen", a
 
   await pressButton("Edit absence");
   await pressButton("Remove absence");
-  await screen.findByText("Remove this absence?");
-  await pressButton("Remove absence");
+  await pressButton("Remove");
 
   expect(
     await screen.findByRole("button", { name: "Record absence" }),

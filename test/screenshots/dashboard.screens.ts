@@ -1,6 +1,6 @@
 import { DEMO_USERS } from "@tidyshift/fakes/demo-users";
 import { test } from "../support/browser/browser-test";
-import { stallRequests } from "../support/browser/stalled-requests";
+import { captureLoadStates } from "../support/browser/load-states";
 import { createDemoCompany } from "../support/demo-company";
 import {
   createCurrentShift,
@@ -58,14 +58,14 @@ test("dashboard of a new company", async ({ server, phone, t }) => {
 
 test("dashboard without a response", async ({ server, page, phone, t }) => {
   const { owner } = await createTestCompany(server);
-  const abortRequests = await stallRequests(page, DASHBOARD_URL);
-  await phone.open(owner);
-  await page.getByRole("progressbar").waitFor();
-  await phone.capture("dashboard-loading", { isLoading: true });
-
-  abortRequests();
-  await phone.waitForText(t("dashboard.loadError"));
-  await phone.capture("dashboard-error");
+  await captureLoadStates(
+    { page, phone, t },
+    {
+      name: "dashboard",
+      url: DASHBOARD_URL,
+      openScreen: () => phone.open(owner),
+    },
+  );
 });
 
 test("dashboard of a manager who cleans", async ({ server, phone, t }) => {
@@ -79,7 +79,16 @@ test("dashboard of a manager who cleans", async ({ server, phone, t }) => {
 
   await phone.setDeviceValue("isOnline", false);
   await phone.waitForText(t("common.offlineNotice"));
-  await phone.capture("dashboard-offline");
+  await phone.capture("dashboard-saved-data");
+
+  await phone.setDeviceValue("isOnline", true);
+  await phone.setTime(toBerlinInstant("06:35"));
+  await phone.waitForText(t("dashboard.selfNotClockedIn"));
+  await phone.capture("dashboard-own-shift-late");
+
+  await phone.press(t("dashboard.selfNotClockedIn"));
+  await phone.waitForText(t("shifts.own.title"));
+  await phone.capture("shift-own");
 });
 
 test("dashboard of the demo company", async ({ server, page, phone, t }) => {

@@ -1,5 +1,5 @@
 import { test } from "../support/browser/browser-test";
-import { stallRequests } from "../support/browser/stalled-requests";
+import { captureLoadStates } from "../support/browser/load-states";
 import { createPlannedWeek } from "../support/planned-week";
 import { createTestCompany, createTestShift } from "../support/scenarios";
 import { buildTimes, insertAbsence } from "../support/schedule";
@@ -32,11 +32,7 @@ test("schedule views", async ({ server, phone, t }) => {
   await phone.capture("schedule-week-by-site");
 
   await phone.setDeviceValue("isOnline", false);
-  await phone.capture("schedule-offline");
-
-  await phone.press(t("period.next"));
-  await phone.waitForText(t("common.offlineTitle"));
-  await phone.capture("schedule-offline-empty");
+  await phone.capture("schedule-saved-data");
 });
 
 test("week with shifts on all seven days", async ({ server, phone, t }) => {
@@ -86,12 +82,12 @@ test("empty schedule", async ({ server, phone, t }) => {
 
 test("schedule without a response", async ({ server, page, phone, t }) => {
   const { owner } = await createTestCompany(server);
-  const abortRequests = await stallRequests(page, /\/schedule\//);
-  await openSchedule(phone, t, owner);
-  await page.getByRole("progressbar").waitFor();
-  await phone.capture("schedule-loading", { isLoading: true });
-
-  abortRequests();
-  await phone.waitForText(t("schedule.loadError"));
-  await phone.capture("schedule-error");
+  await captureLoadStates(
+    { page, phone, t },
+    {
+      name: "schedule",
+      url: /\/schedule\//,
+      openScreen: () => openSchedule(phone, t, owner),
+    },
+  );
 });

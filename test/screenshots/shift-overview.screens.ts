@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
 import { test } from "../support/browser/browser-test";
-import { stallRequests } from "../support/browser/stalled-requests";
+import { captureLoadStates } from "../support/browser/load-states";
 import { createTestDamageReport } from "../support/damage-reports";
 import { uploadTestPhoto } from "../support/photos";
 import { createPlannedWeek } from "../support/planned-week";
@@ -84,7 +84,7 @@ test("shifts that lack a cleaner", async ({ server, phone, t }) => {
   await phone.capture("shift-unassigned");
 
   await phone.setDeviceValue("isOnline", false);
-  await phone.capture("shift-offline");
+  await phone.capture("shift-saved-data");
 });
 
 test("completed shift", async ({ server, phone, page, t }) => {
@@ -119,11 +119,12 @@ test("completed shift", async ({ server, phone, page, t }) => {
 
 test("shift without a response", async ({ server, page, phone, t }) => {
   const { owner, shift } = await createCurrentShift(server);
-  const abortRequests = await stallRequests(page, `**/shifts/${shift.id}`);
-  await openShift(phone, t, owner, /^Lumen Offices, Ana/);
-  await phone.capture("shift-loading", { isLoading: true });
-
-  abortRequests();
-  await phone.waitForText(t("common.loadErrorTitle"));
-  await phone.capture("shift-error");
+  await captureLoadStates(
+    { page, phone, t },
+    {
+      name: "shift",
+      url: `**/shifts/${shift.id}`,
+      openScreen: () => openShift(phone, t, owner, /^Lumen Offices, Ana/),
+    },
+  );
 });

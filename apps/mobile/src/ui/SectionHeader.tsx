@@ -5,7 +5,7 @@ import { spacing } from "./tokens";
 
 interface SectionHeaderProps {
   title: string;
-  /** Secondary text at the right edge. */
+  /** Secondary text at the right edge, or below a title that needs the width. */
   detail?: string;
   /** "label" heads a form field; "headline" heads a section of a screen. */
   variant?: "headline" | "label";
@@ -24,7 +24,7 @@ export function SectionHeader({
         {title}
       </Text>
       {detail !== undefined && (
-        <Text variant="bodySmall" color="textSecondary" align="right">
+        <Text variant="bodySmall" color="textSecondary">
           {detail}
         </Text>
       )}
@@ -37,8 +37,9 @@ const styles = StyleSheet.create({
   // With a parent's gap of 12, the margins give 16 above and 8 below.
   header: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     marginTop: spacing.xs,
     marginBottom: -spacing.xs,
   },

@@ -36,7 +36,7 @@ export function AbsenceActions({
           <ConfirmSheet
             title={t("absences.removeTitle")}
             message={t("absences.removeMessage")}
-            confirmLabel={t("absences.remove")}
+            confirmLabel={t("absences.removeConfirm")}
             isDestructive
             isLoading={deleteAction.isPending}
             onConfirm={deleteAction.run}

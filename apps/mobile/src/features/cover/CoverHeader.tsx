@@ -72,14 +72,16 @@ export function CoverHeader({
         </Text>
       </View>
       {absence && (
-        <IconButton
-          icon={PencilIcon}
-          label={t("absences.edit")}
-          color="onBrandSecondary"
-          onPress={() =>
-            navigation.navigate("AbsenceForm", { absenceId: absence.id })
-          }
-        />
+        <View style={styles.editButton}>
+          <IconButton
+            icon={PencilIcon}
+            label={t("absences.edit")}
+            color="onBrandSecondary"
+            onPress={() =>
+              navigation.navigate("AbsenceForm", { absenceId: absence.id })
+            }
+          />
+        </View>
       )}
     </BrandPanel>
   );
@@ -90,8 +92,8 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     padding: spacing.lg,
-    paddingRight: spacing.xs,
     borderRadius: radii.xl,
   },
+  editButton: { marginRight: -spacing.md },
   titles: { flex: 1, paddingLeft: spacing.md },
 });

@@ -51,11 +51,12 @@ export function ShiftRow({ shift }: { shift: Shift }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 56, paddingVertical: 6 },
+  row: { minHeight: 56, alignItems: "flex-start", paddingVertical: 6 },
   times: { minWidth: TIME_COLUMN_WIDTH, gap: 2, paddingTop: 2 },
   // A chip that does not fit beside the titles wraps below them.
   content: {
     flex: 1,
+    alignSelf: "center",
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",

@@ -81,7 +81,7 @@ export function DayBlock({
                 strokeWidth={2.4}
                 color={detailColor}
               />
-              <GridText color={detailColor}>
+              <GridText color={detailColor} adjustsFontSizeToFit>
                 <Strong color={detailColor}>{status.label}</Strong>
               </GridText>
             </View>

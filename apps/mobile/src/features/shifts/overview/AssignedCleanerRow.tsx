@@ -3,7 +3,7 @@ import PhoneIcon from "lucide-react-native/icons/phone";
 import UserRoundPenIcon from "lucide-react-native/icons/user-round-pen";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useMembership } from "../../../auth/membership-context";
 import { Avatar } from "../../../ui/Avatar";
 import { IconButton } from "../../../ui/IconButton";
@@ -17,7 +17,8 @@ import { STATUSES_BY_CLEANER_STATE } from "../staffing-status";
 import { StaffingStatusChip } from "../StaffingStatusChip";
 import { ReassignShiftSheet } from "./ReassignShiftSheet";
 
-const MIN_CONTENT_WIDTH = 140;
+// In points at normal text size. With less room, the buttons wrap below the name.
+const MIN_TITLES_WIDTH = 140;
 
 /** A cleaner of `shift` who has no time entry. */
 export function AssignedCleanerRow({
@@ -29,9 +30,11 @@ export function AssignedCleanerRow({
 }): ReactNode {
   const { t } = useTranslation();
   const { memberId } = useMembership();
+  const { fontScale } = useWindowDimensions();
   const sheet = useDisclosure();
   const { id, firstName, name = firstName, state = "scheduled" } = cleaner;
-  const isOverdue = state === "late" || state === "missed";
+  const isCallable =
+    (state === "late" || state === "missed") && id !== memberId;
   const isReplaceable =
     shift.status !== "canceled" && shift.cleaners.length > 1;
 
@@ -39,22 +42,26 @@ export function AssignedCleanerRow({
     <PressableRow style={styles.row}>
       <Avatar name={name} />
       <View style={styles.content}>
-        <View style={styles.titles}>
+        <View
+          style={[styles.titles, { flexBasis: MIN_TITLES_WIDTH * fontScale }]}
+        >
           <Text variant="headline">{name}</Text>
           <StaffingStatusChip status={STATUSES_BY_CLEANER_STATE[state]} />
         </View>
-        <View style={styles.actions}>
-          {isOverdue && id !== memberId && <CallCleanerButton memberId={id} />}
-          {isReplaceable && (
-            <IconButton
-              icon={UserRoundPenIcon}
-              label={t("shifts.replaceCleaner", { name: firstName })}
-              variant="muted"
-              color="primary"
-              onPress={sheet.open}
-            />
-          )}
-        </View>
+        {(isCallable || isReplaceable) && (
+          <View style={styles.actions}>
+            {isCallable && <CallCleanerButton memberId={id} />}
+            {isReplaceable && (
+              <IconButton
+                icon={UserRoundPenIcon}
+                label={t("shifts.replaceCleaner", { name: firstName })}
+                variant="muted"
+                color="primary"
+                onPress={sheet.open}
+              />
+            )}
+          </View>
+        )}
       </View>
       {sheet.isOpen && (
         <ReassignShiftSheet
@@ -96,7 +103,6 @@ const styles = StyleSheet.create({
   },
   titles: {
     flexGrow: 1,
-    flexBasis: MIN_CONTENT_WIDTH,
     minHeight: 40,
     flexDirection: "row",
     flexWrap: "wrap",

@@ -8,10 +8,12 @@ import type { LocalShiftTimes } from "@tidyshift/domain/rules/shift-times";
 import { capitalizeText } from "@tidyshift/locales/formatters";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { useMembership } from "../../../auth/membership-context";
 import { useFormatters } from "../../../i18n/FormattersProvider";
 import { BottomSheet } from "../../../ui/BottomSheet";
 import { Text } from "../../../ui/Text";
+import { spacing } from "../../../ui/tokens";
 import {
   addToLocalTime,
   moveStartTime,
@@ -87,9 +89,14 @@ export function MoveShiftSheet(props: ShiftSheetProps): ReactNode {
         </>
       }
     >
-      <Text variant="headline" color="primary" aria-live="polite">
-        {`${capitalizeText(formatLocalDate(times.date, "long"))}, ${formatTimeRange(start, end)}`}
-      </Text>
+      <View accessible aria-live="polite" style={styles.summary}>
+        <Text variant="headline">
+          {capitalizeText(formatLocalDate(times.date, "long"))}
+        </Text>
+        <Text variant="headline" color="primary" isTabular>
+          {formatTimeRange(start, end)}
+        </Text>
+      </View>
       <ChoiceStrip
         title={t("shifts.date")}
         options={dates.map((date) => ({
@@ -111,3 +118,12 @@ export function MoveShiftSheet(props: ShiftSheetProps): ReactNode {
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: spacing.md,
+  },
+});
