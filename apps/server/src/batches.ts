@@ -3,10 +3,13 @@ import { setImmediate } from "node:timers/promises";
 const BATCH_SIZE = 500;
 
 /** Bounds the duration of one SQL statement, or of one synchronous computation. */
-export function splitIntoBatches<Item>(items: Item[]): Item[][] {
+export function splitIntoBatches<Item>(
+  items: Item[],
+  batchSize = BATCH_SIZE,
+): Item[][] {
   return Array.from(
-    { length: Math.ceil(items.length / BATCH_SIZE) },
-    (_, index) => items.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
+    { length: Math.ceil(items.length / batchSize) },
+    (_, index) => items.slice(index * batchSize, (index + 1) * batchSize),
   );
 }
 

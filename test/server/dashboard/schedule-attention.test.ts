@@ -2,6 +2,7 @@ import { expect } from "vitest";
 import {
   createCurrentShift,
   createStaffedCompany,
+  createTestMember,
   createTestShift,
 } from "../../support/scenarios";
 import {
@@ -66,6 +67,37 @@ test("lists a late cleaner before one who missed last night's shift", async ({
     "late",
     "missed",
   ]);
+});
+
+test("counts a late crew and lists its first members by name", async ({
+  server,
+}) => {
+  const { owner, cleaner, site } = await createStaffedCompany(server);
+  const teammate = await createTestMember(owner, { name: "Ivan Babić" });
+  await createTestShift(owner, site, [owner, teammate, cleaner]);
+  server.clock.setTime(toBerlinInstant("06:20"));
+
+  const { attention } = await owner.get("/dashboard?attentionLimit=2");
+
+  expect(attention.lateCleaners).toMatchObject({
+    count: 3,
+    items: [
+      { cleaner: { firstName: "Ana" } },
+      { cleaner: { firstName: "Ivan" } },
+    ],
+  });
+});
+
+test("omits an absent cleaner's shift once they have clocked in to it", async ({
+  server,
+}) => {
+  const { owner, cleaner, shift } = await createCurrentShift(server);
+  await insertAbsence(server, cleaner);
+  await cleaner.clockIn(shift.id);
+
+  const { absentCleanerShifts } = await getAttentionAt(server, owner, "06:20");
+
+  expect(absentCleanerShifts).toEqual({ count: 0, items: [] });
 });
 
 test("lists the shifts within an absence instead of a late cleaner", async ({

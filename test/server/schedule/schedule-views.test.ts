@@ -198,6 +198,24 @@ test("counts the shifts of each local date", async ({ server }) => {
   ]);
 });
 
+test("counts a shift after midnight on the day that follows a daylight saving change", async ({
+  server,
+}) => {
+  const { owner, site } = await createStaffedCompany(server);
+  await createTestShift(
+    owner,
+    site,
+    [owner],
+    buildTimes("00:30", "02:00", "2027-03-29"),
+  );
+
+  const { days } = await owner.get(
+    "/schedule/summary?from=2027-03-28&to=2027-03-29",
+  );
+
+  expect(days.map(({ shiftCount }) => shiftCount)).toEqual([0, 1]);
+});
+
 test.for(["2027-01-18", "2027-01-10", "soon"])(
   "refuses a range from 2027-01-11 to %s",
   async (to, { server }) => {

@@ -135,6 +135,22 @@ test("searches member and site names, ignoring case and accents", async ({
   });
 });
 
+test.for([
+  ["horvat", 2],
+  ["iskra", 1],
+  ["iskra+horvat", 0],
+  ["zzyzx", 0],
+])(
+  "finds for the search %s %i entries",
+  async ([search, expectedCount], { server }) => {
+    const { owner } = await createThreeEntries(server);
+
+    const { items, counts } = await owner.get(`${DAY_PATH}&search=${search}`);
+
+    expect([items.length, counts.all]).toEqual([expectedCount, expectedCount]);
+  },
+);
+
 test("lists a voided entry under the site that its shift has moved to", async ({
   server,
 }) => {

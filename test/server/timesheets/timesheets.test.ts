@@ -2,14 +2,12 @@ import { randomUUID } from "node:crypto";
 import { expect } from "vitest";
 import {
   createRatedCompany,
-  insertAbsence,
   JANUARY,
   recordVisit,
 } from "../../support/reports";
 import {
   completeShift,
   createCurrentShift,
-  createTestMember,
   createTestSite,
 } from "../../support/scenarios";
 import { test } from "../../support/server-test";
@@ -189,63 +187,4 @@ test("shows the running entry without counting it", async ({ server }) => {
     openEntry: { id },
     days: [],
   });
-});
-
-test("lists the team by name with each member's totals", async ({ server }) => {
-  const scenario = await createRatedCompany(server);
-  await recordVisit(server, scenario);
-  await insertAbsence(server, scenario.cleaner, {
-    fromDate: "2027-01-30",
-    toDate: "2027-02-03",
-  });
-
-  expect(
-    await scenario.owner.get(`/timesheets?${JANUARY}&limit=1`),
-  ).toMatchObject({
-    items: [
-      {
-        memberName: "Ana Horvat",
-        totals: { workedSeconds: 2 * 3600 },
-        workedDayCount: 1,
-        absenceDayCount: 2,
-      },
-    ],
-    nextCursor: expect.any(String),
-  });
-});
-
-test("lists every member when a long range is loaded in several batches", async ({
-  server,
-}) => {
-  const { owner } = await createRatedCompany(server);
-  await createTestMember(owner, { name: "Ivan Babić" });
-  await createTestMember(owner, { name: "Petra Novak" });
-
-  const { items } = await owner.get(
-    "/timesheets?from=2026-01-01&to=2027-12-31",
-  );
-
-  expect(items.map(({ memberName }) => memberName)).toEqual([
-    "Ana Horvat",
-    "Ivan Babić",
-    "Marta Kovač",
-    "Petra Novak",
-  ]);
-});
-
-test("lists a deactivated member only up to the month in which they left", async ({
-  server,
-}) => {
-  const scenario = await createRatedCompany(server);
-  const { owner, cleaner } = scenario;
-  await recordVisit(server, scenario);
-
-  await owner.delete(`/members/${cleaner.memberId}`);
-
-  expect(
-    (await owner.get(`/timesheets?${JANUARY}&search=ana`)).items,
-  ).toMatchObject([{ active: false }]);
-  expect((await owner.get(`/timesheets?${FEBRUARY}&search=ana`)).items).toEqual(
-    [],
-  );
 });

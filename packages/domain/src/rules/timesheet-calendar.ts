@@ -2,7 +2,7 @@ import {
   listDates,
   getIsoWeekday,
   toInstant,
-  addDays,
+  toInterval,
   type DateRange,
 } from "./calendar";
 import {
@@ -29,6 +29,8 @@ export interface CalendarDay extends Interval {
 
 export interface TimesheetCalendar {
   settings: TimesheetSettings;
+  range: DateRange;
+  interval: Interval;
   days: CalendarDay[];
   weeks: DateRange[];
   months: DateRange[];
@@ -38,11 +40,9 @@ const SUNDAY_ISO_WEEKDAY = 7;
 
 function buildCalendarDay(
   date: string,
-  start: Date,
+  { start, end }: Interval,
   { timezone, nightStartTime, nightEndTime }: TimesheetSettings,
 ): CalendarDay {
-  const end = toInstant(addDays(date, 1), "00:00", timezone);
-
   // A time zone lookup is slow, and only a day with a daylight saving change needs one.
   function resolveLocalTime(localTime: string): Date {
     return getSecondsBetween(start, end) === DAY_SECONDS
@@ -73,14 +73,21 @@ export function buildTimesheetCalendar(
   range: DateRange,
   settings: TimesheetSettings,
 ): TimesheetCalendar {
+  const interval = toInterval(range, settings.timezone);
+  const dates = listDates(range);
   const days: CalendarDay[] = [];
-  for (const date of listDates(range)) {
-    const start =
-      days.at(-1)?.end ?? toInstant(date, "00:00", settings.timezone);
-    days.push(buildCalendarDay(date, start, settings));
+  for (const [index, date] of dates.entries()) {
+    const nextDate = dates[index + 1];
+    const start = days.at(-1)?.end ?? interval.start;
+    const end = nextDate
+      ? toInstant(nextDate, "00:00", settings.timezone)
+      : interval.end;
+    days.push(buildCalendarDay(date, { start, end }, settings));
   }
   return {
     settings,
+    range,
+    interval,
     days,
     weeks: splitRange(range, "week"),
     months: splitRange(range, "month"),

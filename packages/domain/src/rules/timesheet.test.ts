@@ -50,6 +50,25 @@ describe("days", () => {
     ]);
   });
 
+  test("keeps only the parts of entries that lie within the range", () => {
+    const entries = [
+      buildEntry("01-10 06:00", "01-10 08:00"),
+      buildEntry("01-10 23:00", "01-11 01:00"),
+      buildEntry("01-12 22:00", "01-13 03:00"),
+      buildEntry("01-13 06:00", "01-13 08:00"),
+    ];
+
+    const { days } = calculateFor(entries, {
+      from: "2027-01-11",
+      to: "2027-01-12",
+    });
+
+    expect(days).toMatchObject([
+      { date: "2027-01-11", workedSeconds: HOUR_SECONDS },
+      { date: "2027-01-12", workedSeconds: 2 * HOUR_SECONDS },
+    ]);
+  });
+
   test("adds no day for an entry that ends at midnight", () => {
     expect(
       calculateFor([buildEntry("01-11 22:00", "01-12 00:00")]).days,

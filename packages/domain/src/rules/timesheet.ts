@@ -1,6 +1,5 @@
 import type { AbsenceKind } from "../schemas/absences";
 import type { TimesheetTotals } from "../schemas/timesheets";
-import { sumField } from "./aggregates";
 import type { DateRange } from "./calendar";
 import { getSecondsBetween, MINUTE_SECONDS, type Interval } from "./instants";
 import { isDateInRange } from "./report-periods";
@@ -36,13 +35,21 @@ export interface CalculatedTimesheet<Entry> {
 }
 
 export function sumTimesheetTotals(rows: TimesheetTotals[]): TimesheetTotals {
-  return {
-    workedSeconds: sumField(rows, "workedSeconds"),
-    breakSeconds: sumField(rows, "breakSeconds"),
-    travelSeconds: sumField(rows, "travelSeconds"),
-    nightSeconds: sumField(rows, "nightSeconds"),
-    sundaySeconds: sumField(rows, "sundaySeconds"),
+  const totals = {
+    workedSeconds: 0,
+    breakSeconds: 0,
+    travelSeconds: 0,
+    nightSeconds: 0,
+    sundaySeconds: 0,
   };
+  for (const row of rows) {
+    totals.workedSeconds += row.workedSeconds;
+    totals.breakSeconds += row.breakSeconds;
+    totals.travelSeconds += row.travelSeconds;
+    totals.nightSeconds += row.nightSeconds;
+    totals.sundaySeconds += row.sundaySeconds;
+  }
+  return totals;
 }
 
 function clampInterval({ start, end }: Interval, bounds: Interval): Interval {
@@ -53,19 +60,28 @@ function clampInterval({ start, end }: Interval, bounds: Interval): Interval {
 }
 
 /** An interval that ends before it starts, as `clampInterval` returns for disjoint ones, counts as 0. */
-function sumSeconds(intervals: Interval[]): number {
-  return intervals.reduce(
-    (sum, { start, end }) => sum + Math.max(0, getSecondsBetween(start, end)),
-    0,
-  );
+function getLengthSeconds({ start, end }: Interval): number {
+  return Math.max(0, getSecondsBetween(start, end));
 }
 
-function sumBreakSeconds(entry: WorkedEntry, intervals: Interval[]): number {
-  return sumSeconds(
-    intervals.flatMap((interval) =>
-      entry.breaks.map((entryBreak) => clampInterval(entryBreak, interval)),
-    ),
-  );
+function sumBreakSeconds(entry: WorkedEntry, interval: Interval): number {
+  let seconds = 0;
+  for (const entryBreak of entry.breaks) {
+    seconds += getLengthSeconds(clampInterval(entryBreak, interval));
+  }
+  return seconds;
+}
+
+/** `interval` must lie within `entry`. */
+function getWorkedSeconds(
+  entry: WorkedEntry,
+  interval: Interval,
+  { breaksCountAsWork }: TimesheetSettings,
+): number {
+  const deductedSeconds = breaksCountAsWork
+    ? 0
+    : sumBreakSeconds(entry, interval);
+  return getLengthSeconds(interval) - deductedSeconds;
 }
 
 /** An entry of 0 seconds lies on the day of its clock-in. */
@@ -86,39 +102,71 @@ function calculateTravelSeconds(
   if (!previousEntry || previousEntry.siteId === entry.siteId) {
     return 0;
   }
-  const gapSeconds = sumSeconds([
-    { start: previousEntry.end, end: entry.start },
-  ]);
+  const gapSeconds = getLengthSeconds({
+    start: previousEntry.end,
+    end: entry.start,
+  });
   return gapSeconds <= maxTravelMinutes * MINUTE_SECONDS ? gapSeconds : 0;
 }
 
 function calculateSegment<Entry extends WorkedEntry>(
-  { entry, travelSeconds }: { entry: Entry; travelSeconds: number },
+  entry: Entry,
+  previousEntry: Entry | undefined,
   day: CalendarDay,
   settings: TimesheetSettings,
 ): WorkSegment<Entry> {
-  function sumWorkedSeconds(intervals: Interval[]): number {
-    return (
-      sumSeconds(intervals) -
-      (settings.breaksCountAsWork ? 0 : sumBreakSeconds(entry, intervals))
+  const interval = clampInterval(entry, day);
+  const workedSeconds = getWorkedSeconds(entry, interval, settings);
+  let nightSeconds = 0;
+  for (const night of day.nightIntervals) {
+    nightSeconds += getWorkedSeconds(
+      entry,
+      clampInterval(interval, night),
+      settings,
     );
   }
-
-  const interval = clampInterval(entry, day);
-  const workedSeconds = sumWorkedSeconds([interval]);
+  const isArrivalDay = entry.start.getTime() >= day.start.getTime();
   return {
     entry,
     start: interval.start,
     end: interval.end,
     workedSeconds,
-    breakSeconds: sumBreakSeconds(entry, [interval]),
-    // Travel belongs to the date of the arrival.
-    travelSeconds: entry.start >= day.start ? travelSeconds : 0,
-    nightSeconds: sumWorkedSeconds(
-      day.nightIntervals.map((night) => clampInterval(interval, night)),
-    ),
+    breakSeconds: sumBreakSeconds(entry, interval),
+    travelSeconds: isArrivalDay
+      ? calculateTravelSeconds(previousEntry, entry, settings)
+      : 0,
+    nightSeconds,
     sundaySeconds: day.isSunday ? workedSeconds : 0,
   };
+}
+
+/** `entries` must be ordered by start, so that no day before an entry's first one is visited again. */
+function splitEntriesByDay<Entry extends WorkedEntry>(
+  { days, settings }: TimesheetCalendar,
+  entries: Entry[],
+): { day: CalendarDay; segments: WorkSegment<Entry>[] }[] {
+  const groups = days.map((day) => ({
+    day,
+    segments: [] as WorkSegment<Entry>[],
+  }));
+  let firstDayIndex = 0;
+  entries.forEach((entry, entryIndex) => {
+    while (
+      (days[firstDayIndex]?.end.getTime() ?? Infinity) <= entry.start.getTime()
+    ) {
+      firstDayIndex += 1;
+    }
+    for (let dayIndex = firstDayIndex; ; dayIndex += 1) {
+      const group = groups[dayIndex];
+      if (!group || !isOnDay(entry, group.day)) {
+        break;
+      }
+      group.segments.push(
+        calculateSegment(entry, entries[entryIndex - 1], group.day, settings),
+      );
+    }
+  });
+  return groups;
 }
 
 function sumPeriods(
@@ -142,29 +190,20 @@ export function calculateTimesheet<Entry extends WorkedEntry>(
   entries: Entry[],
   absences: (DateRange & { kind: AbsenceKind })[],
 ): CalculatedTimesheet<Entry> {
-  const arrivals = entries.map((entry, index) => ({
-    entry,
-    travelSeconds: calculateTravelSeconds(
-      entries[index - 1],
-      entry,
-      calendar.settings,
-    ),
-  }));
-  const days = calendar.days.flatMap((day) => {
-    const segments = arrivals
-      .filter(({ entry }) => isOnDay(entry, day))
-      .map((arrival) => calculateSegment(arrival, day, calendar.settings));
-    const absence = absences.find((range) => isDateInRange(day.date, range));
-    if (segments.length === 0 && !absence) {
-      return [];
-    }
-    return {
-      date: day.date,
-      absenceKind: absence?.kind ?? null,
-      segments,
-      ...sumTimesheetTotals(segments),
-    };
-  });
+  const days = splitEntriesByDay(calendar, entries).flatMap(
+    ({ day, segments }) => {
+      const absence = absences.find((range) => isDateInRange(day.date, range));
+      if (segments.length === 0 && !absence) {
+        return [];
+      }
+      return {
+        date: day.date,
+        absenceKind: absence?.kind ?? null,
+        segments,
+        ...sumTimesheetTotals(segments),
+      };
+    },
+  );
 
   return {
     days,

@@ -23,6 +23,7 @@ function selectPeriodsInRange(
       least(valid_until::timestamp AT TIME ZONE ${timezone}, ${end}) AS end_at
     FROM ${sql.table(kind === "sitePrice" ? "site" : "member")} AS record
     LEFT JOIN ${selectRatePeriods(kind)} AS rate ON rate.record_id = record.id
+      AND valid_until > ${range.from} AND valid_from <= ${range.to}
     OFFSET 0
   )`;
 }
@@ -40,7 +41,6 @@ export function selectPricedVisits(
       WHERE site_id = period.record_id AND shift_start_at >= period.start_at AND shift_start_at < period.end_at
       OFFSET 0
     ) AS visit
-    WHERE period.start_at < period.end_at
   ) AS priced_visit`;
 }
 
@@ -60,6 +60,5 @@ export function selectCostedWork(
       WHERE member_id = period.record_id AND shift_start_at >= period.start_at AND shift_start_at < period.end_at
       OFFSET 0
     ) AS work
-    WHERE period.start_at < period.end_at
   ) AS costed_work`;
 }

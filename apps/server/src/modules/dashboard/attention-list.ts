@@ -18,6 +18,18 @@ export function selectShiftReferences(
     ]);
 }
 
+export interface CountedRow {
+  /** The number of rows before any limit. */
+  totalCount: number;
+}
+
+export function toAttentionList<Row, Item>(
+  rows: (Row & CountedRow)[],
+  toItem: (row: Row) => Item,
+): AttentionList<Item> {
+  return { count: rows[0]?.totalCount ?? 0, items: rows.map(toItem) };
+}
+
 /** Counts the rows of `query` and returns the first `limit` of them. */
 export async function fetchAttentionList<
   Tables,
@@ -30,12 +42,13 @@ export async function fetchAttentionList<
   toItem: (row: Row) => Item,
 ): Promise<AttentionList<Item>> {
   // A window count beside LIMIT would make the planner optimize for the first rows and then read them all.
-  const [total] = (await query
+  const countQuery = query
     .clearSelect()
     .clearOrderBy()
-    .select(sql<number>`count(*)::int`.as("count"))
-    .execute()) as [{ count: number }];
-  const rows =
-    total.count === 0 ? [] : ((await query.limit(limit).execute()) as Row[]);
-  return { count: total.count, items: rows.map(toItem) };
+    .select(sql`count(*)::int`.as("count"));
+  const rows = await query
+    .select(sql`${countQuery}`.as("totalCount"))
+    .limit(limit)
+    .execute();
+  return toAttentionList(rows as (Row & CountedRow)[], toItem);
 }

@@ -24,7 +24,12 @@ import {
   isOverlapping,
   needsCleaner,
 } from "../shifts/shift-conditions";
-import { fetchAttentionList, selectShiftReferences } from "./attention-list";
+import {
+  fetchAttentionList,
+  selectShiftReferences,
+  toAttentionList,
+  type CountedRow,
+} from "./attention-list";
 
 const LOOKAHEAD_DAYS = 14;
 
@@ -33,8 +38,10 @@ interface AssigneeRow extends ShiftReferenceRow {
   name: string;
   firstName: string;
   phone: string | null;
-  /** The number of rows before any limit. */
-  totalCount: number;
+}
+
+interface AbsentAssigneeRow extends AssigneeRow {
+  absenceId: string;
 }
 
 function getLookaheadRange({ company, now }: CompanyContext): DateRange {
@@ -51,20 +58,24 @@ function getLookaheadInterval(context: CompanyContext): Interval {
 }
 
 /**
- * Keeps those of `assignments` that have no time entry. They are costly to find, so one pass both counts and
- * lists them. OFFSET 0 fixes the order of the lookups, because the planner cannot estimate the row count.
+ * Counts `assignments` and returns the first `limit`, those that have not ended first. They are costly to find,
+ * so one pass does both. Members are looked up only for the rows that their times alone can put within `limit`.
+ * OFFSET 0 fixes the order of the lookups, because the planner cannot estimate the row count.
  */
-async function listAssigneesWithoutEntry<Row extends AssigneeRow>(
+async function listAssignees<Row extends AssigneeRow>(
   { transaction, now }: CompanyContext,
   assignments: Expression<unknown>,
   limit: number,
-): Promise<Row[]> {
-  const { rows } = await sql<Row>`
-    SELECT assignment.*, shift_id AS id, name, first_name, phone, count(*) OVER ()::int AS total_count,
+): Promise<(Row & CountedRow)[]> {
+  const { rows } = await sql<Row & CountedRow>`
+    SELECT assignment.*, shift_id AS id, name, first_name, phone,
       (SELECT site.name FROM shift JOIN site ON site.id = site_id WHERE shift.id = shift_id) AS site_name
-    FROM (SELECT * FROM ${assignments} AS shift_assignment WHERE NOT ${hasAssigneeEntry()} OFFSET 0) AS assignment
+    FROM (
+      SELECT *, end_at <= ${now} AS has_ended, count(*) OVER ()::int AS total_count FROM ${assignments} AS assignment
+      ORDER BY has_ended, start_at FETCH FIRST (${limit}) ROWS WITH TIES
+    ) AS assignment
     CROSS JOIN LATERAL (SELECT * FROM member WHERE member.id = member_id OFFSET 0) AS member
-    ORDER BY end_at <= ${now}, start_at, sort_name
+    ORDER BY has_ended, start_at, sort_name, member_id
     LIMIT ${limit}
   `.execute(transaction);
   return rows;
@@ -91,14 +102,15 @@ export async function listLateCleaners(
     .where(
       sql<boolean>`(end_at <= ${now} OR start_at < ${addSeconds(now, -LATE_AFTER_SECONDS)})`,
     )
-    .where(sql<boolean>`NOT ${isAssigneeAbsent()}`);
-  const rows = await listAssigneesWithoutEntry(context, assignments, limit);
-  return {
-    count: rows[0]?.totalCount ?? 0,
-    items: rows.map((row) =>
+    // Within OR, absences are looked up only for the few cleaners without an entry.
+    .where(
+      sql<boolean>`(${hasAssigneeEntry()} OR ${isAssigneeAbsent()}) IS FALSE`,
+    );
+  return toAttentionList(
+    await listAssignees(context, assignments, limit),
+    (row: AssigneeRow) =>
       toAssigneeItem(row, row.endAt > now ? "late" : "missed"),
-    ),
-  };
+  );
 }
 
 export function listShiftsNeedingCleaner(
@@ -125,6 +137,7 @@ export async function listAbsentCleanerShifts(
       sql<boolean>`member_id = absence.member_id AND start_at >= absent_from AND start_at < absent_until`,
     )
     .where(isOverlapping("shiftAssignment", getLookaheadInterval(context)))
+    .where(sql<boolean>`NOT ${hasAssigneeEntry()}`)
     .offset(sql.lit(0));
   // Reads one index range per absence. A running shift may have begun yesterday.
   const assignments = sql`(
@@ -136,16 +149,13 @@ export async function listAbsentCleanerShifts(
     ) AS absence
     CROSS JOIN LATERAL ${coveredAssignments} AS covered
   )`;
-  const rows = await listAssigneesWithoutEntry<
-    AssigneeRow & { absenceId: string }
-  >(context, assignments, limit);
-  return {
-    count: rows[0]?.totalCount ?? 0,
-    items: rows.map((row) => ({
+  return toAttentionList(
+    await listAssignees<AbsentAssigneeRow>(context, assignments, limit),
+    (row: AbsentAssigneeRow) => ({
       ...toAssigneeItem(row, "absent"),
       absenceId: row.absenceId,
-    })),
-  };
+    }),
+  );
 }
 
 /** Omits a series that was ended on purpose, by a cancellation or by archiving its site. */

@@ -1,8 +1,13 @@
+import {
+  listDates,
+  toInterval,
+  type DateRange,
+} from "@tidyshift/domain/rules/calendar";
 import type { Interval } from "@tidyshift/domain/rules/instants";
 import type { Page, SearchQuery } from "@tidyshift/domain/schemas/pagination";
 import type { ScheduleDay } from "@tidyshift/domain/schemas/schedule";
 import type { ShiftStatus } from "@tidyshift/domain/schemas/shifts";
-import { sql, type RawBuilder, type SelectQueryBuilder } from "kysely";
+import { sql, type SelectQueryBuilder } from "kysely";
 import { isAnyOf } from "../../db/conditions";
 import { fetchPage, sortByTime } from "../../db/pagination";
 import type { DB } from "../../db/schema.generated";
@@ -15,7 +20,6 @@ import {
 import {
   isListed,
   isOverlapping,
-  isStartingIn,
   needsCleaner,
 } from "../shifts/shift-conditions";
 
@@ -30,10 +34,6 @@ export interface BlockRow {
   isCanceled: boolean;
   recurrenceId: string | null;
   cleaners: ShiftCleanerRow[];
-}
-
-function selectStartDate(timezone: string): RawBuilder<string> {
-  return sql`(shift.start_at AT TIME ZONE ${timezone})::date`;
 }
 
 function selectBlocks({
@@ -52,7 +52,9 @@ function selectBlocks({
       "shift.status",
       "shift.isCanceled",
       "shift.recurrenceId",
-      selectStartDate(company.timezone).as("date"),
+      sql<string>`(shift.start_at AT TIME ZONE ${company.timezone})::date`.as(
+        "date",
+      ),
       selectShiftCleaners().as("cleaners"),
     ])
     .where(isListed());
@@ -103,22 +105,22 @@ export function findUnassignedBlockPage(
   return fetchPage(blocks, sortByTime("shift", "startAt", "asc"), query);
 }
 
-/** Omits the dates without a shift. */
-export function countShiftsByDate(
+/** Counts each date's index range, because converting every shift's start to a local date is several times slower. */
+export async function countShiftsByDate(
   { transaction, company }: CompanyContext,
-  interval: Interval,
+  range: DateRange,
 ): Promise<ScheduleDay[]> {
-  return transaction
-    .selectFrom("shift")
-    .select([
-      selectStartDate(company.timezone).as("date"),
-      sql<number>`count(*)::int`.as("shiftCount"),
-      sql<number>`count(*) FILTER (WHERE is_unassigned)::int`.as(
-        "unassignedCount",
-      ),
-    ])
-    .where(isStartingIn("shift", interval))
-    .where("isCanceled", "=", false)
-    .groupBy("date")
-    .execute();
+  const days = listDates(range).map((date) => ({
+    date,
+    ...toInterval({ from: date, to: date }, company.timezone),
+  }));
+  const dayShifts = sql`shift WHERE start_at >= day.start AND start_at < day.end`;
+  const { rows } = await sql<ScheduleDay>`
+    SELECT date,
+      (SELECT count(*)::int FROM ${dayShifts} AND NOT is_canceled) AS shift_count,
+      (SELECT count(*)::int FROM ${dayShifts} AND ${needsCleaner()}) AS unassigned_count
+    FROM json_to_recordset(${JSON.stringify(days)}) AS day (date date, start timestamptz, "end" timestamptz)
+    ORDER BY date
+  `.execute(transaction);
+  return rows;
 }

@@ -1,6 +1,5 @@
 import {
   getEnclosingRange,
-  listDates,
   toInterval,
   toLocalDate,
   type DateRange,
@@ -56,13 +55,17 @@ function sumPlannedSeconds(blocks: BlockRow[], range: Interval): number {
   return sumSecondsStartingIn(shifts, range);
 }
 
-function filterBlocksByMember(
-  blocks: BlockRow[],
-  memberId: string,
-): BlockRow[] {
-  return blocks.filter(({ cleaners }) =>
-    cleaners.some(({ id }) => id === memberId),
-  );
+/** A crew's shift is in the group of each of its members. */
+function groupBlocksByMember(blocks: BlockRow[]): Map<string, BlockRow[]> {
+  const blocksByMemberId = new Map<string, BlockRow[]>();
+  for (const block of blocks) {
+    for (const { id } of block.cleaners) {
+      const memberBlocks = blocksByMemberId.get(id) ?? [];
+      memberBlocks.push(block);
+      blocksByMemberId.set(id, memberBlocks);
+    }
+  }
+  return blocksByMemberId;
 }
 
 export async function listCleanerSchedules(
@@ -75,9 +78,11 @@ export async function listCleanerSchedules(
   const interval = toInterval(query, company.timezone);
   const page = await findScheduleMemberPage(transaction, interval, query);
   const memberIds = page.items.map(({ id }) => id);
-  const pageBlocks = await listMemberBlocks(context, memberIds, interval);
+  const blocksByMemberId = groupBlocksByMember(
+    await listMemberBlocks(context, memberIds, interval),
+  );
   return mapPage(page, (member) => {
-    const blocks = filterBlocksByMember(pageBlocks, member.id);
+    const blocks = blocksByMemberId.get(member.id) ?? [];
     return {
       ...toScheduleMember(member),
       active: member.deactivatedAt === null,
@@ -127,20 +132,7 @@ export async function getScheduleSummary(
 ): Promise<ScheduleSummary> {
   requireRole(context.actor, MANAGING_ROLES);
 
-  const counts = await countShiftsByDate(
-    context,
-    toInterval(range, context.company.timezone),
-  );
-  return {
-    days: listDates(range).map(
-      (date) =>
-        counts.find((day) => day.date === date) ?? {
-          date,
-          shiftCount: 0,
-          unassignedCount: 0,
-        },
-    ),
-  };
+  return { days: await countShiftsByDate(context, range) };
 }
 
 export async function listMemberAvailability(
@@ -157,7 +149,9 @@ export async function listMemberAvailability(
   const page = await findActiveMemberPage(transaction, date, query);
   const memberIds = page.items.map(({ id }) => id);
   const assignments = await listActiveAssignments(transaction, memberIds, week);
-  const blocks = await listMemberBlocks(context, memberIds, { start, end });
+  const blocksByMemberId = groupBlocksByMember(
+    await listMemberBlocks(context, memberIds, { start, end }),
+  );
   return mapPage(page, (member) => ({
     ...toScheduleMember(member),
     weekPlannedSeconds: sumSecondsStartingIn(
@@ -167,7 +161,7 @@ export async function listMemberAvailability(
       ),
       week,
     ),
-    overlappingShifts: filterBlocksByMember(blocks, member.id)
+    overlappingShifts: (blocksByMemberId.get(member.id) ?? [])
       .filter(
         ({ id, isCanceled }) => id !== query.excludeShiftId && !isCanceled,
       )

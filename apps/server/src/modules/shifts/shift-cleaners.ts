@@ -4,11 +4,7 @@ import {
 } from "@tidyshift/domain/rules/cleaner-state";
 import type { ShiftCleaner } from "@tidyshift/domain/schemas/shifts";
 import { sql, type RawBuilder } from "kysely";
-import {
-  hasAssigneeEntry,
-  hasOpenAssigneeEntry,
-  isAssigneeAbsent,
-} from "./shift-conditions";
+import { isAssigneeAbsent, selectAssigneeAttendance } from "./shift-conditions";
 
 export interface ShiftCleanerRow extends CleanerAttendance {
   id: string;
@@ -30,8 +26,7 @@ export function selectShiftCleaners(): RawBuilder<ShiftCleanerRow[]> {
       json_agg(
         json_build_object(
           'id', member.id, 'name', member.name, 'firstName', member.first_name,
-          'hasEntry', ${hasAssigneeEntry()}, 'hasOpenEntry', ${hasOpenAssigneeEntry()},
-          'isAbsent', ${isAssigneeAbsent()}
+          'hasEntry', has_entry, 'hasOpenEntry', has_open_entry, 'isAbsent', ${isAssigneeAbsent()}
         )
         ORDER BY member.sort_name
       ),
@@ -39,6 +34,7 @@ export function selectShiftCleaners(): RawBuilder<ShiftCleanerRow[]> {
     )
     FROM shift_assignment
     JOIN member ON member.id = shift_assignment.member_id
+    CROSS JOIN LATERAL ${selectAssigneeAttendance()} AS attendance
     WHERE shift_assignment.shift_id = shift.id AND shift_assignment.unassigned_at IS NULL
   )`;
 }

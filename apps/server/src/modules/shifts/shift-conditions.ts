@@ -12,6 +12,8 @@ type TimedTable = "shift" | "shiftAssignment";
 // An occurrence is an hour longer than its wall times when daylight saving ends.
 const MAX_SHIFT_SECONDS = (MAX_SHIFT_HOURS + 1) * HOUR_SECONDS;
 
+const IS_ASSIGNEE_ENTRY = sql`time_entry.member_id = shift_assignment.member_id`;
+
 export function isStartingIn(
   table: TimedTable,
   { start, end }: Interval,
@@ -39,21 +41,15 @@ export function isOverlapping(
 }
 
 /**
- * Counts instead of using EXISTS, so that the lookup always goes through the index on shift_id. Under row-level
+ * An aggregate over a shift's entries. Unlike EXISTS, it always goes through the index on shift_id. Under row-level
  * security the planner cannot use the statistics of an enum, estimates one row and joins the whole table.
  */
-function hasEntry(
-  shiftId: RawBuilder<unknown>,
-  condition: RawBuilder<unknown>,
-): RawBuilder<boolean> {
-  return sql`(
-    SELECT count(*) FILTER (WHERE time_entry.status <> 'voided' AND ${condition}) > 0
-    FROM time_entry WHERE time_entry.shift_id = ${shiftId}
-  )`;
+function hasEntryWhere(condition: RawBuilder<unknown>): RawBuilder<boolean> {
+  return sql`count(*) FILTER (WHERE time_entry.status <> 'voided' AND ${condition}) > 0`;
 }
 
 export function isStarted(): RawBuilder<boolean> {
-  return hasEntry(sql`shift.id`, sql`true`);
+  return sql`(SELECT ${hasEntryWhere(sql`true`)} FROM time_entry WHERE time_entry.shift_id = shift.id)`;
 }
 
 /** Lists omit an occurrence that was removed from its series, unless someone worked it. */
@@ -66,17 +62,18 @@ export function needsCleaner(): RawBuilder<boolean> {
 }
 
 export function hasAssigneeEntry(): RawBuilder<boolean> {
-  return hasEntry(
-    sql`shift_assignment.shift_id`,
-    sql`time_entry.member_id = shift_assignment.member_id`,
-  );
+  return sql`(
+    SELECT ${hasEntryWhere(IS_ASSIGNEE_ENTRY)} FROM time_entry WHERE time_entry.shift_id = shift_assignment.shift_id
+  )`;
 }
 
-export function hasOpenAssigneeEntry(): RawBuilder<boolean> {
-  return hasEntry(
-    sql`shift_assignment.shift_id`,
-    sql`time_entry.member_id = shift_assignment.member_id AND time_entry.clock_out_at IS NULL`,
-  );
+/** Builds one row of has_entry and has_open_entry. */
+export function selectAssigneeAttendance(): RawBuilder<unknown> {
+  return sql`(
+    SELECT ${hasEntryWhere(IS_ASSIGNEE_ENTRY)} AS has_entry,
+      ${hasEntryWhere(sql`${IS_ASSIGNEE_ENTRY} AND time_entry.clock_out_at IS NULL`)} AS has_open_entry
+    FROM time_entry WHERE time_entry.shift_id = shift_assignment.shift_id
+  )`;
 }
 
 /** True if the row named `absence` covers the row named `shift_assignment`. */

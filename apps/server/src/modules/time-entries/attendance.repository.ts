@@ -6,12 +6,7 @@ import type {
 import { idSchema } from "@tidyshift/domain/schemas/fields";
 import type { Page } from "@tidyshift/domain/schemas/pagination";
 import type { SiteSummary } from "@tidyshift/domain/schemas/sites";
-import {
-  sql,
-  type Expression,
-  type SelectQueryBuilder,
-  type SqlBool,
-} from "kysely";
+import { sql, type SelectQueryBuilder } from "kysely";
 import { z } from "zod";
 import type { Transaction } from "../../db/database";
 import {
@@ -21,8 +16,11 @@ import {
   type SortOrder,
 } from "../../db/pagination";
 import type { DB } from "../../db/schema.generated";
-import { matchSearchText } from "../../db/search";
 import { selectSiteSummary } from "../sites/site-summary";
+import {
+  matchMemberOrSite,
+  type NameMatch,
+} from "./attendance-search.repository";
 import {
   selectTimeEntries,
   type TimeEntryRow,
@@ -39,6 +37,7 @@ export type EntryInterval = Pick<
 >;
 
 interface AttendanceCriteria extends AttendanceQuery {
+  nameMatches: NameMatch[];
   clockInInterval: Interval | undefined;
 }
 
@@ -63,17 +62,6 @@ const FLAGGED_FIRST: SortOrder<SortKey> = {
   getCursorValues: (row) => [row.reviewPriority, row.clockInAt, row.id],
 };
 
-/** Each word must occur in the member's or the site's name. Names are matched once, not once per entry. */
-function matchMemberOrSite(search: string): Expression<SqlBool> {
-  const conditions = search.split(/\s+/).map(
-    (word) => sql`(
-      time_entry.member_id IN (SELECT id FROM member WHERE ${matchSearchText(["member.sortName"], word)})
-      OR time_entry.shift_site_id IN (SELECT id FROM site WHERE ${matchSearchText(["site.sortName"], word)})
-    )`,
-  );
-  return sql`(${sql.join(conditions, sql` AND `)})`;
-}
-
 /** Uses subqueries instead of joins, because PostgreSQL evaluates them only for the rows of the page. */
 function selectAttendance(transaction: Transaction): AttendanceSelect {
   return selectTimeEntries(transaction).select([
@@ -95,7 +83,7 @@ function selectMatchingEntries(
     shiftId,
     memberId,
     siteId,
-    search,
+    nameMatches,
   }: AttendanceCriteria,
 ): SelectQueryBuilder<DB, "timeEntry", SortKey> {
   let query = transaction
@@ -120,7 +108,9 @@ function selectMatchingEntries(
   if (siteId !== undefined) {
     query = query.where("timeEntry.shiftSiteId", "=", siteId);
   }
-  return search ? query.where(matchMemberOrSite(search)) : query;
+  return query.where((builder) =>
+    builder.and(nameMatches.map(matchMemberOrSite)),
+  );
 }
 
 export function findAttendanceRow(

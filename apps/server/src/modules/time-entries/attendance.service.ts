@@ -9,6 +9,7 @@ import { mapPage } from "../../db/pagination";
 import { createNotFoundError } from "../../http/api-error";
 import { requireRole } from "../../http/authorization";
 import type { RequestContext } from "../../http/context";
+import { listNameMatches } from "./attendance-search.repository";
 import { toAttendanceEntry, toTimeEntryChange } from "./attendance.mapper";
 import {
   countAttendance,
@@ -27,6 +28,7 @@ export async function listTimeEntries(
   const criteria = {
     ...query,
     memberId: actor.role === "cleaner" ? actor.memberId : query.memberId,
+    nameMatches: await listNameMatches(transaction, query.search),
     clockInInterval:
       from && to ? toInterval({ from, to }, company.timezone) : undefined,
   };

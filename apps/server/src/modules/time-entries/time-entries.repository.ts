@@ -14,7 +14,16 @@ export interface TimeEntryRow extends Selectable<TimeEntry> {
   breaks: BreakRow[];
 }
 
-export interface ShiftEntryRow extends Selectable<TimeEntry> {
+export interface ShiftEntryRow extends Pick<
+  TimeEntryRow,
+  | "memberId"
+  | "status"
+  | "clockInAt"
+  | "clockOutAt"
+  | "clockOutSource"
+  | "reviewedAt"
+  | "finishNote"
+> {
   firstName: string;
 }
 
@@ -82,8 +91,16 @@ export function listAcceptedShiftEntries(
   return transaction
     .selectFrom("timeEntry")
     .innerJoin("member", "member.id", "timeEntry.memberId")
-    .selectAll("timeEntry")
-    .select("member.firstName")
+    .select([
+      "memberId",
+      "status",
+      "clockInAt",
+      "clockOutAt",
+      "clockOutSource",
+      "reviewedAt",
+      "finishNote",
+      "firstName",
+    ])
     .where("timeEntry.shiftId", "=", shiftId)
     .where("timeEntry.status", "=", "accepted")
     .orderBy("timeEntry.clockInAt")

@@ -1,46 +1,69 @@
 import { groupBy } from "@tidyshift/domain/rules/aggregates";
-import { toInterval, type DateRange } from "@tidyshift/domain/rules/calendar";
+import type { DateRange } from "@tidyshift/domain/rules/calendar";
+import type { Interval } from "@tidyshift/domain/rules/instants";
 import { calculateTimesheet } from "@tidyshift/domain/rules/timesheet";
 import {
   buildTimesheetCalendar,
   type TimesheetCalendar,
 } from "@tidyshift/domain/rules/timesheet-calendar";
+import type { TimesheetSummary } from "@tidyshift/domain/schemas/timesheets";
+import { splitIntoBatches } from "../../batches";
 import type { Transaction } from "../../db/database";
 import type { CompanyContext, MemberActor } from "../../http/context";
 import { toTimeEntryChange } from "../time-entries/attendance.mapper";
 import { listTimeEntryChanges } from "../time-entries/time-entry-changes.repository";
 import {
-  selectWorkedRows,
+  listMemberWork,
+  listTimesheetEntries,
+  type MemberWorkRow,
+  type TimesheetEntryRow,
+} from "./timesheet-entries.repository";
+import {
+  toWorkedRows,
+  toTimesheetSummary,
+  toWorkedEntry,
   type GetHistory,
   type MemberTimesheet,
 } from "./timesheets.mapper";
 import {
   listAbsences,
-  listTimesheetEntries,
   type AbsenceRow,
-  type TimesheetEntryRow,
   type TimesheetMemberRow,
 } from "./timesheets.repository";
 
-/** 25 members for a month, or 3 for a year. */
-const MEMBER_DAYS_PER_BATCH = 25 * 31;
+/** A larger batch survives two young-generation collections, which grows the heap by over 100 MB during an export. */
+const MEMBER_DAYS_PER_TIMESHEET_BATCH = 5 * 31;
+const MEMBER_DAYS_PER_SUMMARY_BATCH = 50 * 31;
 
-interface TimesheetRecords {
-  entriesByMemberId: Map<string, TimesheetEntryRow[]>;
+interface MemberRecords<Row> {
+  rowsByMemberId: Map<string, Row[]>;
   absencesByMemberId: Map<string, AbsenceRow[]>;
 }
 
-async function loadRecords(
+/** Batches keep each uninterrupted calculation short, so that other requests are served in between. */
+function splitMembers(
+  members: TimesheetMemberRow[],
+  { days }: TimesheetCalendar,
+  memberDaysPerBatch: number,
+): TimesheetMemberRow[][] {
+  return splitIntoBatches(members, Math.ceil(memberDaysPerBatch / days.length));
+}
+
+async function loadRecords<Row extends { memberId: string }>(
   context: CompanyContext,
   members: TimesheetMemberRow[],
-  range: DateRange,
-): Promise<TimesheetRecords> {
+  { range, interval }: TimesheetCalendar,
+  listRows: (
+    context: CompanyContext,
+    memberIds: string[],
+    interval: Interval,
+  ) => Promise<Row[]>,
+): Promise<MemberRecords<Row>> {
   const memberIds = members.map(({ id }) => id);
-  const interval = toInterval(range, context.company.timezone);
-  const entries = await listTimesheetEntries(context, memberIds, interval);
+  const rows = await listRows(context, memberIds, interval);
   const absences = await listAbsences(context.transaction, memberIds, range);
   return {
-    entriesByMemberId: groupBy(entries, (row) => row.memberId),
+    rowsByMemberId: groupBy(rows, (row) => row.memberId),
     absencesByMemberId: groupBy(absences, (row) => row.memberId),
   };
 }
@@ -48,15 +71,31 @@ async function loadRecords(
 function calculateMemberTimesheet(
   member: TimesheetMemberRow,
   calendar: TimesheetCalendar,
-  records: TimesheetRecords,
+  records: MemberRecords<TimesheetEntryRow>,
 ): MemberTimesheet {
-  const entries = records.entriesByMemberId.get(member.id) ?? [];
+  const entries = records.rowsByMemberId.get(member.id) ?? [];
   const absences = records.absencesByMemberId.get(member.id) ?? [];
   return {
     member,
     entryRows: entries.filter((row) => row.isInRange),
-    ...calculateTimesheet(calendar, selectWorkedRows(entries), absences),
+    ...calculateTimesheet(calendar, toWorkedRows(entries), absences),
   };
+}
+
+function calculateSummary(
+  member: TimesheetMemberRow,
+  calendar: TimesheetCalendar,
+  records: MemberRecords<MemberWorkRow>,
+): TimesheetSummary {
+  const [work] = records.rowsByMemberId.get(member.id) ?? [];
+  const entries =
+    work?.workedEntries.map((values) => toWorkedEntry(...values)) ?? [];
+  const absences = records.absencesByMemberId.get(member.id) ?? [];
+  return toTimesheetSummary(
+    member,
+    calculateTimesheet(calendar, entries, absences),
+    work?.awaitingReviewCount ?? 0,
+  );
 }
 
 export async function loadMemberTimesheet(
@@ -65,25 +104,56 @@ export async function loadMemberTimesheet(
   range: DateRange,
 ): Promise<MemberTimesheet> {
   const calendar = buildTimesheetCalendar(range, context.company);
-  const records = await loadRecords(context, [member], range);
+  const records = await loadRecords(
+    context,
+    [member],
+    calendar,
+    listTimesheetEntries,
+  );
   return calculateMemberTimesheet(member, calendar, records);
 }
 
-/** Batches keep each uninterrupted calculation short, so that other requests are served in between. */
 export async function* loadTimesheetBatches(
   context: CompanyContext,
   members: TimesheetMemberRow[],
   range: DateRange,
 ): AsyncGenerator<MemberTimesheet[]> {
   const calendar = buildTimesheetCalendar(range, context.company);
-  const batchSize = Math.ceil(MEMBER_DAYS_PER_BATCH / calendar.days.length);
-  for (let offset = 0; offset < members.length; offset += batchSize) {
-    const batch = members.slice(offset, offset + batchSize);
-    const records = await loadRecords(context, batch, range);
+  for (const batch of splitMembers(
+    members,
+    calendar,
+    MEMBER_DAYS_PER_TIMESHEET_BATCH,
+  )) {
+    const records = await loadRecords(
+      context,
+      batch,
+      calendar,
+      listTimesheetEntries,
+    );
     yield batch.map((member) =>
       calculateMemberTimesheet(member, calendar, records),
     );
   }
+}
+
+export async function loadTimesheetSummaries(
+  context: CompanyContext,
+  members: TimesheetMemberRow[],
+  range: DateRange,
+): Promise<TimesheetSummary[]> {
+  const calendar = buildTimesheetCalendar(range, context.company);
+  const summaries: TimesheetSummary[] = [];
+  for (const batch of splitMembers(
+    members,
+    calendar,
+    MEMBER_DAYS_PER_SUMMARY_BATCH,
+  )) {
+    const records = await loadRecords(context, batch, calendar, listMemberWork);
+    summaries.push(
+      ...batch.map((member) => calculateSummary(member, calendar, records)),
+    );
+  }
+  return summaries;
 }
 
 export async function loadHistories(

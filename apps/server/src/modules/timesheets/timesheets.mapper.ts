@@ -1,4 +1,5 @@
 import { clipBreaks } from "@tidyshift/domain/rules/breaks";
+import type { Instant } from "@tidyshift/domain/rules/instants";
 import {
   sumTimesheetTotals,
   type CalculatedDay,
@@ -12,10 +13,9 @@ import type {
   TimesheetEntry,
   TimesheetSummary,
 } from "@tidyshift/domain/schemas/timesheets";
-import type {
-  TimesheetEntryRow,
-  TimesheetMemberRow,
-} from "./timesheets.repository";
+import type { BreakRow } from "../time-entries/breaks.repository";
+import type { TimesheetEntryRow } from "./timesheet-entries.repository";
+import type { TimesheetMemberRow } from "./timesheets.repository";
 
 interface WorkedRow extends WorkedEntry {
   row: TimesheetEntryRow;
@@ -29,17 +29,29 @@ export interface MemberTimesheet extends CalculatedTimesheet<WorkedRow> {
 
 export type GetHistory = (timeEntryId: string) => TimeEntryChange[];
 
-export function selectWorkedRows(rows: TimesheetEntryRow[]): WorkedRow[] {
-  return rows.flatMap((row) => {
-    const { status, siteId, clockInAt, clockOutAt } = row;
-    if (status !== "accepted" || clockOutAt === null) {
-      return [];
-    }
-    const breaks = row.breaks.map(({ startAt, endAt }) => ({
+export function toWorkedEntry(
+  siteId: string,
+  clockInAt: Instant,
+  clockOutAt: Instant,
+  breaks: BreakRow[],
+): WorkedEntry {
+  return {
+    siteId,
+    start: new Date(clockInAt),
+    end: new Date(clockOutAt),
+    breaks: breaks.map(({ startAt, endAt }) => ({
       start: new Date(startAt),
       end: new Date(endAt ?? clockOutAt),
-    }));
-    return { row, siteId, start: clockInAt, end: clockOutAt, breaks };
+    })),
+  };
+}
+
+export function toWorkedRows(rows: TimesheetEntryRow[]): WorkedRow[] {
+  return rows.flatMap((row) => {
+    const { status, siteId, clockInAt, clockOutAt, breaks } = row;
+    return status === "accepted" && clockOutAt !== null
+      ? { row, ...toWorkedEntry(siteId, clockInAt, clockOutAt, breaks) }
+      : [];
   });
 }
 
@@ -84,12 +96,11 @@ function toTimesheetDay(
   };
 }
 
-export function toTimesheetSummary({
-  member,
-  entryRows,
-  days,
-  totals,
-}: MemberTimesheet): TimesheetSummary {
+export function toTimesheetSummary(
+  member: TimesheetMemberRow,
+  { days, totals }: CalculatedTimesheet<unknown>,
+  awaitingReviewCount: number,
+): TimesheetSummary {
   return {
     memberId: member.id,
     memberName: member.name,
@@ -97,7 +108,7 @@ export function toTimesheetSummary({
     totals,
     workedDayCount: days.filter((day) => day.workedSeconds > 0).length,
     absenceDayCount: days.filter((day) => day.absenceKind !== null).length,
-    awaitingReviewCount: entryRows.filter((row) => row.needsReview).length,
+    awaitingReviewCount,
   };
 }
 
@@ -116,9 +127,14 @@ export function toTimesheet(
   const [openEntry = null] = listEntries(
     (row) => row.status === "accepted" && row.clockOutAt === null,
   );
+  const entriesAwaitingReview = listEntries((row) => row.needsReview);
   return {
-    ...toTimesheetSummary(timesheet),
-    entriesAwaitingReview: listEntries((row) => row.needsReview),
+    ...toTimesheetSummary(
+      timesheet.member,
+      timesheet,
+      entriesAwaitingReview.length,
+    ),
+    entriesAwaitingReview,
     openEntry,
     days: timesheet.days.map((day) => toTimesheetDay(day, getHistory)),
     weeks: timesheet.weeks,

@@ -12,9 +12,9 @@ import { findMember } from "../members/members.repository";
 import {
   loadHistories,
   loadMemberTimesheet,
-  loadTimesheetBatches,
+  loadTimesheetSummaries,
 } from "./timesheet-loading";
-import { toTimesheet, toTimesheetSummary } from "./timesheets.mapper";
+import { toTimesheet } from "./timesheets.mapper";
 import { findTeamPage } from "./timesheets.repository";
 
 export async function getTimesheet(
@@ -46,9 +46,8 @@ export async function listTimesheetSummaries(
 
   const { start } = toInterval(query, context.company.timezone);
   const page = await findTeamPage(context.transaction, start, query);
-  const items: TimesheetSummary[] = [];
-  for await (const batch of loadTimesheetBatches(context, page.items, query)) {
-    items.push(...batch.map(toTimesheetSummary));
-  }
-  return { items, nextCursor: page.nextCursor };
+  return {
+    items: await loadTimesheetSummaries(context, page.items, query),
+    nextCursor: page.nextCursor,
+  };
 }
