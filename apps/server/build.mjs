@@ -11,6 +11,8 @@ await build({
   target: "node20",
   format: "esm",
   sourcemap: true,
+  // Node keeps a source map in memory, and needs only its positions.
+  sourcesContent: false,
   // The workspace packages are TypeScript source, so they are bundled. The others load from node_modules.
   external: Object.keys(dependencies).filter(
     (name) => !name.startsWith("@tidyshift/"),

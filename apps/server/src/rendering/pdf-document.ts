@@ -1,13 +1,12 @@
-import { createRequire } from "node:module";
-import { finished } from "node:stream/promises";
+import { buffer } from "node:stream/consumers";
 import { setImmediate } from "node:timers/promises";
 import type { Language } from "@tidyshift/domain/languages";
-import PdfKitDocument from "pdfkit";
+import { BatchingPdfDocument } from "./batching-pdf-document";
+import { registerFonts } from "./pdf-fonts";
 import {
   CONTENT_WIDTH,
   PAGE_MARGIN,
   PDF_COLORS,
-  PDF_FONT_MODULES,
   TEXT_STYLES,
   type TextStyle,
 } from "./pdf-theme";
@@ -75,7 +74,7 @@ function drawFooters(document: PdfDocument, footerText: string): void {
 }
 
 function createDocument(metadata: PdfMetadata): PdfDocument {
-  const document = new PdfKitDocument({
+  const document = new BatchingPdfDocument({
     size: "A4",
     margins: {
       top: PAGE_MARGIN,
@@ -95,11 +94,7 @@ function createDocument(metadata: PdfMetadata): PdfDocument {
       CreationDate: metadata.createdAt,
     },
   });
-  // The standard PDF fonts lack č, ć and đ.
-  const require = createRequire(import.meta.url);
-  for (const [fontName, moduleName] of Object.entries(PDF_FONT_MODULES)) {
-    document.registerFont(fontName, require.resolve(moduleName));
-  }
+  registerFonts(document);
   return document;
 }
 
@@ -109,16 +104,15 @@ export async function renderPdf(
   sections: Iterable<PdfSection> | AsyncIterable<PdfSection>,
 ): Promise<Buffer> {
   const document = createDocument(metadata);
-  const chunks: Uint8Array[] = [];
-  document.on("data", (chunk: Uint8Array) => chunks.push(chunk));
+  const chunks: Buffer[] = [];
   for await (const section of sections) {
     document.addPage();
     await section.draw(document);
     drawFooters(document, section.footerText);
     document.flushPages();
+    chunks.push(document.read() as Buffer);
     await setImmediate();
   }
   document.end();
-  await finished(document);
-  return Buffer.concat(chunks);
+  return Buffer.concat([...chunks, await buffer(document)]);
 }

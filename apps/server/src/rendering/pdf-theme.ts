@@ -1,4 +1,6 @@
 // The app's light theme, scaled for A4. Lengths are PDF points.
+import type { FontName } from "./pdf-fonts";
+
 export const PDF_COLORS = {
   background: "#F6F4EF",
   border: "#E6E2D9",
@@ -14,13 +16,8 @@ export const PDF_COLORS = {
   warning: "#874A00",
 };
 
-export const PDF_FONT_MODULES = {
-  regular: "@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf",
-  semibold: "@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf",
-};
-
 export interface TextStyle {
-  font: keyof typeof PDF_FONT_MODULES;
+  font: FontName;
   size: number;
   color: keyof typeof PDF_COLORS;
 }

@@ -1,12 +1,10 @@
 import { createReadStream } from "node:fs";
-import { createRequire } from "node:module";
 import type { Router } from "../../http/routing";
-import { PDF_FONT_MODULES } from "../../rendering/pdf-theme";
+import { FONT_NAMES, resolveFontPath } from "../../rendering/pdf-fonts";
 
 /** The pages load their typeface from this server, so that opening one contacts no third party. */
 export function registerPageFontRoutes(router: Router): void {
-  const require = createRequire(import.meta.url);
-  for (const [fontName, moduleName] of Object.entries(PDF_FONT_MODULES)) {
+  for (const fontName of FONT_NAMES) {
     router.get(
       `/fonts/inter-${fontName}.ttf`,
       { schema: { hide: true } },
@@ -14,7 +12,7 @@ export function registerPageFontRoutes(router: Router): void {
         reply
           .type("font/ttf")
           .header("cache-control", "public, max-age=31536000, immutable")
-          .send(createReadStream(require.resolve(moduleName))),
+          .send(createReadStream(resolveFontPath(fontName))),
     );
   }
 }

@@ -1,0 +1,36 @@
+import PdfKitDocument from "pdfkit";
+
+/**
+ * pdfkit allocates a byte array for each drawing operator, nine per table cell, and keeps them until their page
+ * is flushed. Handing it a page's operators as one string takes a fraction of that time and memory.
+ */
+export class BatchingPdfDocument extends PdfKitDocument {
+  #operators: string[] = [];
+
+  override addContent(operator: string): this {
+    this.#operators.push(operator);
+    return this;
+  }
+
+  override addPage(options?: PDFKit.PDFDocumentOptions): this {
+    this.#writeOperators();
+    return super.addPage(options);
+  }
+
+  override switchToPage(pageIndex: number): PDFKit.PDFPage {
+    this.#writeOperators();
+    return super.switchToPage(pageIndex);
+  }
+
+  override flushPages(): void {
+    this.#writeOperators();
+    super.flushPages();
+  }
+
+  #writeOperators(): void {
+    if (this.#operators.length > 0) {
+      super.addContent(this.#operators.join("\n"));
+      this.#operators = [];
+    }
+  }
+}
