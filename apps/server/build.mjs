@@ -1,7 +1,10 @@
-import { readFileSync } from "node:fs";
+import { readFileSync, rmSync } from "node:fs";
 import { build } from "esbuild";
 
 const { dependencies } = JSON.parse(readFileSync("package.json", "utf8"));
+
+// Chunk names contain a hash, so those of earlier builds would accumulate.
+rmSync("dist", { recursive: true, force: true });
 
 await build({
   entryPoints: ["src/main.ts", "src/import-addresses.ts"],
@@ -10,6 +13,7 @@ await build({
   platform: "node",
   target: "node20",
   format: "esm",
+  splitting: true,
   sourcemap: true,
   // Node keeps a source map in memory, and needs only its positions.
   sourcesContent: false,

@@ -1,9 +1,7 @@
 import { createAddressGeocoder } from "./adapters/address-geocoder";
 import { createDirectoryPhotoStore } from "./adapters/directory-photo-store";
 import { createExpoPushSender } from "./adapters/expo-push-sender";
-import { createS3PhotoStore } from "./adapters/s3-photo-store";
 import { createSmtpMailer } from "./adapters/smtp-mailer";
-import { createStripeBilling } from "./adapters/stripe/stripe-billing";
 import { systemClock } from "./adapters/system-clock";
 import { createApp } from "./app";
 import { ConfigError, loadConfig, type Config } from "./config";
@@ -16,10 +14,12 @@ import type { Billing } from "./ports/billing";
 import type { PhotoStore } from "./ports/photo-store";
 import { startServer } from "./serve";
 
-function createPhotoStore(config: Config): PhotoStore {
+// The S3 and Stripe SDKs take memory, so each is loaded only if it is configured.
+async function createPhotoStore(config: Config): Promise<PhotoStore> {
   if (config.S3_BUCKET === undefined) {
     return createDirectoryPhotoStore(config.PHOTO_DIRECTORY);
   }
+  const { createS3PhotoStore } = await import("./adapters/s3-photo-store");
   return createS3PhotoStore({
     bucket: config.S3_BUCKET,
     region: config.S3_REGION,
@@ -27,7 +27,10 @@ function createPhotoStore(config: Config): PhotoStore {
   });
 }
 
-function createBilling(config: Config, database: Database): Billing | null {
+async function createBilling(
+  config: Config,
+  database: Database,
+): Promise<Billing | null> {
   const {
     STRIPE_SECRET_KEY: secretKey,
     STRIPE_WEBHOOK_SECRET: webhookSecret,
@@ -36,6 +39,8 @@ function createBilling(config: Config, database: Database): Billing | null {
   if (!secretKey || !webhookSecret || !priceId) {
     return null;
   }
+  const { createStripeBilling } =
+    await import("./adapters/stripe/stripe-billing");
   return createStripeBilling({
     database,
     clock: systemClock,
@@ -70,8 +75,8 @@ async function main(): Promise<void> {
       accessToken: config.EXPO_ACCESS_TOKEN,
     }),
     geocoder: createAddressGeocoder(database),
-    photoStore: createPhotoStore(config),
-    billing: createBilling(config, database),
+    photoStore: await createPhotoStore(config),
+    billing: await createBilling(config, database),
   };
 
   const app = await createApp(dependencies, {

@@ -4,6 +4,7 @@ import { syncDuePlans } from "./modules/billing/billing.jobs";
 import { purgeDeletedCompany } from "./modules/deletion/purge.jobs";
 import { deliverDueNotifications } from "./modules/notifications/notifications.jobs";
 import { checkPushReceipts } from "./modules/notifications/push-receipts.jobs";
+import { purgeUnattachedPhotos } from "./modules/photos/photos.jobs";
 import {
   closeStaleEntries,
   markMissedShifts,
@@ -29,6 +30,7 @@ export const SCHEDULED_JOBS: ScheduledJob[] = [
   { run: checkPushReceipts, intervalSeconds: 60, maxConcurrentRuns: 1 },
   { run: syncDuePlans, intervalSeconds: 60, maxConcurrentRuns: 1 },
   { run: purgeDeletedCompany, intervalSeconds: 5, maxConcurrentRuns: 1 },
+  { run: purgeUnattachedPhotos, intervalSeconds: 3600, maxConcurrentRuns: 1 },
   // Runs overlap, so that a slow recipient does not delay the notifications queued after it.
   { run: deliverDueNotifications, intervalSeconds: 1, maxConcurrentRuns: 10 },
 ];

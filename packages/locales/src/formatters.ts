@@ -136,15 +136,15 @@ export function createFormatters(options: FormatterOptions): Formatters {
     : { hour: "numeric", minute: "2-digit", hourCycle: "h12" };
 
   function formatTime(instant: Instant): string {
-    return getDateFormat(locale, { ...timeStyle, timeZone: timezone }).format(
+    return getDateFormat(locale, { timeZone: timezone, ...timeStyle }).format(
       new Date(instant),
     );
   }
 
   function formatLocalDate(localDate: string, style: DateStyle): string {
     return getDateFormat(locale, {
-      ...DATE_STYLES[style],
       timeZone: "UTC",
+      ...DATE_STYLES[style],
     }).format(new Date(`${localDate}T00:00:00Z`));
   }
 
@@ -195,14 +195,14 @@ export function createFormatters(options: FormatterOptions): Formatters {
     locale,
     formatDate: (instant, style) =>
       getDateFormat(locale, {
-        ...DATE_STYLES[style],
         timeZone: timezone,
+        ...DATE_STYLES[style],
       }).format(new Date(instant)),
     formatLocalDate,
     formatDateRange,
     formatTime,
     formatLocalTime: (localTime) =>
-      getDateFormat(locale, { ...timeStyle, timeZone: "UTC" }).format(
+      getDateFormat(locale, { timeZone: "UTC", ...timeStyle }).format(
         new Date(`2000-01-01T${localTime}:00Z`),
       ),
     formatTimeRange: (start, end) => `${formatTime(start)}–${formatTime(end)}`,

@@ -5,14 +5,14 @@ import PdfKitDocument from "pdfkit";
  * is flushed. Handing it a page's operators as one string takes a fraction of that time and memory.
  */
 export class BatchingPdfDocument extends PdfKitDocument {
-  #operators: string[] = [];
+  readonly #operators: string[] = [];
 
   override addContent(operator: string): this {
     this.#operators.push(operator);
     return this;
   }
 
-  override addPage(options?: PDFKit.PDFDocumentOptions): this {
+  override addPage(options?: PDFKit.PDFDocumentOptions): PDFKit.PDFDocument {
     this.#writeOperators();
     return super.addPage(options);
   }
@@ -30,7 +30,7 @@ export class BatchingPdfDocument extends PdfKitDocument {
   #writeOperators(): void {
     if (this.#operators.length > 0) {
       super.addContent(this.#operators.join("\n"));
-      this.#operators = [];
+      this.#operators.length = 0;
     }
   }
 }

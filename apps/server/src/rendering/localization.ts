@@ -1,4 +1,4 @@
-import { DEFAULT_LANGUAGE, type Language } from "@tidyshift/domain/languages";
+import type { Language } from "@tidyshift/domain/languages";
 import {
   createFormatters,
   type Formatters,
@@ -13,10 +13,15 @@ export interface Localization extends Formatters {
   t: Translate;
 }
 
-const i18n = createI18n("server", serverMessages, DEFAULT_LANGUAGE);
+const translators = new Map<Language, Translate>();
 
+/** Each language has its own instance, whose `t` is three times as fast as one from `getFixedT`. */
 export function getTranslator(language: Language): Translate {
-  return i18n.getFixedT(language, "server");
+  const translator =
+    translators.get(language) ??
+    (createI18n("server", serverMessages, language).t as unknown as Translate);
+  translators.set(language, translator);
+  return translator;
 }
 
 export function createLocalization(

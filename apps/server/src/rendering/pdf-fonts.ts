@@ -1,5 +1,6 @@
+import { readFileSync } from "node:fs";
 import { createRequire } from "node:module";
-import { openSync, type Font, type FontCollection } from "fontkit";
+import { create as parseFont, type Font, type FontCollection } from "fontkit";
 
 /** The standard PDF fonts lack č, ć and đ. */
 const FONT_MODULES = {
@@ -21,7 +22,7 @@ export function resolveFontPath(fontName: FontName): string {
 export function registerFonts(document: PDFKit.PDFDocument): void {
   for (const fontName of FONT_NAMES) {
     const font =
-      parsedFonts.get(fontName) ?? openSync(resolveFontPath(fontName));
+      parsedFonts.get(fontName) ?? parseFont(readFileSync(resolveFontPath(fontName)));
     parsedFonts.set(fontName, font);
     // @ts-expect-error pdfkit accepts a fontkit font, which @types/pdfkit does not declare.
     document.registerFont(fontName, font);

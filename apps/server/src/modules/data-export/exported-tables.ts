@@ -53,6 +53,7 @@ export const INTERNAL_COLUMNS = [
   "auth_user_id",
   "portal_user_id",
   "storage_id",
+  "last_uploaded_at",
   "plan_requested_version",
   "plan_applied_version",
   "purge_due_at",

@@ -7,7 +7,7 @@ import {
   type SqlBool,
 } from "kysely";
 import { isAnyOf } from "../../db/conditions";
-import type { Transaction } from "../../db/database";
+import type { Database, Transaction } from "../../db/database";
 import type { Photo } from "../../db/schema.generated";
 
 export type PhotoRow = Selectable<Photo>;
@@ -15,6 +15,8 @@ export type PhotoRow = Selectable<Photo>;
 /** The record that photos are attached to. */
 export type PhotoTarget =
   { siteId: string } | { shiftId: string } | { damageReportId: string };
+
+const IS_UNATTACHED = sql<boolean>`num_nonnulls(site_id, shift_id, damage_report_id) = 0`;
 
 function isAttachedTo(target: PhotoTarget): Expression<SqlBool> {
   if ("siteId" in target) {
@@ -80,6 +82,40 @@ export async function insertPhoto(
   await transaction.insertInto("photo").values(photo).execute();
 }
 
+export function updateLastUploadTime(
+  transaction: Transaction,
+  photoId: string,
+  lastUploadedAt: Date,
+): Promise<PhotoRow | undefined> {
+  return transaction
+    .updateTable("photo")
+    .set({ lastUploadedAt })
+    .where("id", "=", photoId)
+    .returningAll()
+    .executeTakeFirst();
+}
+
+/** Deletes at most one photo, of any company. Skips one that is being attached or uploaded again. */
+export function deleteUnattachedPhoto(
+  database: Database,
+  uploadedBefore: Date,
+): Promise<PhotoRow | undefined> {
+  return database
+    .deleteFrom("photo")
+    .where("id", "=", (query) =>
+      query
+        .selectFrom("photo")
+        .select("id")
+        .where(IS_UNATTACHED)
+        .where("lastUploadedAt", "<", uploadedBefore)
+        .limit(1)
+        .forUpdate()
+        .skipLocked(),
+    )
+    .returningAll()
+    .executeTakeFirst();
+}
+
 /**
  * Attaches those of `photoIds` that already belong to `target` or are unattached uploads of `uploaderId`,
  * in the order given, and returns their ids. Of two concurrent updates of a photo, only the first matches it.
@@ -99,7 +135,7 @@ export async function updatePhotoAttachments(
     })
     .where(isAnyOf("id", photoIds))
     .where(
-      sql<boolean>`(${isAttachedTo(target)} OR (uploaded_by = ${uploaderId} AND num_nonnulls(site_id, shift_id, damage_report_id) = 0))`,
+      sql<boolean>`(${isAttachedTo(target)} OR (uploaded_by = ${uploaderId} AND ${IS_UNATTACHED}))`,
     )
     .returning("id")
     .execute();

@@ -1,8 +1,9 @@
-import { MAX_PHOTO_BYTES } from "@tidyshift/domain/limits";
+import { Readable } from "node:stream";
 import {
   photoQuerySchema,
   photoSchema,
 } from "@tidyshift/domain/schemas/photos";
+import type { FastifyRequest } from "fastify";
 import { z } from "zod";
 import { ApiError } from "../../http/api-error";
 import {
@@ -13,7 +14,8 @@ import {
 import { getVisiblePhoto } from "./photo-access";
 import { deletePhotoFiles, sendPhoto, writePhotoFiles } from "./photo-files";
 import { processPhoto } from "./photo-processing";
-import { isRepeatedUpload, recordUpload } from "./photos.service";
+import { recordRepeatedUpload, recordUpload } from "./photos.service";
+import { withUploadFile } from "./upload-file";
 
 // The bytes decide the format, because pickers label files by their extension.
 const UPLOAD_CONTENT_TYPES = [
@@ -24,29 +26,56 @@ const UPLOAD_CONTENT_TYPES = [
 ];
 
 const imageBytesSchema = z
-  .custom<Buffer>(
-    (body) => Buffer.isBuffer(body),
+  .custom<Readable>(
+    (body) => body instanceof Readable,
     "must be the bytes of an image",
   )
   .meta({ type: "string", format: "binary" });
 
+async function storeUpload(
+  { withCompanyForSync, photoStore }: RouteDependencies,
+  request: FastifyRequest<{ Params: { companyId: string; id: string } }>,
+  filePath: string,
+): Promise<void> {
+  const { companyId, id } = request.params;
+  const isRepeated = await withCompanyForSync(request, (context) =>
+    recordRepeatedUpload(context, id),
+  );
+  if (isRepeated) {
+    return;
+  }
+
+  // The files are written first, so that a recorded photo always has them.
+  const images = await processPhoto(filePath);
+  const location = await writePhotoFiles(photoStore, companyId, images);
+  const isRecorded = await withCompanyForSync(request, (context) =>
+    recordUpload(context, id, location.storageId),
+  ).catch(async (error: unknown) => {
+    // The company may have been deleted meanwhile. After any other error the commit may have succeeded.
+    if (error instanceof ApiError) {
+      await deletePhotoFiles(photoStore, location);
+    }
+    throw error;
+  });
+  if (!isRecorded) {
+    await deletePhotoFiles(photoStore, location);
+  }
+}
+
 function registerUploadRoute(
   router: Router,
-  { withCompanyForSync, photoStore }: RouteDependencies,
+  dependencies: RouteDependencies,
 ): void {
   router.removeAllContentTypeParsers();
-  router.addContentTypeParser(
-    UPLOAD_CONTENT_TYPES,
-    { parseAs: "buffer" },
-    (_request, body, done) => done(null, body),
+  router.addContentTypeParser(UPLOAD_CONTENT_TYPES, (_request, body, done) =>
+    done(null, body),
   );
 
   router.put(
     "/photos/:id",
     {
-      bodyLimit: MAX_PHOTO_BYTES,
       schema: {
-        summary: "Upload a photo; repeating the request changes nothing",
+        summary: "Upload a photo; repeating the request keeps the first image",
         consumes: UPLOAD_CONTENT_TYPES,
         params: recordParamsSchema,
         body: imageBytesSchema,
@@ -54,31 +83,10 @@ function registerUploadRoute(
       },
     },
     async (request) => {
-      const { companyId, id } = request.params;
-      if (
-        await withCompanyForSync(request, (context) =>
-          isRepeatedUpload(context, id),
-        )
-      ) {
-        return { id };
-      }
-
-      // The files are written first, so that a recorded photo always has them.
-      const images = await processPhoto(request.body);
-      const location = await writePhotoFiles(photoStore, companyId, images);
-      const isRecorded = await withCompanyForSync(request, (context) =>
-        recordUpload(context, id, location.storageId),
-      ).catch(async (error: unknown) => {
-        // The company may have been deleted meanwhile. After any other error the commit may have succeeded.
-        if (error instanceof ApiError) {
-          await deletePhotoFiles(photoStore, location);
-        }
-        throw error;
-      });
-      if (!isRecorded) {
-        await deletePhotoFiles(photoStore, location);
-      }
-      return { id };
+      await withUploadFile(request.body, (filePath) =>
+        storeUpload(dependencies, request, filePath),
+      );
+      return { id: request.params.id };
     },
   );
 }

@@ -4,21 +4,21 @@ import { ApiError } from "../../http/api-error";
 import { requireRole } from "../../http/authorization";
 import type { RequestContext } from "../../http/context";
 import {
-  findPhoto,
   insertPhoto,
   listAttachedPhotos,
   markOtherSitePhotosRemoved,
+  updateLastUploadTime,
   updatePhotoAttachments,
   type PhotoTarget,
 } from "./photos.repository";
 
-/** True if the actor has already uploaded `photoId`. Throws if the actor may not upload it. */
-export async function isRepeatedUpload(
-  { transaction, actor }: RequestContext,
+/** Returns false unless the actor has already uploaded `photoId`. Throws if the actor may not upload it. */
+export async function recordRepeatedUpload(
+  { transaction, actor, now }: RequestContext,
   photoId: string,
 ): Promise<boolean> {
   requireRole(actor, MEMBER_ROLES);
-  const photo = await findPhoto(transaction, photoId);
+  const photo = await updateLastUploadTime(transaction, photoId, now);
   if (photo !== undefined && photo.uploadedBy !== actor.memberId) {
     throw new ApiError("id_conflict", "id is already used by another photo");
   }
@@ -35,7 +35,7 @@ export async function recordUpload(
   requireRole(actor, MEMBER_ROLES);
 
   await lockKey(transaction, photoId);
-  if (await isRepeatedUpload(context, photoId)) {
+  if (await recordRepeatedUpload(context, photoId)) {
     return false;
   }
   await insertPhoto(transaction, {
@@ -43,6 +43,7 @@ export async function recordUpload(
     storageId,
     uploadedBy: actor.memberId,
     createdAt: now,
+    lastUploadedAt: now,
   });
   return true;
 }

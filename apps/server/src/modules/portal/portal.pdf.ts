@@ -7,6 +7,7 @@ import type {
 } from "@tidyshift/domain/schemas/portal";
 import type { Dependencies } from "../../dependencies";
 import type { DownloadFile } from "../../http/file-response";
+import { queuePhotoDocument } from "../../rendering/document-queues";
 import {
   createLocalization,
   type Localization,
@@ -144,7 +145,7 @@ export async function renderPortalPdf(
     return {
       baseName: title,
       format: "pdf",
-      content: await renderPdf(metadata, sections),
+      content: await queuePhotoDocument(() => renderPdf(metadata, sections)),
     };
   }
 

@@ -9,6 +9,7 @@ import {
   type RouteDependencies,
   type Router,
 } from "../../http/routing";
+import { queueReport } from "../../rendering/document-queues";
 import {
   getStatement,
   loadStatementExport,
@@ -47,13 +48,13 @@ export function registerStatementRoutes(
     },
     async (request, reply) => {
       const { month, format } = request.query;
-      const statementExport = await withCompany(request, (context) =>
-        loadStatementExport(context, request.params.id, month),
-      );
-      return sendFile(
-        reply,
-        await renderStatementExport(statementExport, format),
-      );
+      const file = await queueReport(async () => {
+        const statementExport = await withCompany(request, (context) =>
+          loadStatementExport(context, request.params.id, month),
+        );
+        return renderStatementExport(statementExport, format);
+      });
+      return sendFile(reply, file);
     },
   );
 }

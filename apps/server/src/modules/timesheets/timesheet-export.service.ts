@@ -1,5 +1,4 @@
 import { setImmediate } from "node:timers/promises";
-import { constants, deflateSync, inflateSync } from "node:zlib";
 import { MAX_EXPORT_ROWS } from "@tidyshift/domain/limits";
 import { toInterval, type DateRange } from "@tidyshift/domain/rules/calendar";
 import type { DocumentFormat } from "@tidyshift/domain/schemas/reports";
@@ -9,13 +8,29 @@ import { MANAGING_ROLES, requireRole } from "../../http/authorization";
 import type { MemberActor, RequestContext } from "../../http/context";
 import type { DownloadFile } from "../../http/file-response";
 import { createLocalization } from "../../rendering/localization";
-import type { TimesheetExport, TimesheetWithoutDays } from "./timesheet-export";
+import type {
+  ExportedDay,
+  ExportedTimesheet,
+  TimesheetExport,
+  TimesheetWithoutDays,
+} from "./timesheet-export";
 import { loadHistories, loadTimesheetBatches } from "./timesheet-loading";
 import { renderTimesheetPdf } from "./timesheet.pdf";
 import { renderTimesheetXlsx } from "./timesheet.xlsx";
 import { toTimesheet } from "./timesheets.mapper";
 import { hasMoreEntriesThan, listTeam } from "./timesheets.repository";
 import { getTimesheet } from "./timesheets.service";
+
+function serializeDays(days: ExportedDay[]): Buffer {
+  const exportedDays = days.map((day): ExportedDay => ({
+    ...day,
+    segments: day.segments.map((segment) => {
+      const { siteName, history } = segment.entry;
+      return { ...segment, entry: { siteName, history } };
+    }),
+  }));
+  return Buffer.from(JSON.stringify(exportedDays));
+}
 
 async function buildExport(
   { company, now }: RequestContext,
@@ -28,18 +43,13 @@ async function buildExport(
     serializedDays: Buffer;
   }[] = [];
   for await (const { days, ...summary } of timesheets) {
-    const serializedDays = deflateSync(JSON.stringify(days), {
-      level: constants.Z_BEST_SPEED,
-    });
-    records.push({ summary, serializedDays });
+    records.push({ summary, serializedDays: serializeDays(days) });
     await setImmediate();
   }
 
-  function* readTimesheets(): Generator<Timesheet> {
+  function* readTimesheets(): Generator<ExportedTimesheet> {
     for (const { summary, serializedDays } of records) {
-      const days = JSON.parse(
-        inflateSync(serializedDays).toString(),
-      ) as Timesheet["days"];
+      const days = JSON.parse(serializedDays.toString()) as ExportedDay[];
       yield { ...summary, days };
     }
   }

@@ -43,7 +43,7 @@ function listReplacedValues(
 /** One line per change: "Corrected · was 06:00–08:00 · “Stayed longer” · Marta Kovač, 12 Jan 2027". */
 export function describeHistory(
   localization: Localization,
-  { history }: TimesheetEntry,
+  { history }: Pick<TimesheetEntry, "history">,
 ): string {
   const { t, formatDate } = localization;
   const lines = history.map((change) => {

@@ -1,7 +1,5 @@
 import { isDateInRange } from "@tidyshift/domain/rules/report-periods";
 import type {
-  Timesheet,
-  TimesheetDay,
   TimesheetEntry,
   TimesheetPeriod,
   TimesheetTotals,
@@ -15,7 +13,11 @@ import {
   type TableRow,
 } from "../../rendering/pdf-table";
 import { formatEndTime, formatHours } from "../../rendering/report-format";
-import { TOTAL_FIELDS } from "./timesheet-export";
+import {
+  TOTAL_FIELDS,
+  type ExportedDay,
+  type ExportedTimesheet,
+} from "./timesheet-export";
 import { describeHistory, describeStatus } from "./timesheet-notes";
 
 const DATE_WIDTH = 78;
@@ -51,7 +53,7 @@ function buildTotalCells(totals: TimesheetTotals): string[] {
 
 function buildDayRows(
   localization: Localization,
-  day: TimesheetDay,
+  day: ExportedDay,
 ): TableRow[] {
   const { t, formatLocalDate, formatTime } = localization;
   const rows = day.segments.map((segment): TableRow => ({
@@ -86,10 +88,12 @@ function buildDayRows(
 
 function buildWeekRows(
   localization: Localization,
-  { days }: Timesheet,
+  { days }: ExportedTimesheet,
   week: TimesheetPeriod,
 ): (TableRow | TableRow[])[] {
-  const { weekNumber } = DateTime.fromISO(week.from);
+  const { weekNumber } = DateTime.fromJSDate(new Date(week.from), {
+    zone: "utc",
+  });
   return [
     ...days
       .filter(({ date }) => isDateInRange(date, week))
@@ -110,7 +114,7 @@ function buildWeekRows(
 export function drawDayTable(
   document: PdfDocument,
   localization: Localization,
-  timesheet: Timesheet,
+  timesheet: ExportedTimesheet,
 ): Promise<void> {
   const { t } = localization;
   const totalColumns = TOTAL_FIELDS.map(({ field, titleKey }): TableColumn => ({

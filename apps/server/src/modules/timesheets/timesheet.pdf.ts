@@ -1,8 +1,5 @@
 import { sumTimesheetTotals } from "@tidyshift/domain/rules/timesheet";
-import type {
-  Timesheet,
-  TimesheetTotals,
-} from "@tidyshift/domain/schemas/timesheets";
+import type { TimesheetTotals } from "@tidyshift/domain/schemas/timesheets";
 import {
   drawHeader,
   drawHeading,
@@ -16,7 +13,11 @@ import {
 } from "../../rendering/pdf-document";
 import { TEXT_STYLES } from "../../rendering/pdf-theme";
 import { formatHours, formatPeriod } from "../../rendering/report-format";
-import { TOTAL_FIELDS, type TimesheetExport } from "./timesheet-export";
+import {
+  TOTAL_FIELDS,
+  type ExportedTimesheet,
+  type TimesheetExport,
+} from "./timesheet-export";
 import {
   drawDayTable,
   drawEntryTable,
@@ -79,7 +80,7 @@ function buildSection(
 
 function buildMemberSection(
   timesheetExport: TimesheetExport,
-  timesheet: Timesheet,
+  timesheet: ExportedTimesheet,
 ): PdfSection {
   const { localization } = timesheetExport;
   const { t } = localization;

@@ -1,9 +1,5 @@
 import { toLocalDate, toLocalTime } from "@tidyshift/domain/rules/calendar";
-import type {
-  Timesheet,
-  TimesheetEntry,
-  TimesheetTotals,
-} from "@tidyshift/domain/schemas/timesheets";
+import type { TimesheetTotals } from "@tidyshift/domain/schemas/timesheets";
 import { formatEndTime } from "../../rendering/report-format";
 import {
   createSheet,
@@ -13,6 +9,8 @@ import {
 import { renderXlsx } from "../../rendering/spreadsheet-xlsx";
 import {
   TOTAL_FIELDS,
+  type ExportedEntry,
+  type ExportedTimesheet,
   type TimesheetExport,
   type TimesheetWithoutDays,
 } from "./timesheet-export";
@@ -143,7 +141,7 @@ function buildDaySheet(timesheetExport: TimesheetExport): Sheet {
     timesheetExport,
     t("timesheet.days"),
     timesheetExport.readTimesheets(),
-    (timesheet: Timesheet) => timesheet.days,
+    (timesheet: ExportedTimesheet) => timesheet.days,
     [
       ...buildTimeColumns(timesheetExport),
       ...buildTotalColumns(timesheetExport),
@@ -159,7 +157,7 @@ function buildDaySheet(timesheetExport: TimesheetExport): Sheet {
 
 function buildEntryColumns({
   localization,
-}: TimesheetExport): SheetColumn<{ entry: TimesheetEntry }>[] {
+}: TimesheetExport): SheetColumn<{ entry: ExportedEntry }>[] {
   const { t } = localization;
   return [
     {
@@ -180,7 +178,7 @@ function buildSegmentSheet(timesheetExport: TimesheetExport): Sheet {
     timesheetExport,
     timesheetExport.localization.t("timesheet.entries"),
     timesheetExport.readTimesheets(),
-    ({ days }: Timesheet) =>
+    ({ days }: ExportedTimesheet) =>
       days.flatMap(({ date, segments }) =>
         segments.map((segment) => ({ date, ...segment })),
       ),

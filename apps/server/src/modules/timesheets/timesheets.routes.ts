@@ -13,6 +13,7 @@ import {
   type RouteDependencies,
   type Router,
 } from "../../http/routing";
+import { queueReport, queueTeamExport } from "../../rendering/document-queues";
 import {
   loadMemberExport,
   loadTeamExport,
@@ -54,13 +55,13 @@ export function registerTimesheetRoutes(
     },
     async (request, reply) => {
       const { query } = request;
-      const teamExport = await withCompany(request, (context) =>
-        loadTeamExport(context, query),
-      );
-      return sendFile(
-        reply,
-        await renderTimesheetExport(teamExport, query.format),
-      );
+      const file = await queueTeamExport(async () => {
+        const teamExport = await withCompany(request, (context) =>
+          loadTeamExport(context, query),
+        );
+        return renderTimesheetExport(teamExport, query.format);
+      });
+      return sendFile(reply, file);
     },
   );
 
@@ -92,13 +93,13 @@ export function registerTimesheetRoutes(
     },
     async (request, reply) => {
       const { params, query } = request;
-      const memberExport = await withCompany(request, (context) =>
-        loadMemberExport(context, params.memberId, query),
-      );
-      return sendFile(
-        reply,
-        await renderTimesheetExport(memberExport, query.format),
-      );
+      const file = await queueReport(async () => {
+        const memberExport = await withCompany(request, (context) =>
+          loadMemberExport(context, params.memberId, query),
+        );
+        return renderTimesheetExport(memberExport, query.format);
+      });
+      return sendFile(reply, file);
     },
   );
 }
