@@ -1,5 +1,6 @@
 import { buffer } from "node:stream/consumers";
-import { expect } from "vitest";
+import { sql } from "kysely";
+import { expect, vi } from "vitest";
 import { fromBufferPromise } from "yauzl";
 import { listActivityEventRows } from "../../support/activity-events";
 import { sendRequest } from "../../support/api-client";
@@ -52,6 +53,20 @@ async function downloadExport(server, owner) {
     );
   }
   return files;
+}
+
+function waitForBlockedQuery({ database }) {
+  return vi.waitUntil(
+    async () => {
+      const { rows } = await sql`
+        SELECT FROM pg_stat_activity
+        WHERE datname = current_database() AND wait_event = 'relation'`.execute(
+        database,
+      );
+      return rows.length > 0;
+    },
+    { timeout: 10_000 },
+  );
 }
 
 function readRecords(files, tableName, delimiter) {
@@ -128,7 +143,7 @@ test("fails the download when the photo store is unavailable", async ({
   await expect(downloadExport(server, owner)).rejects.toThrow("terminated");
 });
 
-test("exports each row once when equal times span a page boundary", async ({
+test("exports each row once when a table has several pages", async ({
   server,
 }) => {
   const { owner, company } = await createTestCompany(server);
@@ -143,6 +158,26 @@ test("exports each row once when equal times span a page boundary", async ({
     .filter(({ action }) => action === "shift.missed")
     .map(({ id }) => id);
   expect([ids.length, new Set(ids).size]).toEqual([1700, 1700]);
+});
+
+test("leaves out a record that is created during the download", async ({
+  server,
+}) => {
+  const { owner } = await createTestCompany(server);
+  const { download } = await server.database
+    .transaction()
+    .execute(async (transaction) => {
+      // The lock stops the export at absence.csv, after its snapshot has been taken.
+      await sql`LOCK TABLE absence`.execute(transaction);
+      const download = downloadExport(server, owner);
+      await waitForBlockedQuery(server);
+      await insertActivityEvents(server, owner.companyId, 1);
+      return { download };
+    });
+
+  const events = readRecords(await download, "activity_event");
+
+  expect(events.map(({ action }) => action)).not.toContain("shift.missed");
 });
 
 test("keeps text as text and writes numbers in the owner's language", async ({

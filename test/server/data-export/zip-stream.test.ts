@@ -8,19 +8,19 @@ const ENTRY_BYTES = 100_000;
 
 test("reads only a few entries ahead of a slow consumer", async () => {
   let openedEntryCount = 0;
-  async function* generateEntries() {
+  async function addEntries(addEntry) {
     while (openedEntryCount++ < 200) {
-      yield {
+      await addEntry({
         path: `${openedEntryCount}.jpg`,
         content: Readable.from(Buffer.alloc(ENTRY_BYTES)),
         isCompressible: false,
-      };
+      });
     }
   }
   let consumedBytes = 0;
   let maxBufferedEntryCount = 0;
 
-  for await (const chunk of createZipStream(generateEntries())) {
+  for await (const chunk of createZipStream(addEntries)) {
     consumedBytes += chunk.length;
     await setImmediate();
     maxBufferedEntryCount = Math.max(
@@ -36,9 +36,9 @@ test("closes the current entry when the download is canceled", async () => {
   const content = new Readable({
     read: () => content.push(Buffer.alloc(ENTRY_BYTES)),
   });
-  const zipStream = createZipStream([
-    { path: "endless.jpg", content, isCompressible: false },
-  ]);
+  const zipStream = createZipStream((addEntry) =>
+    addEntry({ path: "endless.jpg", content, isCompressible: false }),
+  );
   await once(zipStream, "readable");
 
   zipStream.destroy();

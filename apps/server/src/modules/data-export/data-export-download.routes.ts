@@ -3,8 +3,7 @@ import type { RouteDependencies, Router } from "../../http/routing";
 import { sendOwnerLinkPage } from "../auth/owner-link.page";
 import { ownerLinkQuerySchema, withOwnerLink } from "../auth/owner-links";
 import { EXPORT_LINK, startExport } from "./data-export.service";
-import { generateExportEntries } from "./export-entries";
-import { createZipStream } from "./zip-stream";
+import { createExportArchive } from "./export-archive";
 
 export function registerDataExportDownloadRoutes(
   router: Router,
@@ -34,9 +33,7 @@ export function registerDataExportDownloadRoutes(
       return sendFile(reply, {
         baseName: exportRequest.baseName,
         format: "zip",
-        content: createZipStream(
-          generateExportEntries(dependencies, exportRequest),
-        ),
+        content: createExportArchive(dependencies, exportRequest),
       });
     },
   );

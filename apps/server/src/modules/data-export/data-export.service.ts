@@ -3,7 +3,7 @@ import { MINUTE_SECONDS } from "@tidyshift/domain/rules/instants";
 import type { RequestContext } from "../../http/context";
 import { recordActivityEvent } from "../activity/activity-events.service";
 import type { OwnerLinkKind } from "../auth/owner-links";
-import type { ExportRequest } from "./export-entries";
+import type { ExportRequest } from "./export-archive";
 
 /** The download must start within the lifetime, and may then take any time. */
 export const EXPORT_LINK: OwnerLinkKind = {

@@ -1,6 +1,10 @@
 import { PassThrough, type Readable } from "node:stream";
 import { finished } from "node:stream/promises";
+import { constants } from "node:zlib";
 import { ZipFile } from "yazl";
+
+/** The consumer reads the whole buffer at once, and each read costs it a system call. */
+const OUTPUT_BUFFER_BYTES = 128 * 1024;
 
 export interface ZipEntry {
   path: string;
@@ -8,29 +12,44 @@ export interface ZipEntry {
   isCompressible: boolean;
 }
 
+/** Resolves once the entry has been read, and rejects if the archive's stream is destroyed. */
+export type AddZipEntry = (entry: ZipEntry) => Promise<void>;
+
 /**
- * Reads one entry at a time, as fast as the result is consumed. If an entry fails, the result is destroyed
- * with its error, so that a partial archive never looks complete. Destroying the result stops the reading.
+ * Reads one entry at a time, as fast as the result is consumed. If `addEntries` fails, the result is destroyed
+ * with its error, so that a partial archive never looks complete.
  */
-export function createZipStream(entries: AsyncIterable<ZipEntry>): Readable {
+export function createZipStream(
+  addEntries: (addEntry: AddZipEntry) => Promise<void>,
+): Readable {
   const zipFile = new ZipFile();
-  const output = zipFile.outputStream.pipe(new PassThrough());
+  const output = zipFile.outputStream.pipe(
+    new PassThrough({ highWaterMark: OUTPUT_BUFFER_BYTES }),
+  );
   let currentContent: Readable | undefined;
   output.once("close", () => currentContent?.destroy());
 
-  async function addEntries(): Promise<void> {
-    for await (const { path, content, isCompressible } of entries) {
-      if (output.destroyed) {
-        content.destroy();
-        return;
-      }
-      currentContent = content;
-      zipFile.addReadStream(content, path, { compress: isCompressible });
-      await finished(content);
+  async function addEntry({
+    path,
+    content,
+    isCompressible,
+  }: ZipEntry): Promise<void> {
+    currentContent = content;
+    if (output.destroyed) {
+      content.destroy();
+    } else {
+      zipFile.addReadStream(content, path, {
+        compressionLevel: isCompressible
+          ? constants.Z_BEST_SPEED
+          : constants.Z_NO_COMPRESSION,
+      });
     }
-    zipFile.end();
+    await finished(content);
   }
 
-  addEntries().catch((error: unknown) => output.destroy(error as Error));
+  addEntries(addEntry).then(
+    () => zipFile.end(),
+    (error: unknown) => output.destroy(error as Error),
+  );
   return output;
 }
