@@ -15,6 +15,7 @@ import { registerDamageReportRoutes } from "./modules/damage-reports/damage-repo
 import { registerDashboardRoutes } from "./modules/dashboard/dashboard.routes";
 import { registerDataExportDownloadRoutes } from "./modules/data-export/data-export-download.routes";
 import { registerDataExportRoutes } from "./modules/data-export/data-export.routes";
+import { registerDeletionPageRoutes } from "./modules/deletion/deletion-page.routes";
 import { registerDeletionRoutes } from "./modules/deletion/deletion.routes";
 import { registerGeocodingRoutes } from "./modules/geocoding/geocoding.routes";
 import { registerHealthRoutes } from "./modules/health/health.routes";
@@ -52,6 +53,7 @@ const ROUTE_GROUPS: RouteGroup[] = [
       registerAppLinkRoutes,
       registerPublicBillingRoutes,
       registerDataExportDownloadRoutes,
+      registerDeletionPageRoutes,
       registerSharedLinkRoutes,
     ],
   },

@@ -3,7 +3,10 @@ import type { DeletionBlockers } from "@tidyshift/domain/schemas/deletion";
 import { enterCompanyScope } from "../../db/database";
 import { ApiError } from "../../http/api-error";
 import type { RequestContext, UserContext } from "../../http/context";
-import { getAccount } from "../account/account.service";
+import {
+  listMemberCompanies,
+  listPortalCompanies,
+} from "../account/account.repository";
 import {
   recordActivityEvent,
   recordChanges,
@@ -19,13 +22,18 @@ import {
 import { unassignFromFutureShifts } from "../shifts/future-shifts.service";
 import { lockSchedule } from "../shifts/schedule-lock";
 
+type AccountContext = Omit<UserContext, "sessionId">;
+
 /** One context per membership, by company id. The caller enters each company's scope. */
 async function listMembershipContexts(
-  userContext: UserContext,
+  userContext: AccountContext,
 ): Promise<RequestContext[]> {
   const { transaction, now, user } = userContext;
-  const { memberships } = await getAccount(userContext);
-  const companyIds = memberships.map(({ companyId }) => companyId).sort();
+  const companies = [
+    ...(await listMemberCompanies(transaction, user.id)),
+    ...(await listPortalCompanies(transaction, user.id)),
+  ];
+  const companyIds = companies.map(({ id }) => id).sort();
   const contexts: RequestContext[] = [];
   for (const companyId of companyIds) {
     const access = await findCompanyAccess(transaction, companyId, user.id);
@@ -37,7 +45,7 @@ async function listMembershipContexts(
 }
 
 export async function getDeletionBlockers(
-  userContext: UserContext,
+  userContext: AccountContext,
 ): Promise<DeletionBlockers> {
   const soleOwnedCompanies = [];
   for (const { transaction, company, actor } of await listMembershipContexts(
@@ -84,7 +92,7 @@ async function endPortalAccess(
 }
 
 export async function deleteAccount(
-  userContext: UserContext,
+  userContext: AccountContext,
   confirmationEmail: string,
 ): Promise<void> {
   const { transaction, user } = userContext;
