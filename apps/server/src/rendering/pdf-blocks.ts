@@ -24,7 +24,7 @@ const FACT_PADDING = 7;
 /** A heading moves to the next page unless this much fits, which keeps it with its first rows. */
 const MIN_HEADED_BLOCK_HEIGHT = 100;
 
-interface LabeledValue {
+export interface LabeledValue {
   label: string;
   value: string;
 }

@@ -22,7 +22,8 @@ export function resolveFontPath(fontName: FontName): string {
 export function registerFonts(document: PDFKit.PDFDocument): void {
   for (const fontName of FONT_NAMES) {
     const font =
-      parsedFonts.get(fontName) ?? parseFont(readFileSync(resolveFontPath(fontName)));
+      parsedFonts.get(fontName) ??
+      parseFont(readFileSync(resolveFontPath(fontName)));
     parsedFonts.set(fontName, font);
     // @ts-expect-error pdfkit accepts a fontkit font, which @types/pdfkit does not declare.
     document.registerFont(fontName, font);

@@ -2,6 +2,16 @@ import { setImmediate } from "node:timers/promises";
 import { sumField } from "@tidyshift/domain/rules/aggregates";
 import { drawSeparator } from "./pdf-blocks";
 import {
+  calculateCellBoxes,
+  CELL_PADDING_X,
+  drawCell,
+  MAX_CELL_HEIGHT,
+  measureCell,
+  type CellBox,
+  type MeasuredCell,
+  type TableColumn,
+} from "./pdf-cells";
+import {
   applyTextStyle,
   ensureSpace,
   measureTextHeight,
@@ -16,20 +26,10 @@ import {
   type TextStyle,
 } from "./pdf-theme";
 
-const CELL_PADDING_X = 6;
 const CELL_PADDING_Y = 4;
 const ROW_RADIUS = 4;
-/** A longer cell ends in an ellipsis, so that every row fits on one page. */
-const MAX_CELL_HEIGHT = 400;
 /** Up to this height, a block of rows stays on one page with its notes. */
 const MAX_UNBROKEN_HEIGHT = 250;
-
-export interface TableColumn {
-  title: string;
-  /** Columns without a width share the remaining space equally. */
-  width?: number;
-  align?: "right";
-}
 
 export interface TableRow {
   cells: string[];
@@ -38,23 +38,9 @@ export interface TableRow {
   note?: string;
 }
 
-interface CellBox {
-  left: number;
-  width: number;
-  align?: "right";
-}
-
 interface RowStyle {
   text: TextStyle;
   fill?: string;
-}
-
-interface MeasuredCell {
-  text: string;
-  box: CellBox;
-  /** Null if the text needs more than one line. */
-  lineWidth: number | null;
-  height: number;
 }
 
 interface MeasuredRow {
@@ -81,55 +67,6 @@ const ROW_STYLES = {
     fill: PDF_COLORS.primarySubtle,
   },
 } satisfies Record<string, RowStyle>;
-
-function calculateCellBoxes(columns: TableColumn[]): CellBox[] {
-  const fixedWidths = columns.flatMap((column) => column.width ?? []);
-  const flexibleWidth =
-    fixedWidths.reduce((remainder, width) => remainder - width, CONTENT_WIDTH) /
-    (columns.length - fixedWidths.length);
-  let columnLeft = PAGE_MARGIN;
-  return columns.map(({ width = flexibleWidth, align }) => {
-    const left = columnLeft + CELL_PADDING_X;
-    columnLeft += width;
-    return { left, width: width - 2 * CELL_PADDING_X, align };
-  });
-}
-
-function measureCell(
-  document: PdfDocument,
-  text: string,
-  box: CellBox,
-): MeasuredCell {
-  const { width } = box;
-  const lineWidth = document.widthOfString(text);
-  return lineWidth <= width && !text.includes("\n")
-    ? { text, box, lineWidth, height: document.currentLineHeight() }
-    : {
-        text,
-        box,
-        lineWidth: null,
-        height: document.heightOfString(text, { width }),
-      };
-}
-
-/** Most cells fit on one line, and skipping pdfkit's line wrapper for them is several times faster. */
-function drawCell(
-  document: PdfDocument,
-  { text, lineWidth, box: { left, width, align } }: MeasuredCell,
-  top: number,
-): void {
-  if (lineWidth !== null) {
-    const offset = align === "right" ? width - lineWidth : 0;
-    document.text(text, left + offset, top, { lineBreak: false });
-  } else {
-    document.text(text, left, top, {
-      width,
-      align,
-      height: MAX_CELL_HEIGHT,
-      ellipsis: true,
-    });
-  }
-}
 
 function drawCells(
   document: PdfDocument,

@@ -1,5 +1,6 @@
 import {
   getEnclosingRange,
+  toLocalTime,
   type DateRange,
 } from "@tidyshift/domain/rules/calendar";
 import {
@@ -27,6 +28,20 @@ export function formatPeriod(
   return [...new Set([from, to])]
     .map((date) => formatLocalDate(date, "dayMonthYear"))
     .join(" – ");
+}
+
+/** Formats ISO instants as "HH:mm". A time zone lookup is slow, and a report's rows share most of their minutes. */
+export function createLocalTimeFormatter(
+  timezone: string,
+): (instant: string) => string {
+  const localTimesByMinute = new Map<string, string>();
+  return (instant) => {
+    const minute = instant.slice(0, "YYYY-MM-DDTHH:mm".length);
+    const localTime =
+      localTimesByMinute.get(minute) ?? toLocalTime(instant, timezone);
+    localTimesByMinute.set(minute, localTime);
+    return localTime;
+  };
 }
 
 /** Work that lasts until midnight ends at 24:00, so that the end minus the start is its duration. */

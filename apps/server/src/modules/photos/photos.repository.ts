@@ -52,6 +52,18 @@ export function listAttachedPhotos(
     .execute();
 }
 
+export function listPhotosById(
+  transaction: Transaction,
+  photoIds: string[],
+): Promise<PhotoRow[]> {
+  return transaction
+    .selectFrom("photo")
+    .selectAll()
+    .where(isAnyOf("id", photoIds))
+    .orderBy("sortIndex")
+    .execute();
+}
+
 /** Also finds a removed photo. */
 export function findPhoto(
   transaction: Transaction,

@@ -4,8 +4,7 @@ import type {
 } from "@tidyshift/domain/schemas/portal";
 import type { CompanyContext } from "../../http/context";
 import type { CompanyRow } from "../companies/companies.repository";
-import type { PhotoRow } from "../photos/photos.repository";
-import { listPhotosById } from "./visits.repository";
+import { listPhotosById, type PhotoRow } from "../photos/photos.repository";
 
 export type PortalRecord =
   { visit: PortalVisitDetail } | { damageReport: PortalDamageReport };

@@ -10,14 +10,10 @@ import type {
 } from "@tidyshift/domain/schemas/portal";
 import { formatDuration } from "@tidyshift/locales/formatters";
 import type { Localization } from "../../rendering/localization";
+import type { LabeledValue } from "../../rendering/pdf-blocks";
 
 /** About one metre. */
 const COORDINATE_DECIMALS = 5;
-
-interface LabeledValue {
-  label: string;
-  value: string;
-}
 
 interface VisitView {
   date: string;

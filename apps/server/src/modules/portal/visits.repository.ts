@@ -7,7 +7,6 @@ import { isAnyOf } from "../../db/conditions";
 import type { Transaction } from "../../db/database";
 import { fetchPage, limitToPage, sortByTime } from "../../db/pagination";
 import type { DB } from "../../db/schema.generated";
-import type { PhotoRow } from "../photos/photos.repository";
 import {
   selectProofOfService,
   type ProofOfServiceRow,
@@ -105,16 +104,4 @@ export async function findVisitPage(
     .orderBy("shift.id", "desc")
     .execute();
   return { items, nextCursor: page.nextCursor };
-}
-
-export function listPhotosById(
-  transaction: Transaction,
-  photoIds: string[],
-): Promise<PhotoRow[]> {
-  return transaction
-    .selectFrom("photo")
-    .selectAll()
-    .where(isAnyOf("id", photoIds))
-    .orderBy("sortIndex")
-    .execute();
 }

@@ -10,11 +10,8 @@ import {
   drawParagraph,
 } from "../../rendering/pdf-blocks";
 import { renderPdf, type PdfDocument } from "../../rendering/pdf-document";
-import {
-  drawTable,
-  type TableColumn,
-  type TableRow,
-} from "../../rendering/pdf-table";
+import type { TableColumn } from "../../rendering/pdf-cells";
+import { drawTable, type TableRow } from "../../rendering/pdf-table";
 import { TEXT_STYLES } from "../../rendering/pdf-theme";
 import { formatHours, formatPeriod } from "../../rendering/report-format";
 import type { StatementExport } from "./statement-export";

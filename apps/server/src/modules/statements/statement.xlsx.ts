@@ -1,5 +1,5 @@
-import { toLocalTime } from "@tidyshift/domain/rules/calendar";
 import type { StatementTotals } from "@tidyshift/domain/schemas/statements";
+import { createLocalTimeFormatter } from "../../rendering/report-format";
 import {
   createSheet,
   type Sheet,
@@ -67,7 +67,7 @@ function buildOverviewSheet(statementExport: StatementExport): Sheet {
 
 function buildVisitSheet(statementExport: StatementExport): Sheet {
   const { t } = statementExport.localization;
-  const { timezone } = statementExport.company;
+  const formatTime = createLocalTimeFormatter(statementExport.company.timezone);
   const rows = statementExport.statement.sites.flatMap(({ name, visits }) =>
     visits.map((visit) => ({ name, ...visit })),
   );
@@ -77,12 +77,12 @@ function buildVisitSheet(statementExport: StatementExport): Sheet {
     {
       title: t("report.start"),
       type: "time",
-      getValue: (row) => toLocalTime(row.arrivedAt, timezone),
+      getValue: (row) => formatTime(row.arrivedAt),
     },
     {
       title: t("report.end"),
       type: "time",
-      getValue: (row) => toLocalTime(row.finishedAt, timezone),
+      getValue: (row) => formatTime(row.finishedAt),
     },
     ...buildFigureColumns(statementExport),
   ]);

@@ -35,24 +35,34 @@ export function listClientVisits(
 ): Promise<StatementVisitRow[]> {
   const { start, end } = toInterval(range, company.timezone);
   const localDate = sql<string>`(shift.start_at AT TIME ZONE ${company.timezone})::date`;
-  return transaction
-    .selectFrom("shift")
-    .innerJoin("shiftVisit", "shiftVisit.shiftId", "shift.id")
-    .select([
-      "shiftId",
-      "shift.siteId",
-      "arrivedAt",
-      "finishedAt",
-      "durationSeconds",
-      localDate.as("date"),
-      selectRateOn("sitePrice", "shift.siteId", localDate).as("price"),
-    ])
-    .where("shift.clientId", "=", clientId)
-    .where("shift.startAt", ">=", start)
-    .where("shift.startAt", "<", end)
-    .orderBy("shift.startAt")
-    .orderBy("shift.id")
-    .execute();
+  return (
+    transaction
+      .selectFrom("shift")
+      // The limit keeps the planner from scanning every visit of the company for a large client.
+      .crossJoinLateral((builder) =>
+        builder
+          .selectFrom("shiftVisit")
+          .select(["shiftId", "arrivedAt", "finishedAt", "durationSeconds"])
+          .whereRef("shiftId", "=", "shift.id")
+          .limit(1)
+          .as("visit"),
+      )
+      .select([
+        "shiftId",
+        "shift.siteId",
+        "arrivedAt",
+        "finishedAt",
+        "durationSeconds",
+        localDate.as("date"),
+        selectRateOn("sitePrice", "shift.siteId", localDate).as("price"),
+      ])
+      .where("shift.clientId", "=", clientId)
+      .where("shift.startAt", ">=", start)
+      .where("shift.startAt", "<", end)
+      .orderBy("shift.startAt")
+      .orderBy("shift.id")
+      .execute()
+  );
 }
 
 export function listSitesByName(

@@ -7,11 +7,8 @@ import type {
 import { DateTime } from "luxon";
 import type { Localization } from "../../rendering/localization";
 import type { PdfDocument } from "../../rendering/pdf-document";
-import {
-  drawTable,
-  type TableColumn,
-  type TableRow,
-} from "../../rendering/pdf-table";
+import type { TableColumn } from "../../rendering/pdf-cells";
+import { drawTable, type TableRow } from "../../rendering/pdf-table";
 import { formatEndTime, formatHours } from "../../rendering/report-format";
 import {
   TOTAL_FIELDS,

@@ -1,6 +1,4 @@
-import { toLocalDate, toLocalTime } from "@tidyshift/domain/rules/calendar";
-import type { TimesheetTotals } from "@tidyshift/domain/schemas/timesheets";
-import { formatEndTime } from "../../rendering/report-format";
+import { toLocalDate } from "@tidyshift/domain/rules/calendar";
 import {
   createSheet,
   type Sheet,
@@ -8,13 +6,16 @@ import {
 } from "../../rendering/spreadsheet";
 import { renderXlsx } from "../../rendering/spreadsheet-xlsx";
 import {
-  TOTAL_FIELDS,
-  type ExportedEntry,
-  type ExportedTimesheet,
-  type TimesheetExport,
-  type TimesheetWithoutDays,
+  buildEntryColumns,
+  buildTimeColumns,
+  buildTotalColumns,
+} from "./timesheet-columns.xlsx";
+import type {
+  ExportedTimesheet,
+  TimesheetExport,
+  TimesheetWithoutDays,
 } from "./timesheet-export";
-import { describeHistory, describeStatus } from "./timesheet-notes";
+import { describeStatus } from "./timesheet-notes";
 
 /** Lists the rows of every timesheet, with the member's name as the first column. */
 function createTeamSheet<Source extends { memberName: string }, Row>(
@@ -27,7 +28,7 @@ function createTeamSheet<Source extends { memberName: string }, Row>(
   function* generateRows(): Generator<Row & { memberName: string }> {
     for (const timesheet of timesheets) {
       const { memberName } = timesheet;
-      yield* getRows(timesheet).map((row) => ({ ...row, memberName }));
+      yield* getRows(timesheet).map((row) => ({ memberName, ...row }));
     }
   }
 
@@ -39,51 +40,6 @@ function createTeamSheet<Source extends { memberName: string }, Row>(
     },
     ...columns,
   ]);
-}
-
-function buildTotalColumns({
-  localization: { t },
-}: TimesheetExport): SheetColumn<TimesheetTotals>[] {
-  return TOTAL_FIELDS.map(({ field, titleKey }) => ({
-    title: `${t(titleKey)} (h)`,
-    type: "hours",
-    getValue: (row) => row[field],
-  }));
-}
-
-function buildTimeColumns({
-  company,
-  localization: { t },
-}: TimesheetExport): SheetColumn<{
-  date: string;
-  start: string | null;
-  end: string | null;
-}>[] {
-  // A time zone lookup is slow, and a team's entries share most of their minutes.
-  const localTimesByMinute = new Map<string, string>();
-
-  function formatTime(instant: string): string {
-    const minute = instant.slice(0, "YYYY-MM-DDTHH:mm".length);
-    const localTime =
-      localTimesByMinute.get(minute) ?? toLocalTime(instant, company.timezone);
-    localTimesByMinute.set(minute, localTime);
-    return localTime;
-  }
-
-  return [
-    { title: t("report.date"), type: "date", getValue: (row) => row.date },
-    {
-      title: t("report.start"),
-      type: "time",
-      getValue: ({ start }) => start && formatTime(start),
-    },
-    {
-      title: t("report.end"),
-      type: "time",
-      getValue: ({ start, end }) =>
-        start && end && formatEndTime({ start, end }, formatTime),
-    },
-  ];
 }
 
 function buildOverviewSheet(timesheetExport: TimesheetExport): Sheet {
@@ -153,24 +109,6 @@ function buildDaySheet(timesheetExport: TimesheetExport): Sheet {
       },
     ],
   );
-}
-
-function buildEntryColumns({
-  localization,
-}: TimesheetExport): SheetColumn<{ entry: ExportedEntry }>[] {
-  const { t } = localization;
-  return [
-    {
-      title: t("report.site"),
-      type: "text",
-      getValue: (row) => row.entry.siteName,
-    },
-    {
-      title: t("timesheet.notes"),
-      type: "text",
-      getValue: (row) => describeHistory(localization, row.entry),
-    },
-  ];
 }
 
 function buildSegmentSheet(timesheetExport: TimesheetExport): Sheet {
