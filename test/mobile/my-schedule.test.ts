@@ -26,6 +26,19 @@ test("disables Clock in until 30 minutes before the start", async () => {
   ).toBeDisabled();
 });
 
+test("shows no Clock in button for tomorrow's shift", async () => {
+  await openCleanerSchedule({
+    shift: {
+      start: toBerlinInstant("06:00", "2027-01-12"),
+      end: toBerlinInstant("08:00", "2027-01-12"),
+    },
+  });
+
+  expect(
+    screen.queryByRole("button", { name: /^Clock in/ }),
+  ).not.toBeOnTheScreen();
+});
+
 test("offers Clock out at 00:10 for yesterday's 22:00 shift", async () => {
   const server = await createTestServer();
   const { cleaner, shift } = await createCurrentShift(server, {

@@ -15,6 +15,12 @@ function createPhone(page, server, testInfo) {
   page.on("request", (request) => pendingRequests.add(request));
   page.on("requestfinished", (request) => pendingRequests.delete(request));
   page.on("requestfailed", (request) => pendingRequests.delete(request));
+  // The app does not read the body of a 401, so Chromium may never report that request as finished.
+  page.on("response", (response) => {
+    if (response.status() === 401) {
+      pendingRequests.delete(response.request());
+    }
+  });
 
   /** Sets a value of the fake device, such as "isOnline" or "location.access". */
   async function setDeviceValue(path, value) {

@@ -10,7 +10,7 @@ import CalendarOffIcon from "lucide-react-native/icons/calendar-off";
 import CoffeeIcon from "lucide-react-native/icons/coffee";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useMembership } from "../../auth/membership-context";
 import { useFormatters } from "../../i18n/FormattersProvider";
 import { useStackNavigation } from "../../navigation/routes";
@@ -24,6 +24,8 @@ import { spacing } from "../../ui/tokens";
 import { ShiftStatusChip } from "../shifts/ShiftStatusChip";
 import { getOwnStatus } from "./own-schedule";
 import type { OwnScheduleRow } from "./schedule-rows";
+
+const TIME_RANGE_WIDTH = 108;
 
 type ShiftRow = Extract<OwnScheduleRow, { kind: "shift" }>;
 
@@ -51,6 +53,7 @@ function OwnShiftRow({
   const navigation = useStackNavigation();
   const { timezone } = useMembership().company;
   const { formatTimeRange } = useFormatters();
+  const { fontScale } = useWindowDimensions();
   return (
     <PressableRow
       style={styles.shiftRow}
@@ -61,7 +64,9 @@ function OwnShiftRow({
         isToday={date === toLocalDate(now, timezone)}
       />
       <View style={styles.content}>
-        <View style={styles.titles}>
+        <View
+          style={[styles.titles, { flexBasis: TIME_RANGE_WIDTH * fontScale }]}
+        >
           <Text variant="headline" isTabular>
             {formatTimeRange(shift.start, shift.end)}
           </Text>

@@ -29,6 +29,7 @@ import { ElapsedTime } from "../my-shift/ElapsedTime";
 import { RunningShiftButton } from "../my-shift/RunningShiftButton";
 import {
   canClockIn,
+  canClockInToday,
   findOpenEntry,
   findRunningBreak,
   listTeammateNames,
@@ -83,7 +84,7 @@ export function ShiftHeroCard({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { memberId } = useMembership();
+  const { memberId, company } = useMembership();
   const { formatTimeRange, formatDistance, formatList } = useFormatters();
   const label = useHeroLabel(shift, now);
   const openEntry = findOpenEntry(shift);
@@ -135,9 +136,8 @@ export function ShiftHeroCard({
           </IconText>
         )}
       </Pressable>
-      {openEntry ? (
-        <RunningControls shift={shift} timeEntry={openEntry} />
-      ) : (
+      {openEntry && <RunningControls shift={shift} timeEntry={openEntry} />}
+      {!openEntry && canClockInToday(shift, now, company.timezone) && (
         <ClockInButton
           shift={shift}
           now={now}

@@ -1,5 +1,8 @@
 import { toLocalDate } from "@tidyshift/domain/rules/calendar";
-import { isInClockInWindow } from "@tidyshift/domain/rules/clock-in-window";
+import {
+  getClockInWindow,
+  isInClockInWindow,
+} from "@tidyshift/domain/rules/clock-in-window";
 import { getSecondsBetween } from "@tidyshift/domain/rules/instants";
 import { deriveShiftState } from "@tidyshift/domain/rules/shift-status";
 import type { Absence } from "@tidyshift/domain/schemas/absences";
@@ -89,6 +92,20 @@ export function findNextShift(
 
 export function canClockIn(shift: Shift, now: Date): boolean {
   return shift.status !== "canceled" && isInClockInWindow(shift, now);
+}
+
+/** True if the user can clock in to `shift` now or later today. */
+export function canClockInToday(
+  shift: Shift,
+  now: Date,
+  timezone: string,
+): boolean {
+  const { opensAt, closesAt } = getClockInWindow(shift);
+  return (
+    shift.status !== "canceled" &&
+    now <= closesAt &&
+    toLocalDate(opensAt, timezone) <= toLocalDate(now, timezone)
+  );
 }
 
 /** The status of the user's own part in the shift, whatever their teammates did. */

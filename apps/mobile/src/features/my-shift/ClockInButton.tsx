@@ -67,7 +67,6 @@ export function ClockInButton({
         })}
         icon={LockIcon}
         variant={variant}
-        size="large"
         isDisabled
         onPress={clockIn.run}
       />

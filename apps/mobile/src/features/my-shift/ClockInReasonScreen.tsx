@@ -1,15 +1,11 @@
 import { evaluateGeofence } from "@tidyshift/domain/rules/geofence";
 import { removeUnstorableCharacters } from "@tidyshift/domain/schemas/fields";
 import type { Shift } from "@tidyshift/domain/schemas/shifts";
-import KeyRoundIcon from "lucide-react-native/icons/key-round";
-import LocateOffIcon from "lucide-react-native/icons/locate-off";
 import MapPinOffIcon from "lucide-react-native/icons/map-pin-off";
-import MessageCircleIcon from "lucide-react-native/icons/message-circle";
 import PlayIcon from "lucide-react-native/icons/play";
-import SprayCanIcon from "lucide-react-native/icons/spray-can";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useFormatters } from "../../i18n/FormattersProvider";
@@ -20,28 +16,20 @@ import {
 } from "../../navigation/routes";
 import { usePorts } from "../../ports/ports";
 import { Button } from "../../ui/Button";
-import { OptionTile, OptionTileGroup } from "../../ui/OptionTile";
-import { SectionHeader } from "../../ui/SectionHeader";
+import { NavBar } from "../../ui/NavBar";
 import { StatusChip } from "../../ui/StatusChip";
 import { Text } from "../../ui/Text";
 import { TextField } from "../../ui/TextField";
 import { createThemedStyles } from "../../ui/theme";
 import { MIN_TOUCH_SIZE, radii, spacing } from "../../ui/tokens";
 import { useExclusiveAction } from "../../ui/useExclusiveAction";
+import { useIsShortWindow } from "../../ui/useIsShortWindow";
 import { OwnShiftLoader } from "./OwnShiftLoader";
+import { ReasonPicker, type ReasonKind } from "./ReasonPicker";
 import { MAP_OVERLAP, ShiftMapHeader } from "./ShiftMapHeader";
 import { useClockInWithReason } from "./useClockInWithReason";
 
-const REASON_ICONS = {
-  keys: KeyRoundIcon,
-  supplies: SprayCanIcon,
-  gps: LocateOffIcon,
-  other: MessageCircleIcon,
-};
-const REASON_KINDS = ["keys", "supplies", "gps", "other"] as const;
 const MAX_REASON_NOTE_LENGTH = 500;
-// Below this window height the reasons need the space of the large title and of Cancel, which repeats the back button.
-const COMPACT_WINDOW_HEIGHT = 700;
 
 export function ClockInReasonScreen({
   route,
@@ -61,10 +49,10 @@ function ClockInReason({
   const styles = useStyles();
   const navigation = useStackNavigation();
   const insets = useSafeAreaInsets();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   const { haptics } = usePorts();
   const { formatDistance } = useFormatters();
-  const [kind, setKind] = useState<(typeof REASON_KINDS)[number]>();
+  const [kind, setKind] = useState<ReasonKind>();
   const [note, setNote] = useState("");
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const clockInWithReason = useClockInWithReason(shift, params);
@@ -73,6 +61,7 @@ function ClockInReason({
   const distance =
     distanceMeters === null ? undefined : formatDistance(distanceMeters);
   const situation = distance === undefined ? "noLocation" : "outside";
+  const title = t(`clockInReason.${situation}.title`, { distance });
   const presetText =
     kind === undefined || kind === "other"
       ? ""
@@ -96,18 +85,26 @@ function ClockInReason({
       keyboardVerticalOffset={-insets.bottom}
       style={styles.screen}
     >
-      <ShiftMapHeader
-        site={shift.site}
-        position={params.position}
-        distanceLabel={distance}
-        style={[
-          styles.map,
-          { minHeight: insets.top + MIN_TOUCH_SIZE + spacing.lg + MAP_OVERLAP },
-        ]}
-      />
+      {isShortWindow ? (
+        <View style={{ paddingTop: insets.top }}>
+          <NavBar title={title} onBack={() => navigation.goBack()} />
+        </View>
+      ) : (
+        <ShiftMapHeader
+          site={shift.site}
+          position={params.position}
+          distanceLabel={distance}
+          style={[
+            styles.map,
+            {
+              minHeight: insets.top + MIN_TOUCH_SIZE + spacing.lg + MAP_OVERLAP,
+            },
+          ]}
+        />
+      )}
       <View
         style={[
-          styles.sheet,
+          isShortWindow ? styles.page : styles.sheet,
           { paddingBottom: Math.max(insets.bottom, spacing.md) },
         ]}
       >
@@ -117,35 +114,26 @@ function ClockInReason({
           persistentScrollbar
           contentContainerStyle={styles.content}
         >
-          <View style={styles.intro}>
-            <StatusChip
-              label={t(`clockInReason.${situation}.chip`)}
-              icon={MapPinOffIcon}
-              tone="warning"
-            />
-            <Text role="heading" variant={isCompact ? "title2" : "title1"}>
-              {t(`clockInReason.${situation}.title`, { distance })}
-            </Text>
-            <Text color="textSecondary">
+          {isShortWindow ? (
+            <Text variant="bodySmall" color="textSecondary">
               {t(`clockInReason.${situation}.message`)}
             </Text>
-          </View>
-          <SectionHeader
-            variant="label"
-            title={t("clockInReason.reason")}
-            detail={t("common.required")}
-          />
-          <OptionTileGroup>
-            {REASON_KINDS.map((option) => (
-              <OptionTile
-                key={option}
-                label={t(`clockInReason.kinds.${option}`)}
-                icon={REASON_ICONS[option]}
-                isSelected={kind === option}
-                onPress={() => setKind(option)}
+          ) : (
+            <View style={styles.intro}>
+              <StatusChip
+                label={t(`clockInReason.${situation}.chip`)}
+                icon={MapPinOffIcon}
+                tone="warning"
               />
-            ))}
-          </OptionTileGroup>
+              <Text role="heading" variant="title1">
+                {title}
+              </Text>
+              <Text color="textSecondary">
+                {t(`clockInReason.${situation}.message`)}
+              </Text>
+            </View>
+          )}
+          <ReasonPicker value={kind} onChange={setKind} />
         </ScrollView>
         <View style={styles.footer}>
           <TextField
@@ -171,7 +159,7 @@ function ClockInReason({
               isLoading={submission.isRunning}
               onPress={submission.run}
             />
-            {!isCompact && (
+            {!isShortWindow && (
               <Button
                 label={t("common.cancel")}
                 variant="text"
@@ -188,6 +176,7 @@ function ClockInReason({
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.surface },
   map: { flexGrow: 1, backgroundColor: colors.background },
+  page: { flex: 1 },
   sheet: {
     flexShrink: 1,
     marginTop: -MAP_OVERLAP,
@@ -199,9 +188,8 @@ const useStyles = createThemedStyles((colors) => ({
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xxl,
   },
-  intro: { alignItems: "flex-start", gap: spacing.xs },
+  intro: { alignItems: "flex-start", gap: spacing.xs, paddingTop: spacing.xxl },
   footer: {
     gap: spacing.lg,
     paddingHorizontal: spacing.lg,

@@ -62,14 +62,16 @@ export function DistancePill({
         icon={isInside ? CircleCheckIcon : MapPinOffIcon}
         color={isInside ? "primary" : "warning"}
       />
-      <Text variant="label" style={styles.distance}>
-        {t("myShift.distanceAway", {
-          distance: formatDistance(distanceMeters),
-        })}
-      </Text>
-      <Text variant="bodySmall" color="textSecondary">
-        {t(isInside ? "myShift.insideArea" : "myShift.outsideArea")}
-      </Text>
+      <View style={styles.texts}>
+        <Text variant="label">
+          {t("myShift.distanceAway", {
+            distance: formatDistance(distanceMeters),
+          })}
+        </Text>
+        <Text variant="bodySmall" color="textSecondary">
+          {t(isInside ? "myShift.insideArea" : "myShift.outsideArea")}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -83,9 +85,15 @@ const useStyles = createThemedStyles((colors) => ({
     maxWidth: "100%",
     minHeight: 40,
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
     borderRadius: radii.xl,
     backgroundColor: colors.surface,
     boxShadow: FLOATING_SHADOW,
   },
-  distance: { flexShrink: 0 },
+  texts: {
+    flexShrink: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: spacing.sm,
+  },
 }));

@@ -23,6 +23,7 @@ import { StickyFooter } from "../../ui/StickyFooter";
 import { Strong, Text } from "../../ui/Text";
 import { spacing } from "../../ui/tokens";
 import { useDisclosure } from "../../ui/useDisclosure";
+import { useIsShortWindow } from "../../ui/useIsShortWindow";
 import { useDeviceLocation } from "../location/DeviceLocationProvider";
 import { useDescribeShiftTime } from "../my-schedule/useDescribeShiftTime";
 import { SiteThumbnail } from "../photos/SiteThumbnail";
@@ -53,6 +54,7 @@ export function LocationAccessView({
   const { requestAccess } = useDeviceLocation();
   const describeShiftTime = useDescribeShiftTime();
   const instructionsSheet = useDisclosure();
+  const isShortWindow = useIsShortWindow();
   const platform = Platform.OS === "android" ? "android" : "ios";
   const isPermissionDenied = access === "denied" || access === "blocked";
 
@@ -60,11 +62,20 @@ export function LocationAccessView({
     <Screen>
       <NavBar title={shift.site.name} onBack={() => navigation.goBack()} />
       <ScreenBody>
-        <Illustration name="locationDenied" />
-        <Text role="heading" variant="title1" align="center">
+        {!isShortWindow && <Illustration name="locationDenied" />}
+        <Text
+          role="heading"
+          variant={isShortWindow ? "title2" : "title1"}
+          align="center"
+        >
           {t(`location.${access}.title`)}
         </Text>
-        <Text color="textSecondary" align="center" style={styles.explanation}>
+        <Text
+          variant={isShortWindow ? "bodySmall" : "body"}
+          color="textSecondary"
+          align="center"
+          style={styles.explanation}
+        >
           {t(`location.${access}.message`)} {t("location.privacy")}
         </Text>
         {SETTINGS_STEPS[access].length > 0 && (

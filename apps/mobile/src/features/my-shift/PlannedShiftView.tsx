@@ -5,12 +5,14 @@ import type { Shift } from "@tidyshift/domain/schemas/shifts";
 import type { Site } from "@tidyshift/domain/schemas/sites";
 import MapPinOffIcon from "lucide-react-native/icons/map-pin-off";
 import TimerIcon from "lucide-react-native/icons/timer";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useMembership } from "../../auth/membership-context";
 import { useStackNavigation } from "../../navigation/routes";
 import { Banner } from "../../ui/Banner";
+import { NavBar } from "../../ui/NavBar";
 import { Screen } from "../../ui/Screen";
 import { StickyFooter } from "../../ui/StickyFooter";
 import { Text } from "../../ui/Text";
@@ -23,6 +25,7 @@ import { CallOfficeButton } from "../my-schedule/CallOfficeButton";
 import { OfficeButtons } from "../my-schedule/OfficeButtons";
 import {
   canClockIn,
+  canClockInToday,
   findAbsence,
   findRunningShift,
   getOwnStatus,
@@ -36,6 +39,7 @@ import { MAP_OVERLAP, ShiftMapHeader } from "./ShiftMapHeader";
 import { ShiftFacts, SiteInstructions } from "./SiteInstructions";
 
 const MAP_HEIGHT_FRACTION = 0.36;
+const SCROLL_THROTTLE_MILLISECONDS = 16;
 
 interface PlannedShiftViewProps {
   shift: Shift;
@@ -56,26 +60,36 @@ export function PlannedShiftView({
   const navigation = useStackNavigation();
   const { height: windowHeight } = useWindowDimensions();
   const refreshControl = useRefreshControl();
+  const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const isOver =
     shift.status === "canceled" || now > getClockInWindow(shift).closesAt;
   const { timezone } = useMembership().company;
   const absence = findAbsence(schedule, shift, timezone);
   const otherRunningShift = findRunningShift(schedule)?.shift;
+  const hasFooter = canClockInToday(shift, now, timezone);
+  const mapHeight = windowHeight * MAP_HEIGHT_FRACTION;
+  const [hasNavBar, setHasNavBar] = useState(false);
   const position = useWatchedPosition(!isOver);
 
   return (
     <Screen isEdgeToEdge>
-      <ScrollView refreshControl={refreshControl}>
+      <ScrollView
+        refreshControl={refreshControl}
+        scrollEventThrottle={SCROLL_THROTTLE_MILLISECONDS}
+        onScroll={({ nativeEvent }) =>
+          setHasNavBar(nativeEvent.contentOffset.y > mapHeight / 2)
+        }
+      >
         <ShiftMapHeader
           site={shift.site}
           position={position}
-          style={{ height: windowHeight * MAP_HEIGHT_FRACTION }}
+          style={{ height: mapHeight }}
         />
         <View
           style={[
             styles.panel,
-            isOver && { paddingBottom: bottomInset + spacing.lg },
+            !hasFooter && { paddingBottom: bottomInset + spacing.lg },
           ]}
         >
           {!isOver && (
@@ -124,7 +138,12 @@ export function PlannedShiftView({
           )}
         </View>
       </ScrollView>
-      {!isOver && (
+      {hasNavBar && (
+        <View style={[styles.navBar, { paddingTop: insets.top }]}>
+          <NavBar title={shift.site.name} onBack={() => navigation.goBack()} />
+        </View>
+      )}
+      {hasFooter && (
         <StickyFooter>
           <ClockInButton shift={shift} now={now} variant="primary" />
         </StickyFooter>
@@ -140,6 +159,16 @@ const useStyles = createThemedStyles((colors) => ({
     padding: spacing.lg,
     borderTopLeftRadius: radii.xxl,
     borderTopRightRadius: radii.xxl,
+    backgroundColor: colors.background,
+  },
+  // Replaces the map's back button once that has scrolled away.
+  navBar: {
+    position: "absolute",
+    top: 0,
+    left: 0,
+    right: 0,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
     backgroundColor: colors.background,
   },
   pill: { marginTop: -(spacing.lg + spacing.xl) },

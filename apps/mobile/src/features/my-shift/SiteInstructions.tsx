@@ -15,7 +15,7 @@ import { TimezoneNote } from "../../i18n/TimezoneNote";
 import { BottomSheet } from "../../ui/BottomSheet";
 import { Icon } from "../../ui/Icon";
 import { IconText } from "../../ui/IconText";
-import { ListGroup } from "../../ui/ListGroup";
+import { ListGroup, separatorInsets } from "../../ui/ListGroup";
 import { Strong, Text } from "../../ui/Text";
 import { spacing } from "../../ui/tokens";
 import { CallOfficeButton } from "../my-schedule/CallOfficeButton";
@@ -34,13 +34,13 @@ function NoteSection({
 }): ReactNode {
   return (
     <View style={styles.section}>
-      <Icon icon={icon} color="primary" />
-      <View style={styles.content}>
+      <View style={styles.heading}>
+        <Icon icon={icon} color="primary" />
         <Text role="heading" variant="label" color="primary">
           {title}
         </Text>
-        {children}
       </View>
+      <View style={styles.content}>{children}</View>
     </View>
   );
 }
@@ -143,12 +143,17 @@ export function SiteInstructionsSheet({
 
 const styles = StyleSheet.create({
   section: {
-    flexDirection: "row",
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
+    gap: spacing.xs,
     paddingVertical: spacing.md,
+    paddingRight: spacing.lg,
   },
-  content: { flex: 1, gap: spacing.xs },
+  heading: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingLeft: spacing.lg,
+  },
+  content: { gap: spacing.xs, paddingLeft: separatorInsets.icon },
   checklistItem: { flexDirection: "row", gap: spacing.sm },
   bullet: { flexShrink: 0 },
   photos: { marginVertical: spacing.xs },

@@ -91,7 +91,7 @@ export function TimerPanel({
             {t("myShift.clockedIn")}{" "}
             <Strong color="onBrand">{formatTime(clockInAt)}</Strong>
           </Text>
-          <Text variant="bodySmall" color="onBrandSecondary">
+          <Text variant="bodySmall" align="right" color="onBrandSecondary">
             {t(
               now < new Date(shift.end) ? "myShift.ends" : "myShift.plannedEnd",
             )}{" "}

@@ -14,12 +14,15 @@ import { Text } from "../../ui/Text";
 import { createThemedStyles } from "../../ui/theme";
 import { radii, spacing } from "../../ui/tokens";
 import { useDisclosure } from "../../ui/useDisclosure";
+import { useIsShortWindow } from "../../ui/useIsShortWindow";
 
 export function SignInHero(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { language, setLanguage } = useLanguage();
   const languageSheet = useDisclosure();
+  const isShortWindow = useIsShortWindow();
+  const sloganVariant = isShortWindow ? "title2" : "title1";
 
   return (
     <View style={styles.hero}>
@@ -46,18 +49,22 @@ export function SignInHero(): ReactNode {
       </View>
       <View style={styles.pitch}>
         <View accessible role="heading">
-          <Text variant="title1" color="onBrand">
+          <Text variant={sloganVariant} color="onBrand">
             {t("auth.sloganSites")}
           </Text>
-          <Text variant="title1" color="accent">
+          <Text variant={sloganVariant} color="accent">
             {t("auth.sloganHours")}
           </Text>
         </View>
-        <Text color="onBrandSecondary" style={styles.summary}>
-          {t("auth.summary")}
-        </Text>
+        {!isShortWindow && (
+          <Text color="onBrandSecondary" style={styles.summary}>
+            {t("auth.summary")}
+          </Text>
+        )}
       </View>
-      <Image source={street} accessible={false} style={styles.street} />
+      {!isShortWindow && (
+        <Image source={street} accessible={false} style={styles.street} />
+      )}
       {languageSheet.isOpen && (
         <LanguageSheet
           value={language}
