@@ -62,6 +62,14 @@ test("filters by kind", async () => {
   await expectOnlyEvents("Marta added a site");
 });
 
+test("opens the site of an event", async () => {
+  await openActivityLog();
+
+  await pressButton(/Marta added a site/);
+
+  expect(await screen.findByDisplayValue("Lumen Offices")).toBeOnTheScreen();
+});
+
 test("finds an event by its reason", async () => {
   await openActivityLog();
 

@@ -11,6 +11,8 @@ import { openMoreMenuItem } from "../support/mobile/more-menu";
 import {
   createCurrentShift,
   createTestMember,
+  createTestShift,
+  signInAsCleaner,
   SITE_COORDINATES,
 } from "../support/scenarios";
 import {
@@ -120,6 +122,34 @@ describe("review", () => {
     expect(await listEntries(scenario)).toMatchObject([{ needsReview: false }]);
   });
 
+  test("opens the next entry to review after a review", async () => {
+    await openAttendance(async (server) => {
+      const scenario = await createOpenEntry(server, DISTANT_CLOCK_IN);
+      const { owner, site } = scenario;
+      const ivan = await signInAsCleaner(server, owner, { name: "Ivan Babić" });
+      const shift = await createTestShift(owner, site, [ivan]);
+      await ivan.clockIn(shift.id, DISTANT_CLOCK_IN);
+      return scenario;
+    });
+    await pressButton(/Ana Horvat/);
+    await pressButton("Mark reviewed");
+
+    await pressButton("Review next");
+
+    await screen.findByRole("button", { name: "Mark reviewed" });
+    expect(screen.getByText("Ivan Babić")).toBeOnTheScreen();
+  });
+
+  test("returns to the list after the last entry to review", async () => {
+    await openAttendance((server) => createOpenEntry(server, DISTANT_CLOCK_IN));
+    await pressButton(/Ana Horvat/);
+    await pressButton("Mark reviewed");
+
+    await pressButton("Done");
+
+    expect(await screen.findByText("Flagged and reviewed")).toBeOnTheScreen();
+  });
+
   test("accepts the phone's clock-out of an auto-closed entry in one tap", async () => {
     const scenario = await openAttendance(async (server) => {
       const openEntry = await createOpenEntry(server);
@@ -182,6 +212,19 @@ describe("new entry", () => {
         clockOutAt: scenario.shift.end,
       },
     ]);
+  });
+
+  test("offers a new shift on a day without one", async () => {
+    await openAttendance(createMissedShift);
+    await pressButton("Add entry");
+    await pressButton(/^Shift/);
+    await pressButton("Previous period");
+
+    await pressButton("New shift");
+
+    expect(
+      await screen.findByRole("button", { name: /^Date/ }),
+    ).toHaveTextContent(/10 Jan/);
   });
 
   test("stores one entry with the latest times after a lost response", async () => {

@@ -1,8 +1,9 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { createTestDamageReport } from "../support/damage-reports";
-import { createTestServer } from "../support/mobile/app";
+import { createTestServer, setAirplaneMode } from "../support/mobile/app";
 import { pressButton } from "../support/mobile/interactions";
 import { openMoreMenuItem } from "../support/mobile/more-menu";
+import { waitForSharedFile } from "../support/mobile/reports";
 import { createCurrentShift } from "../support/scenarios";
 
 async function openDamageList({ status = "open", ...overrides } = {}) {
@@ -56,13 +57,21 @@ test("reopens a resolved report", async () => {
   expect(await screen.findByText("Open")).toBeOnTheScreen();
 });
 
+test("says that it is offline instead of listing open reports as resolved", async () => {
+  const device = await openDamageList();
+  await screen.findByText("Cracked glass panel");
+  setAirplaneMode(device, true);
+
+  await pressButton("Resolved 0");
+
+  expect(await screen.findByText("You’re offline")).toBeOnTheScreen();
+});
+
 test("shares a report as a PDF", async () => {
   const device = await openDamageList();
   await pressButton(/Cracked glass panel/);
 
   await pressButton("Share as PDF");
 
-  await waitFor(() =>
-    expect(device.documents.sharedFile.get()?.mimeType).toBe("application/pdf"),
-  );
+  expect((await waitForSharedFile(device)).mimeType).toBe("application/pdf");
 });

@@ -142,6 +142,16 @@ describe("one member", () => {
     ).toHaveTextContent(/Added by hand“No phone” · Marta Kovač/);
   });
 
+  test("starts a new entry for the member", async () => {
+    await openTimesheet(await createVisitedCompany());
+
+    await pressButton("Add entry");
+
+    expect(
+      await screen.findByRole("button", { name: /^Person/ }),
+    ).toHaveTextContent(/Ana Horvat/);
+  });
+
   test("lists each day of an absence", async () => {
     const scenario = await createVisitedCompany();
     await insertAbsence(scenario.server, scenario.cleaner, {

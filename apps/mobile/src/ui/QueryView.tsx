@@ -15,6 +15,8 @@ export interface QueryState<Data> {
   error: Error | null;
   errorUpdatedAt: number;
   isPaused: boolean;
+  /** `data` belongs to the previous filter or search. */
+  isPlaceholderData?: boolean;
   refetch: () => Promise<unknown>;
 }
 
@@ -40,8 +42,10 @@ export function QueryView<Data>({
   const { formatTime } = useFormatters();
   // The server has withdrawn the record or the access, so the saved copy must not be shown.
   const isWithdrawn = isAccessError(query.error);
+  // A paused query would show the previous filter's data until the connection returns.
+  const isOutdated = query.isPaused && query.isPlaceholderData === true;
 
-  if (query.data !== undefined && !isWithdrawn) {
+  if (query.data !== undefined && !isWithdrawn && !isOutdated) {
     return children(query.data);
   }
   if (query.isPaused) {

@@ -10,11 +10,15 @@ import { ActivityRow } from "./ActivityRow";
 import { ChangeList } from "./ChangeList";
 import { describeChanges } from "./describe-changes";
 
-/** Returns the function that opens the event's record, if it is a shift, a time entry or a damage report. */
+/** Returns the function that opens the event's record, unless the event deleted it or imported several. */
 function createOpenHandler(
   navigation: NativeStackNavigationProp<StackRoutes>,
-  { entityType, entityId }: ActivityEvent,
+  { action, entityType, entityId, details }: ActivityEvent,
 ): (() => void) | undefined {
+  const isImport = entityType !== "shift" && details.recordCount !== undefined;
+  if (action.endsWith("deleted") || isImport) {
+    return undefined;
+  }
   switch (entityType) {
     case "shift":
       return () => navigation.navigate("ShiftOverview", { shiftId: entityId });
@@ -24,17 +28,25 @@ function createOpenHandler(
     case "damage_report":
       return () =>
         navigation.navigate("DamageReportDetail", { damageReportId: entityId });
+    case "site":
+      return () => navigation.navigate("SiteForm", { siteId: entityId });
+    case "client":
+      return () => navigation.navigate("ClientForm", { clientId: entityId });
+    case "member":
+      return () => navigation.navigate("MemberForm", { memberId: entityId });
+    case "absence":
+      return () => navigation.navigate("AbsenceForm", { absenceId: entityId });
     default:
       return undefined;
   }
 }
 
-/** "Luka Marić · Iskra School, 11 Jan". The actor's own name is not repeated beside a site. */
+/** ["Luka Marić", "Iskra School, 11 Jan"]. The actor's own name is not repeated beside a site. */
 function describeRecord(
   t: TFunction,
   { formatDate, formatLocalDate }: Formatters,
   { details, actorName }: ActivityEvent,
-): string {
+): string[] {
   const { name, siteName, shiftStart, recordCount, effectiveFrom } = details;
   const isActorAtSite = name === actorName && siteName !== undefined;
   return [
@@ -47,9 +59,7 @@ function describeRecord(
       t("activity.effectiveFrom", {
         date: formatLocalDate(effectiveFrom, "dayMonthYear"),
       }),
-  ]
-    .filter(Boolean)
-    .join(" · ");
+  ].filter((part): part is string => Boolean(part));
 }
 
 export function ActivityEventRow({
@@ -68,7 +78,7 @@ export function ActivityEventRow({
       actorFirstName={event.actorFirstName}
       action={event.action}
       time={formatters.formatTime(event.at)}
-      subtitle={describeRecord(t, formatters, event)}
+      details={describeRecord(t, formatters, event)}
       reason={reason}
       onPress={createOpenHandler(navigation, event)}
     >

@@ -5,17 +5,14 @@ import type {
 } from "@tidyshift/domain/schemas/activity-events";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { useMembership } from "../../auth/membership-context";
 import { useFormatters } from "../../i18n/FormattersProvider";
 import { useFormatDay } from "../../i18n/useFormatDay";
-import { ConnectionNotice } from "../../ui/ConnectionNotice";
 import { EmptyState } from "../../ui/EmptyState";
-import { FilterRow } from "../../ui/FilterChip";
 import { PagedList, type ListSection } from "../../ui/PagedList";
 import { Screen } from "../../ui/Screen";
-import { spacing } from "../../ui/tokens";
 import { useToday } from "../../ui/useNow";
+import { FilterBar } from "../filters/FilterBar";
 import { resolvePeriod, type Period } from "../filters/period";
 import { PeriodFilterChip } from "../filters/PeriodFilterChip";
 import { MemberFilterChip } from "../filters/RecordFilterChips";
@@ -53,14 +50,11 @@ export function ActivityLogScreen(): ReactNode {
         placeholder={t("activity.searchPlaceholder")}
         onSearch={setSearch}
       />
-      <FilterRow>
+      <FilterBar>
         <KindFilterChip value={kind} onChange={setKind} />
         <MemberFilterChip selectedId={actorId} onChange={setActorId} />
         <PeriodFilterChip value={period} onChange={setPeriod} />
-      </FilterRow>
-      <View style={styles.notice}>
-        <ConnectionNotice />
-      </View>
+      </FilterBar>
       <PagedList
         key={JSON.stringify(filters)}
         query={query}
@@ -79,7 +73,3 @@ export function ActivityLogScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
-});

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Avatar } from "../../ui/Avatar";
+import { DetailLine } from "../../ui/DetailLine";
 import { IconTile } from "../../ui/IconTile";
 import { PressableRow } from "../../ui/PressableRow";
 import { Strong, Text } from "../../ui/Text";
@@ -15,7 +16,7 @@ interface ActivityRowProps {
   actorFirstName?: string | null;
   action: ActivityAction;
   time: string;
-  subtitle: string;
+  details: string[];
   reason: string | undefined;
   onPress?: () => void;
   /** The changed fields. */
@@ -31,7 +32,7 @@ export function ActivityRow({
   actorFirstName,
   action,
   time,
-  subtitle,
+  details,
   reason,
   onPress,
   children,
@@ -60,11 +61,7 @@ export function ActivityRow({
               {time}
             </Text>
           </View>
-          {subtitle !== "" && (
-            <Text variant="bodySmall" color="textSecondary">
-              {subtitle}
-            </Text>
-          )}
+          <DetailLine parts={details} />
         </View>
         {children}
         {Boolean(reason) && (

@@ -2,13 +2,10 @@ import {
   activityKindSchema,
   type ActivityEventQuery,
 } from "@tidyshift/domain/schemas/activity-events";
-import ChevronDownIcon from "lucide-react-native/icons/chevron-down";
-import XIcon from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { FilterChip } from "../../ui/FilterChip";
 import { OptionSheet } from "../../ui/OptionSheet";
-import { useDisclosure } from "../../ui/useDisclosure";
+import { ActiveFilterChip, PickerChip } from "../filters/PickerChip";
 
 type KindFilter = ActivityEventQuery["kind"];
 
@@ -20,26 +17,11 @@ export function KindFilterChip({
   onChange: (kind: KindFilter) => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const sheet = useDisclosure();
 
-  if (value !== undefined) {
-    return (
-      <FilterChip
-        label={t(`activity.kinds.${value}`)}
-        trailingIcon={XIcon}
-        isSelected
-        onPress={() => onChange(undefined)}
-      />
-    );
-  }
-  return (
-    <>
-      <FilterChip
-        label={t("activity.kind")}
-        trailingIcon={ChevronDownIcon}
-        onPress={sheet.open}
-      />
-      {sheet.isOpen && (
+  return value === undefined ? (
+    <PickerChip
+      label={t("activity.kind")}
+      renderSheet={(onClose) => (
         <OptionSheet
           title={t("activity.kind")}
           options={activityKindSchema.options.map((kind) => ({
@@ -48,9 +30,14 @@ export function KindFilterChip({
           }))}
           value={undefined}
           onChange={onChange}
-          onClose={sheet.close}
+          onClose={onClose}
         />
       )}
-    </>
+    />
+  ) : (
+    <ActiveFilterChip
+      label={t(`activity.kinds.${value}`)}
+      onClear={() => onChange(undefined)}
+    />
   );
 }

@@ -8,11 +8,11 @@ import { NavBar } from "../../ui/NavBar";
 import { QueryView } from "../../ui/QueryView";
 import { Screen } from "../../ui/Screen";
 import { ScreenBody } from "../../ui/ScreenBody";
-import { SkeletonBlock } from "../../ui/Skeleton";
-import { radii } from "../../ui/tokens";
 import { useToday } from "../../ui/useNow";
+import { useMissingRateAction } from "../reports/useMissingRateAction";
 import { useAnalyticsOverview } from "./analytics-queries";
 import { AnalyticsExport } from "./AnalyticsExport";
+import { AnalyticsSkeleton } from "./AnalyticsSkeleton";
 import { MemberHoursCard } from "./MemberHoursCard";
 import { MissingRatesBanner } from "./MissingRatesBanner";
 import { PeriodPicker } from "./PeriodPicker";
@@ -57,18 +57,13 @@ function AnalyticsReport({
 }): ReactNode {
   const { t } = useTranslation();
   const overviewQuery = useAnalyticsOverview(range, sorting.order);
+  const missingRateAction = useMissingRateAction(
+    overviewQuery.data?.sites ?? [],
+    overviewQuery.data?.members,
+  );
 
   return (
-    <QueryView
-      query={overviewQuery}
-      skeleton={
-        <>
-          <SkeletonBlock height={260} radius={radii.lg} />
-          <SkeletonBlock height={180} radius={radii.lg} />
-          <SkeletonBlock height={240} radius={radii.lg} />
-        </>
-      }
-    >
+    <QueryView query={overviewQuery} skeleton={<AnalyticsSkeleton />}>
       {({ analytics, members, sites }) => (
         <ScreenBody isRefreshable>
           <ConnectionNotice />
@@ -81,7 +76,10 @@ function AnalyticsReport({
           ) : (
             <>
               <TrendCard analytics={analytics} />
-              <MissingRatesBanner figures={analytics.totals} />
+              <MissingRatesBanner
+                figures={analytics.totals}
+                action={missingRateAction}
+              />
               <MemberHoursCard
                 range={range}
                 members={members}

@@ -4,12 +4,15 @@ import CircleAlertIcon from "lucide-react-native/icons/circle-alert";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner } from "../../ui/Banner";
+import type { MissingRateAction } from "../reports/useMissingRateAction";
 
 /** Says what the amounts omit. Renders nothing if every rate is known or the user has no finance access. */
 export function MissingRatesBanner({
   figures: { unpricedVisitCount = 0, uncostedSeconds = 0 },
+  action,
 }: {
   figures: Pick<SiteAnalytics, "unpricedVisitCount" | "uncostedSeconds">;
+  action?: MissingRateAction;
 }): ReactNode {
   const { t } = useTranslation();
   const sentences = [
@@ -28,6 +31,7 @@ export function MissingRatesBanner({
         icon={CircleAlertIcon}
         title={t("analytics.missingRates")}
         message={sentences.join(" ")}
+        action={action}
       />
     )
   );

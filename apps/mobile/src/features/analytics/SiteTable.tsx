@@ -44,7 +44,7 @@ export function SiteTable({
   const [selectedFigures, setSelectedFigures] = useState<SiteFigures>();
   const totalFigures: SiteFigures = {
     ...totals,
-    name: t("analytics.allSites"),
+    name: t("filters.allSites"),
   };
   const layout = useSiteColumns(totalFigures);
 

@@ -15,7 +15,7 @@ import {
 import { useShareDocument } from "../../api/useShareDocument";
 import { useLanguage } from "../../i18n/language";
 import type { QueryState } from "../../ui/QueryView";
-import type { DocumentSharing } from "../reports/DocumentExport";
+import type { DocumentSharing } from "../reports/ExportAction";
 import { addItemIds, type WithId } from "../reports/item-ids";
 import { SITE_ORDER_PARAMS, type SiteOrder } from "./site-order";
 
@@ -95,7 +95,7 @@ export function useAnalyticsOverview(
   };
 }
 
-export type AnalyticsFile = Pick<AnalyticsExportQuery, "table" | "format">;
+type AnalyticsFile = Pick<AnalyticsExportQuery, "table" | "format">;
 
 export function useShareAnalytics(
   range: DateRange,

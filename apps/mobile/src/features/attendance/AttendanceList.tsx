@@ -3,6 +3,7 @@ import type {
   AttendancePage,
 } from "@tidyshift/domain/schemas/attendance";
 import FlagIcon from "lucide-react-native/icons/flag";
+import PlusIcon from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { PagedQuery } from "../../api/company-queries";
@@ -16,6 +17,7 @@ interface AttendanceListProps {
   query: PagedQuery<AttendancePage>;
   filters: AttendanceFilters;
   onShowUnreviewed: () => void;
+  onAddEntry: () => void;
 }
 
 type SectionName = "needsReview" | "reviewed" | "other";
@@ -58,6 +60,7 @@ export function AttendanceList({
   query,
   filters: { filter, search },
   onShowUnreviewed,
+  onAddEntry,
 }: AttendanceListProps): ReactNode {
   const { t } = useTranslation();
   const sectionCounts = countSections(query);
@@ -102,6 +105,15 @@ export function AttendanceList({
           illustration={filter === "all" ? "emptySchedule" : "shiftFinished"}
           title={t(`attendance.empty.${filter}.title`)}
           message={t(`attendance.empty.${filter}.message`)}
+          action={
+            filter === "all"
+              ? {
+                  label: t("attendance.add"),
+                  icon: PlusIcon,
+                  onPress: onAddEntry,
+                }
+              : undefined
+          }
         />
       }
     />

@@ -4,13 +4,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useFormatters } from "../../i18n/FormattersProvider";
 import type { ScreenProps } from "../../navigation/routes";
-import { ConnectionNotice } from "../../ui/ConnectionNotice";
 import { Fab } from "../../ui/Fab";
-import { FilterRow } from "../../ui/FilterChip";
 import { Screen } from "../../ui/Screen";
 import { SegmentedControl } from "../../ui/SegmentedControl";
 import { spacing } from "../../ui/tokens";
 import { useToday } from "../../ui/useNow";
+import { FilterBar } from "../filters/FilterBar";
 import { resolvePeriod, type Period } from "../filters/period";
 import { PeriodFilterChip } from "../filters/PeriodFilterChip";
 import { MemberFilterChip, SiteFilterChip } from "../filters/RecordFilterChips";
@@ -54,6 +53,10 @@ export function AttendanceScreen({
     };
   });
 
+  function addEntry(): void {
+    navigation.navigate("TimeEntryForm", { memberId });
+  }
+
   return (
     <Screen>
       <SearchNavBar
@@ -61,39 +64,40 @@ export function AttendanceScreen({
         placeholder={t("attendance.searchPlaceholder")}
         onSearch={setSearch}
       />
-      <View style={styles.header}>
-        <ConnectionNotice />
+      <View style={styles.segments}>
         <SegmentedControl
           options={options}
           value={filter}
           onChange={setFilter}
         />
       </View>
-      <FilterRow>
+      <FilterBar>
         {filter !== "needs_review" && (
           <PeriodFilterChip value={period} onChange={setPeriod} />
         )}
         <MemberFilterChip selectedId={memberId} onChange={setMemberId} />
         <SiteFilterChip selectedId={siteId} onChange={setSiteId} />
-      </FilterRow>
+      </FilterBar>
       <AttendanceList
         key={JSON.stringify(filters)}
         query={query}
         filters={filters}
         onShowUnreviewed={() => setFilter("needs_review")}
+        onAddEntry={addEntry}
       />
-      <Fab
-        label={t("attendance.add")}
-        isLabelVisible={false}
-        onPress={() => navigation.navigate("TimeEntryForm", { memberId })}
-      />
+      {Boolean(query.data?.items.length) && (
+        <Fab
+          label={t("attendance.add")}
+          isLabelVisible={false}
+          onPress={addEntry}
+        />
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    gap: spacing.sm,
+  segments: {
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.xs,
   },

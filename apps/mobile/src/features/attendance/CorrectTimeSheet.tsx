@@ -21,7 +21,6 @@ import { FormSheet } from "../../forms/FormSheet";
 import { useZodForm } from "../../forms/useZodForm";
 import { usePorts } from "../../ports/ports";
 import { Banner } from "../../ui/Banner";
-import { Button } from "../../ui/Button";
 import { BreakFields } from "./BreakFields";
 import { EditReasonField } from "./EditReasonField";
 import {
@@ -31,7 +30,7 @@ import {
   useEntryTimesSchema,
 } from "./entry-form";
 import { EntryChangeList } from "./EntryChangeList";
-import { EntryErrorBanner } from "./EntryErrorBanner";
+import { EntryFormFooter } from "./EntryFormFooter";
 import { EntryTimesField } from "./EntryTimesField";
 import { useCorrectTimeEntry } from "./time-entry-queries";
 import { TimeEntryHeader } from "./TimeEntryHeader";
@@ -94,13 +93,9 @@ export function CorrectTimeSheet({
     control: form.control,
     name: "times",
   });
-  const { field: reason } = useController({
-    control: form.control,
-    name: "reason",
-  });
-  const { errors, isDirty, isSubmitting } = form.formState;
+  const { errors, isDirty } = form.formState;
 
-  const { submitForm, overlap } = useEntryFormSubmit(form, async (values) => {
+  const submission = useEntryFormSubmit(form, async (values) => {
     await correctEntry.mutateAsync({
       ...pickChangedTimes(entry, values.times),
       status: isApproval ? "accepted" : undefined,
@@ -116,21 +111,15 @@ export function CorrectTimeSheet({
       isDirty={isDirty}
       onClose={onClose}
       footer={
-        <>
-          <EntryErrorBanner
-            timesError={errors.times?.message}
-            overlap={overlap}
-          />
-          <Button
-            label={t(
-              isApproval
-                ? "attendance.saveAndApprove"
-                : "attendance.saveCorrection",
-            )}
-            isLoading={isSubmitting}
-            onPress={submitForm}
-          />
-        </>
+        <EntryFormFooter
+          label={t(
+            isApproval
+              ? "attendance.saveAndApprove"
+              : "attendance.saveCorrection",
+          )}
+          timesError={errors.times?.message}
+          submission={submission}
+        />
       }
     >
       <TimeEntryHeader entry={entry} />
@@ -156,12 +145,9 @@ export function CorrectTimeSheet({
         }}
       />
       <EditReasonField
-        presets={[
-          t("attendance.reasons.forgotClockOut"),
-          t("attendance.reasons.noPhone"),
-        ]}
-        {...reason}
-        error={errors.reason?.message}
+        form={form}
+        name="reason"
+        presets={["forgotClockOut", "noPhone"]}
       />
     </FormSheet>
   );

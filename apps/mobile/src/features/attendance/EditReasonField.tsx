@@ -1,8 +1,14 @@
 import CheckIcon from "lucide-react-native/icons/check";
 import HistoryIcon from "lucide-react-native/icons/history";
-import type { ReactNode, Ref } from "react";
+import type { ReactNode } from "react";
+import {
+  useController,
+  type FieldPath,
+  type FieldValues,
+  type UseFormReturn,
+} from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Pressable, TextInput, View } from "react-native";
+import { Pressable, View } from "react-native";
 import { Icon } from "../../ui/Icon";
 import { IconText } from "../../ui/IconText";
 import { pressedStyle } from "../../ui/motion";
@@ -14,24 +20,44 @@ import { radii, spacing } from "../../ui/tokens";
 import { useSelectionHaptic } from "../../ui/useSelectionHaptic";
 import type { EditReason } from "./entry-form";
 
-interface EditReasonFieldProps {
-  presets: string[];
-  value: EditReason;
-  onChange: (reason: EditReason) => void;
-  ref: Ref<TextInput>;
-  error: string | undefined;
+type ReasonPreset =
+  | "forgotClockIn"
+  | "forgotClockOut"
+  | "noPhone"
+  | "workConfirmed"
+  | "noSignal"
+  | "duplicate"
+  | "notWorked";
+
+interface EditReasonFieldProps<Values extends FieldValues, Output> {
+  form: UseFormReturn<Values, unknown, Output>;
+  name: FieldPath<Values>;
+  presets: readonly ReasonPreset[];
 }
 
 /** A manager's reason for a change: a preset, a note or both. */
-export function EditReasonField({
+export function EditReasonField<Values extends FieldValues, Output>({
+  form,
+  name,
   presets,
-  value,
-  onChange,
-  ref,
-  error,
-}: EditReasonFieldProps): ReactNode {
+}: EditReasonFieldProps<Values, Output>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const {
+    field: { ref, onChange, ...field },
+    fieldState,
+  } = useController({ control: form.control, name });
+  const value: EditReason = field.value;
+  const presetTexts = presets.map((preset) =>
+    t(`attendance.reasons.${preset}`),
+  );
+
+  function selectPreset(preset: string): void {
+    onChange({ ...value, preset });
+    if (preset === "") {
+      form.setFocus(name);
+    }
+  }
 
   return (
     <>
@@ -41,12 +67,12 @@ export function EditReasonField({
         detail={t("common.required")}
       />
       <View role="radiogroup" style={styles.chips}>
-        {[...presets, ""].map((preset) => (
+        {[...presetTexts, ""].map((preset) => (
           <ReasonChip
             key={preset}
             label={preset || t("attendance.reasons.other")}
             isSelected={preset === value.preset}
-            onPress={() => onChange({ ...value, preset })}
+            onPress={() => selectPreset(preset)}
           />
         ))}
       </View>
@@ -61,7 +87,7 @@ export function EditReasonField({
         )}
         multiline
         value={value.note}
-        error={error}
+        error={fieldState.error?.message}
         onChangeText={(note) => onChange({ ...value, note })}
         style={styles.note}
       />

@@ -1,12 +1,10 @@
 import type { AttendanceEntry } from "@tidyshift/domain/schemas/attendance";
 import type { ReactNode } from "react";
-import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { toast } from "sonner-native";
 import { z } from "zod";
 import { FormSheet } from "../../forms/FormSheet";
 import { useZodForm } from "../../forms/useZodForm";
-import { Button } from "../../ui/Button";
 import { Text } from "../../ui/Text";
 import { EditReasonField } from "./EditReasonField";
 import {
@@ -14,7 +12,7 @@ import {
   EMPTY_EDIT_REASON,
   useEntryFormSubmit,
 } from "./entry-form";
-import { EntryErrorBanner } from "./EntryErrorBanner";
+import { EntryFormFooter } from "./EntryFormFooter";
 import { useCorrectTimeEntry } from "./time-entry-queries";
 import { TimeEntryHeader } from "./TimeEntryHeader";
 
@@ -41,13 +39,9 @@ export function EntryStatusSheet({
   const { t } = useTranslation();
   const correctEntry = useCorrectTimeEntry(entry.id);
   const form = useZodForm(formSchema, { reason: EMPTY_EDIT_REASON });
-  const { field: reason } = useController({
-    control: form.control,
-    name: "reason",
-  });
-  const { errors, isDirty, isSubmitting } = form.formState;
+  const { isDirty } = form.formState;
 
-  const { submitForm, overlap } = useEntryFormSubmit(form, async (values) => {
+  const submission = useEntryFormSubmit(form, async (values) => {
     await correctEntry.mutateAsync({ status, editReason: values.reason });
     onClose();
     toast.success(t(`attendance.setStatus.${status}.saved`));
@@ -59,15 +53,11 @@ export function EntryStatusSheet({
       isDirty={isDirty}
       onClose={onClose}
       footer={
-        <>
-          <EntryErrorBanner overlap={overlap} />
-          <Button
-            label={t(`attendance.setStatus.${status}.confirm`)}
-            variant={status === "voided" ? "danger" : "primary"}
-            isLoading={isSubmitting}
-            onPress={submitForm}
-          />
-        </>
+        <EntryFormFooter
+          label={t(`attendance.setStatus.${status}.confirm`)}
+          isDestructive={status === "voided"}
+          submission={submission}
+        />
       }
     >
       <TimeEntryHeader entry={entry} />
@@ -75,11 +65,9 @@ export function EntryStatusSheet({
         {t(`attendance.setStatus.${status}.message`)}
       </Text>
       <EditReasonField
-        presets={REASON_PRESETS[status].map((preset) =>
-          t(`attendance.reasons.${preset}`),
-        )}
-        {...reason}
-        error={errors.reason?.message}
+        form={form}
+        name="reason"
+        presets={REASON_PRESETS[status]}
       />
     </FormSheet>
   );

@@ -1,5 +1,6 @@
 import { addDays, toLocalDate } from "@tidyshift/domain/rules/calendar";
 import type { Shift, ShiftQuery } from "@tidyshift/domain/schemas/shifts";
+import PlusIcon from "lucide-react-native/icons/plus";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -7,6 +8,7 @@ import { useCompanyList, type ListQuery } from "../../api/company-queries";
 import { useMembership } from "../../auth/membership-context";
 import { useFormatters } from "../../i18n/FormattersProvider";
 import { useFormatDay } from "../../i18n/useFormatDay";
+import { useStackNavigation } from "../../navigation/routes";
 import { usePorts } from "../../ports/ports";
 import { BottomSheet } from "../../ui/BottomSheet";
 import { CheckRow } from "../../ui/CheckRow";
@@ -47,6 +49,7 @@ export function ShiftPickerSheet({
   onClose,
 }: ShiftPickerSheetProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const { DateTimePicker } = usePorts();
   const { timezone } = useMembership().company;
   const { formatTimeRange, formatList } = useFormatters();
@@ -60,9 +63,14 @@ export function ShiftPickerSheet({
   const query = useShiftOptions({ from: date, to: date, cleanerId, siteId });
   const datePicker = useDisclosure();
 
+  function addShift(): void {
+    onClose();
+    navigation.navigate("ShiftForm", { date, cleanerId, siteId });
+  }
+
   function describeShift({ start, end, cleaners, status }: Shift): string {
     const names = formatList(cleaners.map(({ firstName }) => firstName));
-    return [formatTimeRange(start, end), names, t(`shiftStatus.${status}`)]
+    return [formatTimeRange(start, end), t(`shiftStatus.${status}`), names]
       .filter(Boolean)
       .join(" · ");
   }
@@ -102,6 +110,11 @@ export function ShiftPickerSheet({
             illustration="emptySchedule"
             title={t("attendance.noShiftsTitle")}
             message={t("attendance.noShiftsMessage")}
+            action={{
+              label: t("shifts.newTitle"),
+              icon: PlusIcon,
+              onPress: addShift,
+            }}
           />
         }
       />

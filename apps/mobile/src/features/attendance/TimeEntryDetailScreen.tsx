@@ -1,6 +1,4 @@
 import type { TimeEntryDetail } from "@tidyshift/domain/schemas/attendance";
-import BanIcon from "lucide-react-native/icons/ban";
-import HourglassIcon from "lucide-react-native/icons/hourglass";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -15,16 +13,18 @@ import { QueryView } from "../../ui/QueryView";
 import { Screen } from "../../ui/Screen";
 import { ScreenBody } from "../../ui/ScreenBody";
 import { SectionHeader } from "../../ui/SectionHeader";
-import { SkeletonBlock } from "../../ui/Skeleton";
 import { Text } from "../../ui/Text";
-import { radii, spacing } from "../../ui/tokens";
+import { spacing } from "../../ui/tokens";
+import { STATUS_STYLES } from "./entry-flags";
 import { ProposedClockOut } from "./ProposedClockOut";
 import { useTimeEntry } from "./time-entry-queries";
-import { TimeEntryFooter, TimeEntryMenu } from "./TimeEntryActions";
 import { TimeEntryFlagList } from "./TimeEntryFlagList";
+import { TimeEntryFooter } from "./TimeEntryFooter";
 import { TimeEntryHeader } from "./TimeEntryHeader";
 import { TimeEntryHistory } from "./TimeEntryHistory";
 import { TimeEntryLocation } from "./TimeEntryLocation";
+import { TimeEntryMenu } from "./TimeEntryMenu";
+import { TimeEntrySkeleton } from "./TimeEntrySkeleton";
 import { TimeEntrySummary } from "./TimeEntrySummary";
 
 /** Read-only for a cleaner. */
@@ -59,20 +59,11 @@ function LoadedTimeEntry({ entry }: { entry: TimeEntryDetail }): ReactNode {
         <ConnectionNotice />
         <TimeEntryHeader entry={entry} />
         <TimeEntrySummary entry={entry} />
-        {status === "pending" && (
+        {status !== "accepted" && (
           <Banner
-            tone="warning"
-            icon={HourglassIcon}
-            title={t("attendance.status.pending")}
-            message={t("attendance.pendingHint")}
-          />
-        )}
-        {status === "voided" && (
-          <Banner
-            tone="neutral"
-            icon={BanIcon}
-            title={t("attendance.status.voided")}
-            message={t("attendance.voidedHint")}
+            {...STATUS_STYLES[status]}
+            title={t(`attendance.status.${status}`)}
+            message={t(`attendance.${status}Hint`)}
           />
         )}
         {canManage && proposedClockOutAt !== null && status !== "voided" && (
@@ -98,17 +89,6 @@ function LoadedTimeEntry({ entry }: { entry: TimeEntryDetail }): ReactNode {
         {canManage && <TimeEntryMenu entry={entry} />}
       </ScreenBody>
       {canManage && <TimeEntryFooter entry={entry} />}
-    </>
-  );
-}
-
-function TimeEntrySkeleton(): ReactNode {
-  return (
-    <>
-      <SkeletonBlock width="70%" height={44} />
-      <SkeletonBlock height={72} radius={radii.lg} />
-      <SkeletonBlock width={120} height={20} />
-      <SkeletonBlock height={280} radius={radii.lg} />
     </>
   );
 }

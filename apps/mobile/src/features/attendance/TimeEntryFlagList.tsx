@@ -2,6 +2,7 @@ import type { AttendanceEntry } from "@tidyshift/domain/schemas/attendance";
 import type { LucideIcon } from "lucide-react-native";
 import CheckIcon from "lucide-react-native/icons/check";
 import CloudOffIcon from "lucide-react-native/icons/cloud-off";
+import MessageSquareIcon from "lucide-react-native/icons/message-square";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -12,13 +13,9 @@ import { ListRow } from "../../ui/ListRow";
 import { SectionHeader } from "../../ui/SectionHeader";
 import { StatusChip } from "../../ui/StatusChip";
 import { spacing, type Tone } from "../../ui/tokens";
-import {
-  FLAG_STYLES,
-  formatFlagLabel,
-  listVisibleFlags,
-} from "./TimeEntryFlagChips";
+import { FLAG_STYLES, formatFlagLabel, listVisibleFlags } from "./entry-flags";
 
-/** Each flag of the entry, with its cause. */
+/** Each flag of the entry, with its cause, and the reason that the member gave. */
 export function TimeEntryFlagList({
   entry,
 }: {
@@ -27,7 +24,11 @@ export function TimeEntryFlagList({
   const { t } = useTranslation();
   const formatters = useFormatters();
 
-  if (entry.flags.length === 0 && !entry.offlineQueued) {
+  if (
+    entry.flags.length === 0 &&
+    entry.reason === null &&
+    !entry.offlineQueued
+  ) {
     return null;
   }
   return (
@@ -50,6 +51,14 @@ export function TimeEntryFlagList({
             subtitle={t(`attendance.flagHints.${flag}`)}
           />
         ))}
+        {entry.reason !== null && (
+          <FlagRow
+            icon={MessageSquareIcon}
+            tone="neutral"
+            title={t("attendance.reason")}
+            subtitle={t("attendance.quote", { text: entry.reason })}
+          />
+        )}
         {entry.offlineQueued && (
           <FlagRow
             icon={CloudOffIcon}

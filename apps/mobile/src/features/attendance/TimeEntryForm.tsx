@@ -2,7 +2,6 @@ import {
   toLocalEntryTimes,
   type LocalEntryTimes,
 } from "@tidyshift/domain/rules/local-entry-times";
-import type { CreateTimeEntryInput } from "@tidyshift/domain/schemas/attendance";
 import { idSchema } from "@tidyshift/domain/schemas/fields";
 import type { Shift } from "@tidyshift/domain/schemas/shifts";
 import { useState, type ReactNode } from "react";
@@ -12,12 +11,10 @@ import { toast } from "sonner-native";
 import { z } from "zod";
 import { useMembership } from "../../auth/membership-context";
 import { FormScreen } from "../../forms/FormScreen";
-import { useSaveRecord } from "../../forms/useSaveRecord";
 import { useZodForm } from "../../forms/useZodForm";
 import { useFormatters } from "../../i18n/FormattersProvider";
 import { TimezoneNote } from "../../i18n/TimezoneNote";
 import { usePorts } from "../../ports/ports";
-import { Button } from "../../ui/Button";
 import { ValueRow } from "../../ui/FieldRow";
 import { ListGroup } from "../../ui/ListGroup";
 import { useDisclosure } from "../../ui/useDisclosure";
@@ -29,10 +26,10 @@ import {
   useEntryFormSubmit,
   useEntryTimesSchema,
 } from "./entry-form";
-import { EntryErrorBanner } from "./EntryErrorBanner";
+import { EntryFormFooter } from "./EntryFormFooter";
 import { EntryTimesField } from "./EntryTimesField";
 import { ShiftPickerSheet } from "./ShiftPickerSheet";
-import { useCorrectTimeEntry, useCreateTimeEntry } from "./time-entry-queries";
+import { useSaveNewEntry } from "./time-entry-queries";
 
 type EntryMember = Shift["cleaners"][number];
 
@@ -53,21 +50,6 @@ function getPlannedTimes(
     { clockInAt: start, clockOutAt: end, breaks: [] },
     timezone,
   );
-}
-
-function useSaveNewEntry(
-  id: string,
-): (values: Omit<CreateTimeEntryInput, "id">) => Promise<unknown> {
-  const createEntry = useCreateTimeEntry();
-  const correctEntry = useCorrectTimeEntry(id);
-  const saveEntry = useSaveRecord({
-    isNew: true,
-    create: createEntry.mutateAsync,
-    update: ({ clockInAt, clockOutAt, editReason = "" }) =>
-      correctEntry.mutateAsync({ clockInAt, clockOutAt, editReason }),
-  });
-
-  return (values) => saveEntry({ id, ...values }, {});
 }
 
 /** Adds an entry for work that was not clocked. */
@@ -110,13 +92,9 @@ export function TimeEntryForm({
     control: form.control,
     name: "times",
   });
-  const { field: reason } = useController({
-    control: form.control,
-    name: "reason",
-  });
-  const { errors, isDirty, isSubmitting } = form.formState;
+  const { errors, isDirty } = form.formState;
 
-  const { submitForm, overlap } = useEntryFormSubmit(form, async (values) => {
+  const submission = useEntryFormSubmit(form, async (values) => {
     const { clockInAt, clockOutAt } = values.times;
     await saveEntry({
       shiftId: values.shiftId,
@@ -159,17 +137,11 @@ export function TimeEntryForm({
       isDirty={isDirty}
       isDone={isSaved}
       footer={
-        <>
-          <EntryErrorBanner
-            timesError={errors.times?.message}
-            overlap={overlap}
-          />
-          <Button
-            label={t("attendance.saveEntry")}
-            isLoading={isSubmitting}
-            onPress={submitForm}
-          />
-        </>
+        <EntryFormFooter
+          label={t("attendance.saveEntry")}
+          timesError={errors.times?.message}
+          submission={submission}
+        />
       }
     >
       <ListGroup>
@@ -200,12 +172,9 @@ export function TimeEntryForm({
         </>
       )}
       <EditReasonField
-        presets={[
-          t("attendance.reasons.forgotClockIn"),
-          t("attendance.reasons.noPhone"),
-        ]}
-        {...reason}
-        error={errors.reason?.message}
+        form={form}
+        name="reason"
+        presets={["forgotClockIn", "noPhone"]}
       />
       {shiftPicker.isOpen && (
         <ShiftPickerSheet

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useFormatters } from "../../i18n/FormattersProvider";
 import { Avatar } from "../../ui/Avatar";
+import { DetailLine } from "../../ui/DetailLine";
 import { Text } from "../../ui/Text";
 import { spacing } from "../../ui/tokens";
 
@@ -20,9 +21,12 @@ export function TimeEntryHeader({
       <Avatar name={memberName} />
       <View style={styles.titles}>
         <Text variant="headline">{memberName}</Text>
-        <Text variant="bodySmall" color="textSecondary">
-          {`${site.name} · ${formatDate(shiftStart, "short")}, ${formatTimeRange(shiftStart, shiftEnd)}`}
-        </Text>
+        <DetailLine
+          parts={[
+            site.name,
+            `${formatDate(shiftStart, "short")}, ${formatTimeRange(shiftStart, shiftEnd)}`,
+          ]}
+        />
       </View>
     </View>
   );

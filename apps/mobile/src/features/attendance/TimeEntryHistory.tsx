@@ -33,7 +33,7 @@ export function TimeEntryHistory({
               actorName={changedByName}
               action={getEntryChangeAction(before, after)}
               time={formatTime(changedAt)}
-              subtitle={capitalizeText(formatDate(changedAt, "medium"))}
+              details={[capitalizeText(formatDate(changedAt, "medium"))]}
               reason={reason}
             >
               <EntryChangeList before={before} after={after} />

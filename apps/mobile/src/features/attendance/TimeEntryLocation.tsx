@@ -11,7 +11,7 @@ import { MAP_PIN_SIZE } from "../../ui/map/MapMarkers";
 import { SectionHeader } from "../../ui/SectionHeader";
 import { formatCoordinates } from "../damage/format-coordinates";
 
-/** Where the member clocked in and out, and the reason that they gave. */
+/** Where the member clocked in and out. */
 export function TimeEntryLocation({
   entry,
 }: {
@@ -22,7 +22,6 @@ export function TimeEntryLocation({
   const { formatDistance } = useFormatters();
   const {
     site,
-    reason,
     clockInDistanceMeters,
     clockInAccuracyM,
     clockOutDistanceMeters,
@@ -40,19 +39,13 @@ export function TimeEntryLocation({
     });
   }
 
-  if (position === null && reason === null && clockOutDistanceMeters === null) {
+  if (position === null && clockOutDistanceMeters === null) {
     return null;
   }
   return (
     <>
       <SectionHeader title={t("attendance.location")} />
       <ListGroup>
-        {reason !== null && (
-          <ValueRow
-            label={t("attendance.reason")}
-            value={t("attendance.quote", { text: reason })}
-          />
-        )}
         {position !== null && (
           <>
             <ValueRow

@@ -1,7 +1,6 @@
 import { toLocalDate } from "@tidyshift/domain/rules/calendar";
 import type { AttendanceEntry } from "@tidyshift/domain/schemas/attendance";
 import { formatDuration } from "@tidyshift/locales/formatters";
-import ChevronRightIcon from "lucide-react-native/icons/chevron-right";
 import CircleDotIcon from "lucide-react-native/icons/circle-dot";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,21 +9,33 @@ import { useMembership } from "../../auth/membership-context";
 import { useFormatDay } from "../../i18n/useFormatDay";
 import { useStackNavigation } from "../../navigation/routes";
 import { Avatar } from "../../ui/Avatar";
+import { DetailLine } from "../../ui/DetailLine";
 import { Icon } from "../../ui/Icon";
 import { PressableRow } from "../../ui/PressableRow";
 import { Text } from "../../ui/Text";
 import { spacing } from "../../ui/tokens";
+import { RowTitle } from "./RowTitle";
 import { TimeEntryFlagChips } from "./TimeEntryFlagChips";
 import { useFormatTimeSpan } from "./useFormatTimeSpan";
 
+interface TimeEntryRowProps {
+  entry: AttendanceEntry;
+  /** Omits the day and the site, which the screen of a shift already shows. */
+  isInShift?: boolean;
+}
+
 /** A row for a group with the inset "avatar". It opens the entry. */
-export function TimeEntryRow({ entry }: { entry: AttendanceEntry }): ReactNode {
+export function TimeEntryRow({
+  entry,
+  isInShift = false,
+}: TimeEntryRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { timezone } = useMembership().company;
   const formatTimeSpan = useFormatTimeSpan();
   const formatDay = useFormatDay();
   const { clockInAt, clockOutAt } = entry;
+  const day = formatDay(toLocalDate(clockInAt, timezone));
   const times = formatTimeSpan(clockInAt, clockOutAt);
 
   return (
@@ -37,16 +48,12 @@ export function TimeEntryRow({ entry }: { entry: AttendanceEntry }): ReactNode {
       <Avatar name={entry.memberName} />
       <View style={styles.content}>
         <View>
-          <View style={styles.titleLine}>
-            <Text variant="headline" style={styles.name}>
-              {entry.memberName}
-            </Text>
+          <RowTitle title={entry.memberName} variant="headline">
             <WorkedTime entry={entry} />
-            <Icon icon={ChevronRightIcon} size={16} />
-          </View>
-          <Text variant="bodySmall" color="textSecondary">
-            {`${formatDay(toLocalDate(clockInAt, timezone))}, ${times} · ${entry.site.name}`}
-          </Text>
+          </RowTitle>
+          <DetailLine
+            parts={isInShift ? [times] : [`${day}, ${times}`, entry.site.name]}
+          />
         </View>
         <TimeEntryFlagChips entry={entry} />
         {entry.reason !== null && (
@@ -80,12 +87,12 @@ function WorkedTime({
   }
   return (
     status === "accepted" && (
-      <>
+      <View style={styles.running}>
         <Icon icon={CircleDotIcon} size={14} color="primary" />
         <Text variant="label" color="primary">
           {t("shiftStatus.in_progress")}
         </Text>
-      </>
+      </View>
     )
   );
 }
@@ -93,7 +100,7 @@ function WorkedTime({
 const styles = StyleSheet.create({
   row: { alignItems: "flex-start", paddingVertical: spacing.md },
   content: { flex: 1, gap: spacing.sm },
-  titleLine: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
-  name: { flex: 1 },
+  running: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+
   voided: { textDecorationLine: "line-through" },
 });

@@ -42,7 +42,7 @@ export function TimeEntrySummary({
           value={formatTime(clockInAt)}
           note={formatDateIfNotShiftDate(clockInAt)}
         />
-        <View style={styles.divider} />
+
         <Figure
           label={t("attendance.clockOut")}
           value={clockOutAt === null ? MISSING_VALUE : formatTime(clockOutAt)}
@@ -52,7 +52,7 @@ export function TimeEntrySummary({
               : formatDateIfNotShiftDate(clockOutAt)
           }
         />
-        <View style={styles.divider} />
+
         <Figure
           label={t("attendance.worked")}
           value={
@@ -119,7 +119,18 @@ function BreakRow({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  figures: { flexDirection: "row", paddingVertical: spacing.lg },
-  figure: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
-  divider: { width: 1, backgroundColor: colors.border },
+  figures: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    rowGap: spacing.md,
+    paddingVertical: spacing.lg,
+  },
+  // The negative margin hides the divider of each line's first figure outside the group.
+  figure: {
+    flexGrow: 1,
+    marginLeft: -1,
+    paddingHorizontal: spacing.xs,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.border,
+  },
 }));

@@ -52,11 +52,17 @@ export function useEntryTimesSchema(
     });
 }
 
-/** Like `useFormSubmit`, but if the server refuses an overlap, `overlap` describes the member's other entry. */
+export interface EntryFormSubmission {
+  submitForm: () => void;
+  isSubmitting: boolean;
+  /** The member's other entry, if the server refused an overlap. */
+  overlap: EntryOverlapDetails | null;
+}
+
 export function useEntryFormSubmit<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   save: (output: Output) => Promise<void>,
-): { submitForm: () => void; overlap: EntryOverlapDetails | null } {
+): EntryFormSubmission {
   const { haptics } = usePorts();
   const [overlap, setOverlap] = useState<EntryOverlapDetails | null>(null);
 
@@ -73,5 +79,5 @@ export function useEntryFormSubmit<Values extends FieldValues, Output>(
       setOverlap(entryOverlapDetailsSchema.parse(error.details));
     }
   });
-  return { submitForm, overlap };
+  return { submitForm, isSubmitting: form.formState.isSubmitting, overlap };
 }

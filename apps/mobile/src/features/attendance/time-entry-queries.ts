@@ -1,6 +1,7 @@
 import type { UseMutationResult, UseQueryResult } from "@tanstack/react-query";
 import type { DateRange } from "@tidyshift/domain/rules/calendar";
 import type {
+  AttendanceEntry,
   AttendancePage,
   AttendanceQuery,
   CorrectTimeEntryInput,
@@ -20,12 +21,13 @@ import {
   type CompanyApi,
   type PagedQuery,
 } from "../../api/company-queries";
+import { useSaveRecord } from "../../forms/useSaveRecord";
 
 export type AttendanceFilters = Pick<
   AttendanceQuery,
   "filter" | "memberId" | "siteId"
 > &
-  DateRange & { search: string };
+  Partial<DateRange> & { search: string };
 
 export function useAttendance(
   filters: AttendanceFilters,
@@ -40,6 +42,14 @@ export function useAttendance(
   );
 }
 
+/** The first entry other than `currentId` that needs review. */
+export function useNextEntryToReview(
+  currentId: string,
+): AttendanceEntry | undefined {
+  const { data } = useAttendance({ filter: "needs_review", search: "" });
+  return data?.items.find(({ id }) => id !== currentId);
+}
+
 export function useTimeEntry(id: string): UseQueryResult<TimeEntryDetail> {
   return useCompanyQuery(["timeEntry", id], ({ api, companyId }) =>
     api.GET("/v1/companies/{companyId}/time-entries/{id}", {
@@ -48,7 +58,7 @@ export function useTimeEntry(id: string): UseQueryResult<TimeEntryDetail> {
   );
 }
 
-export function useCreateTimeEntry(): UseMutationResult<
+function useCreateTimeEntry(): UseMutationResult<
   TimeEntryDetail,
   Error,
   CreateTimeEntryInput
@@ -78,6 +88,21 @@ export function useCorrectTimeEntry(
   return useCompanyMutation((companyApi, body: CorrectTimeEntryInput) =>
     sendCorrection(companyApi, id, body),
   );
+}
+
+export function useSaveNewEntry(
+  id: string,
+): (values: Omit<CreateTimeEntryInput, "id">) => Promise<unknown> {
+  const createEntry = useCreateTimeEntry();
+  const correctEntry = useCorrectTimeEntry(id);
+  const saveEntry = useSaveRecord({
+    isNew: true,
+    create: createEntry.mutateAsync,
+    update: ({ clockInAt, clockOutAt, editReason = "" }) =>
+      correctEntry.mutateAsync({ clockInAt, clockOutAt, editReason }),
+  });
+
+  return (values) => saveEntry({ id, ...values }, {});
 }
 
 export function useAcceptClockOut(

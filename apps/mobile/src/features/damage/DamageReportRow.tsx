@@ -8,6 +8,7 @@ import { StyleSheet, View } from "react-native";
 import { useMembership } from "../../auth/membership-context";
 import { useFormatters } from "../../i18n/FormattersProvider";
 import { useFormatDay } from "../../i18n/useFormatDay";
+import { DetailLine } from "../../ui/DetailLine";
 import { Chevron } from "../../ui/ListRow";
 import { PressableRow } from "../../ui/PressableRow";
 import { Text } from "../../ui/Text";
@@ -44,9 +45,9 @@ export function DamageReportRow({
         <Text variant="headline" numberOfLines={2}>
           {getDamageTitle(report.description)}
         </Text>
-        <Text variant="bodySmall" color="textSecondary">
-          {`${report.site.name} · ${day}, ${formatTime(report.occurredAt)}`}
-        </Text>
+        <DetailLine
+          parts={[report.site.name, `${day}, ${formatTime(report.occurredAt)}`]}
+        />
         <Text
           variant="caption"
           color="textSecondary"

@@ -13,6 +13,7 @@ import { TimezoneNote } from "../../i18n/TimezoneNote";
 import { usePorts } from "../../ports/ports";
 import { FieldRow, ValueRow } from "../../ui/FieldRow";
 import { ListGroup } from "../../ui/ListGroup";
+import { PressableRow } from "../../ui/PressableRow";
 import { SkeletonBlock } from "../../ui/Skeleton";
 import { Text } from "../../ui/Text";
 import { radii, spacing } from "../../ui/tokens";
@@ -20,6 +21,8 @@ import { DamageStatusChip } from "./DamageStatusChip";
 import { formatCoordinates } from "./format-coordinates";
 import { PhotoPager } from "./PhotoPager";
 import { SeverityChip } from "./SeverityChip";
+
+const SKELETON_VALUE_WIDTHS = ["25%", "60%", "40%", "35%", "50%"] as const;
 
 interface DamageReportViewProps {
   /** A client receives only the reporter's first name. */
@@ -116,7 +119,14 @@ export function DamageReportSkeleton(): ReactNode {
       <SkeletonBlock height={200} radius={radii.lg} />
       <SkeletonBlock width="60%" height={24} />
       <SkeletonBlock width="85%" height={12} />
-      <SkeletonBlock height={400} radius={radii.lg} />
+      <ListGroup>
+        {SKELETON_VALUE_WIDTHS.map((width) => (
+          <PressableRow key={width}>
+            <SkeletonBlock width={72} height={10} />
+            <SkeletonBlock width={width} height={14} />
+          </PressableRow>
+        ))}
+      </ListGroup>
     </>
   );
 }

@@ -1,16 +1,14 @@
 import type { DamageStatus } from "@tidyshift/domain/schemas/damage-reports";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { useFormatters } from "../../i18n/FormattersProvider";
 import type { ScreenProps } from "../../navigation/routes";
-import { ConnectionNotice } from "../../ui/ConnectionNotice";
 import { EmptyState } from "../../ui/EmptyState";
-import { FilterChip, FilterRow } from "../../ui/FilterChip";
+import { FilterChip } from "../../ui/FilterChip";
 import { NavBar } from "../../ui/NavBar";
 import { PagedList } from "../../ui/PagedList";
 import { Screen } from "../../ui/Screen";
-import { spacing } from "../../ui/tokens";
+import { FilterBar } from "../filters/FilterBar";
 import { SiteFilterChip } from "../filters/RecordFilterChips";
 import { useDamageReports } from "./damage-queries";
 import { DamageReportRow } from "./DamageReportRow";
@@ -38,7 +36,7 @@ export function DamageReportsScreen({
         title={t("more.damageReports")}
         onBack={() => navigation.goBack()}
       />
-      <FilterRow>
+      <FilterBar>
         {STATUSES.map((filterStatus) => (
           <FilterChip
             key={filterStatus}
@@ -48,10 +46,7 @@ export function DamageReportsScreen({
           />
         ))}
         <SiteFilterChip selectedId={siteId} onChange={setSiteId} />
-      </FilterRow>
-      <View style={styles.notice}>
-        <ConnectionNotice />
-      </View>
+      </FilterBar>
       <PagedList
         key={[status, siteId].join()}
         query={query}
@@ -77,7 +72,3 @@ export function DamageReportsScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  notice: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
-});

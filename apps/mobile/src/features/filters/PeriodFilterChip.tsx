@@ -1,13 +1,12 @@
-import ChevronDownIcon from "lucide-react-native/icons/chevron-down";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormatters } from "../../i18n/FormattersProvider";
 import { DateRangeSheet } from "../../ui/DateRangeSheet";
-import { FilterChip } from "../../ui/FilterChip";
 import { OptionSheet } from "../../ui/OptionSheet";
 import { useDisclosure } from "../../ui/useDisclosure";
 import { useToday } from "../../ui/useNow";
 import { PERIOD_PRESETS, resolvePeriod, type Period } from "./period";
+import { PickerChip } from "./PickerChip";
 
 export function PeriodFilterChip({
   value,
@@ -19,7 +18,6 @@ export function PeriodFilterChip({
   const { t } = useTranslation();
   const { formatDateRange } = useFormatters();
   const today = useToday();
-  const presetSheet = useDisclosure();
   const customSheet = useDisclosure();
   const isPreset = typeof value === "string";
   const options = [
@@ -32,24 +30,22 @@ export function PeriodFilterChip({
 
   return (
     <>
-      <FilterChip
+      <PickerChip
         label={
           isPreset ? t(`filters.periods.${value}`) : formatDateRange(value)
         }
-        trailingIcon={ChevronDownIcon}
-        onPress={presetSheet.open}
+        renderSheet={(onClose) => (
+          <OptionSheet
+            title={t("filters.period")}
+            options={options}
+            value={isPreset ? value : "custom"}
+            onChange={(option) =>
+              option === "custom" ? customSheet.open() : onChange(option)
+            }
+            onClose={onClose}
+          />
+        )}
       />
-      {presetSheet.isOpen && (
-        <OptionSheet
-          title={t("filters.period")}
-          options={options}
-          value={isPreset ? value : "custom"}
-          onChange={(option) =>
-            option === "custom" ? customSheet.open() : onChange(option)
-          }
-          onClose={presetSheet.close}
-        />
-      )}
       {customSheet.isOpen && (
         <DateRangeSheet
           initialRange={resolvePeriod(value, today)}

@@ -1,20 +1,17 @@
-import ChevronDownIcon from "lucide-react-native/icons/chevron-down";
-import XIcon from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { FilterChip } from "../../ui/FilterChip";
-import { useDisclosure } from "../../ui/useDisclosure";
 import { MemberPickerSheet } from "../shifts/MemberPickerSheet";
 import { SitePickerSheet } from "../shifts/SitePickerSheet";
 import { useSite } from "../sites/site-queries";
 import { useMember } from "../team/member-queries";
+import { ActiveFilterChip, PickerChip } from "./PickerChip";
 
 interface RecordFilterChipProps {
   selectedId: string | undefined;
   onChange: (id: string | undefined) => void;
 }
 
-interface SelectedChipProps {
+interface ActiveRecordChipProps {
   id: string;
   onClear: () => void;
 }
@@ -24,44 +21,27 @@ export function MemberFilterChip({
   onChange,
 }: RecordFilterChipProps): ReactNode {
   const { t } = useTranslation();
-  const picker = useDisclosure();
-
-  if (selectedId !== undefined) {
-    return (
-      <SelectedMemberChip id={selectedId} onClear={() => onChange(undefined)} />
-    );
-  }
-  return (
-    <>
-      <FilterChip
-        label={t("filters.everyone")}
-        trailingIcon={ChevronDownIcon}
-        onPress={picker.open}
-      />
-      {picker.isOpen && (
+  return selectedId === undefined ? (
+    <PickerChip
+      label={t("filters.everyone")}
+      renderSheet={(onClose) => (
         <MemberPickerSheet
           title={t("filters.person")}
           selectedId={undefined}
           onSelect={({ id }) => onChange(id)}
-          onClose={picker.close}
+          onClose={onClose}
         />
       )}
-    </>
+    />
+  ) : (
+    <ActiveMemberChip id={selectedId} onClear={() => onChange(undefined)} />
   );
 }
 
-function SelectedMemberChip({ id, onClear }: SelectedChipProps): ReactNode {
+function ActiveMemberChip({ id, onClear }: ActiveRecordChipProps): ReactNode {
   const { t } = useTranslation();
-  const member = useMember(id).data;
-
-  return (
-    <FilterChip
-      label={member?.name ?? t("filters.person")}
-      trailingIcon={XIcon}
-      isSelected
-      onPress={onClear}
-    />
-  );
+  const label = useMember(id).data?.name ?? t("filters.person");
+  return <ActiveFilterChip label={label} onClear={onClear} />;
 }
 
 export function SiteFilterChip({
@@ -69,41 +49,24 @@ export function SiteFilterChip({
   onChange,
 }: RecordFilterChipProps): ReactNode {
   const { t } = useTranslation();
-  const picker = useDisclosure();
-
-  if (selectedId !== undefined) {
-    return (
-      <SelectedSiteChip id={selectedId} onClear={() => onChange(undefined)} />
-    );
-  }
-  return (
-    <>
-      <FilterChip
-        label={t("filters.allSites")}
-        trailingIcon={ChevronDownIcon}
-        onPress={picker.open}
-      />
-      {picker.isOpen && (
+  return selectedId === undefined ? (
+    <PickerChip
+      label={t("filters.allSites")}
+      renderSheet={(onClose) => (
         <SitePickerSheet
           selectedId={undefined}
           onSelect={({ id }) => onChange(id)}
-          onClose={picker.close}
+          onClose={onClose}
         />
       )}
-    </>
+    />
+  ) : (
+    <ActiveSiteChip id={selectedId} onClear={() => onChange(undefined)} />
   );
 }
 
-function SelectedSiteChip({ id, onClear }: SelectedChipProps): ReactNode {
+function ActiveSiteChip({ id, onClear }: ActiveRecordChipProps): ReactNode {
   const { t } = useTranslation();
-  const site = useSite(id).data;
-
-  return (
-    <FilterChip
-      label={site?.name ?? t("shifts.site")}
-      trailingIcon={XIcon}
-      isSelected
-      onPress={onClear}
-    />
-  );
+  const label = useSite(id).data?.name ?? t("shifts.site");
+  return <ActiveFilterChip label={label} onClear={onClear} />;
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { BrandPanel } from "../../ui/BrandPanel";
+import { SkeletonBlock } from "../../ui/Skeleton";
 import { Text } from "../../ui/Text";
 import { createThemedStyles } from "../../ui/theme";
 import { radii, spacing } from "../../ui/tokens";
@@ -59,6 +60,25 @@ export function SummaryPanel({
   );
 }
 
+export function SummaryPanelSkeleton({
+  figureCount,
+}: {
+  figureCount: number;
+}): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.skeleton}>
+      <SkeletonBlock width={96} height={12} />
+      <SkeletonBlock width={160} height={32} />
+      <View style={styles.figures}>
+        {Array.from({ length: figureCount }, (_, index) => (
+          <View key={index} style={[styles.figure, styles.skeletonFigure]} />
+        ))}
+      </View>
+    </View>
+  );
+}
+
 const useStyles = createThemedStyles((colors) => ({
   panel: { gap: spacing.lg },
   figures: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
@@ -70,4 +90,11 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.md,
     backgroundColor: colors.brandSurfaceRaised,
   },
+  skeleton: {
+    gap: spacing.lg,
+    padding: spacing.xl,
+    borderRadius: radii.xxl,
+    backgroundColor: colors.surface,
+  },
+  skeletonFigure: { height: 52, backgroundColor: colors.surfaceMuted },
 }));

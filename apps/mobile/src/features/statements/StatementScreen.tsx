@@ -2,23 +2,22 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { ScreenProps } from "../../navigation/routes";
-import { EmptyState } from "../../ui/EmptyState";
 import { ValueRow } from "../../ui/FieldRow";
 import { ListGroup } from "../../ui/ListGroup";
 import { NavBar } from "../../ui/NavBar";
 import { Screen } from "../../ui/Screen";
-import { ScreenBody } from "../../ui/ScreenBody";
 import { spacing } from "../../ui/tokens";
 import { useDisclosure } from "../../ui/useDisclosure";
 import { useClient } from "../clients/client-queries";
 import { ClientPickerSheet } from "../clients/ClientPickerSheet";
 import { DocumentExport } from "../reports/DocumentExport";
+import { MonthStepper } from "../reports/MonthStepper";
 import {
-  MonthStepper,
   useMonthSelection,
   type MonthSelection,
-} from "../reports/MonthStepper";
+} from "../reports/useMonthSelection";
 import { useShareStatement } from "./statement-queries";
+import { StatementClientList } from "./StatementClientList";
 import { StatementView } from "./StatementView";
 
 export function StatementScreen({
@@ -33,7 +32,9 @@ export function StatementScreen({
   return (
     <Screen>
       <NavBar
-        title={t("statements.title")}
+        title={t(
+          clientId === undefined ? "more.statements" : "statements.title",
+        )}
         onBack={() => navigation.goBack()}
         action={
           clientId !== undefined && (
@@ -42,17 +43,7 @@ export function StatementScreen({
         }
       />
       {clientId === undefined ? (
-        <ScreenBody>
-          <EmptyState
-            illustration="emptySites"
-            title={t("statements.introTitle")}
-            message={t("statements.introMessage")}
-            action={{
-              label: t("statements.chooseClient"),
-              onPress: clientSheet.open,
-            }}
-          />
-        </ScreenBody>
+        <StatementClientList onSelect={setClientId} />
       ) : (
         <>
           <SelectedClientRow clientId={clientId} onPress={clientSheet.open} />

@@ -2,30 +2,26 @@ import type { DateRange } from "@tidyshift/domain/rules/calendar";
 import type {
   Statement,
   StatementSite,
-  StatementTotals,
   StatementVisit,
 } from "@tidyshift/domain/schemas/statements";
-import { formatDuration } from "@tidyshift/locales/formatters";
-import CircleAlertIcon from "lucide-react-native/icons/circle-alert";
 import InfoIcon from "lucide-react-native/icons/info";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useFormatters } from "../../i18n/FormattersProvider";
 import { TimezoneNote } from "../../i18n/TimezoneNote";
-import { Banner } from "../../ui/Banner";
 import { ConnectionNotice } from "../../ui/ConnectionNotice";
 import { EmptyState } from "../../ui/EmptyState";
 import { IconText } from "../../ui/IconText";
 import { ListGroupCell } from "../../ui/ListGroup";
 import { QueryView } from "../../ui/QueryView";
 import { ScreenBody } from "../../ui/ScreenBody";
-import { SkeletonBlock, SkeletonList } from "../../ui/Skeleton";
-import { radii, spacing } from "../../ui/tokens";
+import { SkeletonList } from "../../ui/Skeleton";
+import { spacing } from "../../ui/tokens";
 import { ReportList } from "../reports/ReportList";
-import { SummaryPanel } from "../reports/SummaryPanel";
+import { SummaryPanelSkeleton } from "../reports/SummaryPanel";
 import { useStatement } from "./statement-queries";
 import { StatementSiteRow, StatementVisitRow } from "./StatementRows";
+import { StatementSummary } from "./StatementSummary";
 
 /** A site's own row, or one of its visits. */
 interface StatementItem {
@@ -46,7 +42,7 @@ export function StatementView({
       query={useStatement(clientId, range)}
       skeleton={
         <>
-          <SkeletonBlock height={164} radius={radii.xxl} />
+          <SummaryPanelSkeleton figureCount={2} />
           <SkeletonList rowCount={5} />
         </>
       }
@@ -54,6 +50,7 @@ export function StatementView({
       {(statement) =>
         statement.sites.length === 0 ? (
           <ScreenBody isRefreshable>
+            <ConnectionNotice />
             <EmptyState
               illustration="emptySchedule"
               title={t("statements.emptyTitle")}
@@ -68,18 +65,14 @@ export function StatementView({
   );
 }
 
-function StatementList({
-  statement: { sites, totals },
-}: {
-  statement: Statement;
-}): ReactNode {
+function StatementList({ statement }: { statement: Statement }): ReactNode {
   const { t } = useTranslation();
   const [isExpandedBySiteId, setIsExpandedBySiteId] = useState<
     Record<string, boolean>
   >({});
 
   function isExpanded({ siteId }: StatementSite): boolean {
-    return isExpandedBySiteId[siteId] ?? sites.length === 1;
+    return isExpandedBySiteId[siteId] ?? statement.sites.length === 1;
   }
 
   function toggleSite(site: StatementSite): void {
@@ -89,7 +82,7 @@ function StatementList({
     });
   }
 
-  const items = sites.flatMap((site): StatementItem[] => [
+  const items = statement.sites.flatMap((site): StatementItem[] => [
     { site },
     ...(isExpanded(site) ? site.visits.map((visit) => ({ site, visit })) : []),
   ]);
@@ -119,7 +112,7 @@ function StatementList({
       header={
         <>
           <ConnectionNotice />
-          <StatementSummary totals={totals} siteCount={sites.length} />
+          <StatementSummary statement={statement} />
         </>
       }
       footer={
@@ -129,57 +122,6 @@ function StatementList({
         </>
       }
     />
-  );
-}
-
-/** Leads with the amount if it is known, and otherwise with the number of visits. */
-function StatementSummary({
-  totals,
-  siteCount,
-}: {
-  totals: StatementTotals;
-  siteCount: number;
-}): ReactNode {
-  const { t } = useTranslation();
-  const { formatMoney, formatNumber } = useFormatters();
-  const { amount, unpricedVisitCount = 0 } = totals;
-  const visits = {
-    label: t("reports.visits"),
-    value: formatNumber(totals.visitCount),
-  };
-  const duration = {
-    label: t("statements.timeOnSite"),
-    value: formatDuration(totals.durationSeconds),
-  };
-
-  return (
-    <>
-      {typeof amount === "string" ? (
-        <SummaryPanel
-          label={t("statements.amount")}
-          value={formatMoney(amount)}
-          figures={[visits, duration]}
-        />
-      ) : (
-        <SummaryPanel
-          {...visits}
-          figures={[
-            { label: t("tabs.sites"), value: formatNumber(siteCount) },
-            duration,
-          ]}
-        />
-      )}
-      {unpricedVisitCount > 0 && (
-        <Banner
-          tone="warning"
-          icon={CircleAlertIcon}
-          title={t("reports.noPrice")}
-          message={t("statements.unpricedVisits", {
-            count: unpricedVisitCount,
-          })}
-        />
-      )}
-    </>
   );
 }
 

@@ -4,7 +4,7 @@ import type { DocumentFormat } from "@tidyshift/domain/schemas/reports";
 import type { Statement } from "@tidyshift/domain/schemas/statements";
 import { useCompanyQuery } from "../../api/company-queries";
 import { useShareDocument } from "../../api/useShareDocument";
-import type { DocumentSharing } from "../reports/DocumentExport";
+import type { DocumentSharing } from "../reports/ExportAction";
 
 function toMonthParam({ from }: DateRange): string {
   return from.slice(0, "YYYY-MM".length);

@@ -1,4 +1,5 @@
 import type { TimesheetEntry } from "@tidyshift/domain/schemas/timesheets";
+import { formatDuration } from "@tidyshift/locales/formatters";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -7,13 +8,14 @@ import { PressableRow } from "../../ui/PressableRow";
 import { Text } from "../../ui/Text";
 import { createThemedStyles } from "../../ui/theme";
 import { spacing } from "../../ui/tokens";
+import { RowTitle } from "../attendance/RowTitle";
 import { TimeEntryFlagChips } from "../attendance/TimeEntryFlagChips";
-import { DurationLine } from "./DurationLine";
 
 interface TimesheetEntryRowProps {
   entry: TimesheetEntry;
   leading: ReactNode;
   description: string;
+  /** Omitted where no time is counted on this row. */
   durationSeconds?: number;
   /** Marks the row as a part of the day's total above it. */
   isNested?: boolean;
@@ -41,11 +43,13 @@ export function TimesheetEntryRow({
       {leading}
       <View style={[styles.content, isNested && styles.nested]}>
         <View>
-          <DurationLine
-            title={entry.siteName}
-            variant="label"
-            durationSeconds={durationSeconds}
-          />
+          <RowTitle title={entry.siteName} variant="label">
+            {durationSeconds !== undefined && (
+              <Text variant="bodySmall" isTabular>
+                {formatDuration(durationSeconds)}
+              </Text>
+            )}
+          </RowTitle>
           <Text variant="bodySmall" color="textSecondary">
             {description}
           </Text>

@@ -4,7 +4,8 @@ import type { ScreenProps } from "../../navigation/routes";
 import { NavBar } from "../../ui/NavBar";
 import { Screen } from "../../ui/Screen";
 import { DocumentExport } from "../reports/DocumentExport";
-import { MonthStepper, useMonthSelection } from "../reports/MonthStepper";
+import { MonthStepper } from "../reports/MonthStepper";
+import { useMonthSelection } from "../reports/useMonthSelection";
 import { useMember } from "../team/member-queries";
 import { useShareTimesheet, useTimesheet } from "./timesheet-queries";
 import { TimesheetView } from "./TimesheetView";
@@ -19,7 +20,8 @@ export function TimesheetScreen({
   const timesheetQuery = useTimesheet(memberId, month.range);
   const sharing = useShareTimesheet(memberId, month.range);
   // Unlike the timesheet, the member stays loaded when the month changes.
-  const title = useMember(memberId).data?.name ?? t("timesheets.title");
+  const member = useMember(memberId).data;
+  const title = member?.name ?? t("timesheets.title");
 
   return (
     <Screen>
@@ -34,7 +36,15 @@ export function TimesheetScreen({
         }
       />
       <MonthStepper month={month} />
-      <TimesheetView key={month.range.from} query={timesheetQuery} />
+      <TimesheetView
+        key={month.range.from}
+        query={timesheetQuery}
+        onAddEntry={
+          member?.active
+            ? () => navigation.navigate("TimeEntryForm", { memberId })
+            : undefined
+        }
+      />
     </Screen>
   );
 }

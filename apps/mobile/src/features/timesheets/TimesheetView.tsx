@@ -1,21 +1,19 @@
 import { isDateInRange } from "@tidyshift/domain/rules/report-periods";
 import type { Timesheet } from "@tidyshift/domain/schemas/timesheets";
 import { formatDuration } from "@tidyshift/locales/formatters";
-import InfoIcon from "lucide-react-native/icons/info";
+import PlusIcon from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useMembership } from "../../auth/membership-context";
-import { useFormatters } from "../../i18n/FormattersProvider";
 import { TimezoneNote } from "../../i18n/TimezoneNote";
+import { Button } from "../../ui/Button";
 import { ConnectionNotice } from "../../ui/ConnectionNotice";
 import { EmptyState } from "../../ui/EmptyState";
-import { IconText } from "../../ui/IconText";
 import { QueryView, type QueryState } from "../../ui/QueryView";
 import { ScreenBody } from "../../ui/ScreenBody";
-import { SkeletonBlock, SkeletonList } from "../../ui/Skeleton";
-import { radii } from "../../ui/tokens";
+import { SkeletonList } from "../../ui/Skeleton";
 import { ReportList } from "../reports/ReportList";
-import { SummaryPanel } from "../reports/SummaryPanel";
+import { SummaryPanel, SummaryPanelSkeleton } from "../reports/SummaryPanel";
+import { CountingRules } from "./CountingRules";
 import { EntrySection } from "./EntrySection";
 import { describeDayCounts, SECONDARY_TOTALS } from "./timesheet-text";
 import { TimesheetWeek } from "./TimesheetWeek";
@@ -24,12 +22,15 @@ interface TimesheetViewProps {
   query: QueryState<Timesheet>;
   /** Shown above the totals. Defaults to the notice of a lost connection. */
   notice?: ReactNode;
+  /** Given for a manager. */
+  onAddEntry?: () => void;
 }
 
 /** One member's month, for a manager and for the member alike. */
 export function TimesheetView({
   query,
   notice = <ConnectionNotice />,
+  onAddEntry,
 }: TimesheetViewProps): ReactNode {
   const { t } = useTranslation();
   return (
@@ -38,12 +39,18 @@ export function TimesheetView({
       errorTitle={t("timesheets.loadError")}
       skeleton={
         <>
-          <SkeletonBlock height={244} radius={radii.xxl} />
+          <SummaryPanelSkeleton figureCount={SECONDARY_TOTALS.length} />
           <SkeletonList rowCount={5} />
         </>
       }
     >
-      {(timesheet) => <LoadedTimesheet timesheet={timesheet} notice={notice} />}
+      {(timesheet) => (
+        <LoadedTimesheet
+          timesheet={timesheet}
+          notice={notice}
+          onAddEntry={onAddEntry}
+        />
+      )}
     </QueryView>
   );
 }
@@ -51,9 +58,11 @@ export function TimesheetView({
 function LoadedTimesheet({
   timesheet,
   notice,
+  onAddEntry,
 }: {
   timesheet: Timesheet;
   notice: ReactNode;
+  onAddEntry: (() => void) | undefined;
 }): ReactNode {
   const { t } = useTranslation();
   const {
@@ -65,6 +74,11 @@ function LoadedTimesheet({
     voidedEntries,
   } = timesheet;
   const openEntries = openEntry ? [openEntry] : [];
+  const addAction = onAddEntry && {
+    label: t("attendance.add"),
+    icon: PlusIcon,
+    onPress: onAddEntry,
+  };
 
   if (
     [days, entriesAwaitingReview, openEntries, voidedEntries].every(
@@ -78,6 +92,7 @@ function LoadedTimesheet({
           illustration="emptySchedule"
           title={t("timesheets.emptyTitle")}
           message={t("timesheets.emptyMessage")}
+          action={addAction}
         />
       </ScreenBody>
     );
@@ -117,29 +132,13 @@ function LoadedTimesheet({
             title={t("timesheets.voidedEntries")}
             entries={voidedEntries}
           />
+          {addAction && (
+            <Button {...addAction} variant="neutral" size="small" />
+          )}
           <CountingRules />
           <TimezoneNote />
         </>
       }
     />
   );
-}
-
-function CountingRules(): ReactNode {
-  const { t } = useTranslation();
-  const { formatLocalTime } = useFormatters();
-  const { breaksCountAsWork, nightStartTime, nightEndTime, maxTravelMinutes } =
-    useMembership().company;
-  const sentences = [
-    t(
-      breaksCountAsWork
-        ? "timesheets.rules.breaksIncluded"
-        : "timesheets.rules.breaksExcluded",
-    ),
-    t("timesheets.rules.night", {
-      times: `${formatLocalTime(nightStartTime)}–${formatLocalTime(nightEndTime)}`,
-    }),
-    t("timesheets.rules.travel", { minutes: maxTravelMinutes }),
-  ];
-  return <IconText icon={InfoIcon}>{sentences.join(" ")}</IconText>;
 }

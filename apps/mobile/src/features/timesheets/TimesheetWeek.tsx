@@ -121,8 +121,9 @@ const styles = StyleSheet.create({
   // The padding aligns the total with the durations of the entries, which end in a chevron.
   totalLine: {
     flexDirection: "row",
+    flexWrap: "wrap",
     justifyContent: "space-between",
-    gap: spacing.xs,
+    columnGap: spacing.xs,
     paddingRight: spacing.xl,
   },
   chip: { flexDirection: "row" },

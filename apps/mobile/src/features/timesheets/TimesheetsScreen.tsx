@@ -1,28 +1,23 @@
 import type { DateRange } from "@tidyshift/domain/rules/calendar";
-import type { TimesheetSummary } from "@tidyshift/domain/schemas/timesheets";
-import FlagIcon from "lucide-react-native/icons/flag";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useStackNavigation, type ScreenProps } from "../../navigation/routes";
-import { Avatar } from "../../ui/Avatar";
+import { ConnectionNotice } from "../../ui/ConnectionNotice";
 import { EmptyState } from "../../ui/EmptyState";
 import { NavBar } from "../../ui/NavBar";
 import { PagedList } from "../../ui/PagedList";
-import { PressableRow } from "../../ui/PressableRow";
 import { Screen } from "../../ui/Screen";
 import { SearchField } from "../../ui/SearchField";
-import { StatusChip } from "../../ui/StatusChip";
-import { Text } from "../../ui/Text";
 import { spacing } from "../../ui/tokens";
 import { DocumentExport } from "../reports/DocumentExport";
-import { MonthStepper, useMonthSelection } from "../reports/MonthStepper";
-import { DurationLine } from "./DurationLine";
+import { MonthStepper } from "../reports/MonthStepper";
+import { useMonthSelection } from "../reports/useMonthSelection";
 import {
   useShareTeamTimesheets,
   useTimesheetSummaries,
 } from "./timesheet-queries";
-import { describeDayCounts } from "./timesheet-text";
+import { TimesheetSummaryRow } from "./TimesheetSummaryRow";
 
 export function TimesheetsScreen({
   navigation,
@@ -44,8 +39,9 @@ export function TimesheetsScreen({
           />
         }
       />
-      <View style={styles.search}>
+      <View style={styles.header}>
         <SearchField placeholder={t("common.search")} onSearch={setSearch} />
+        <ConnectionNotice />
       </View>
       <MonthStepper month={month} />
       {/* The key keeps one month's hours from being shown while another month loads. */}
@@ -74,7 +70,7 @@ function TimesheetList({
       search={search}
       inset="avatar"
       renderRow={(summary) => (
-        <SummaryRow
+        <TimesheetSummaryRow
           summary={summary}
           onPress={() =>
             navigation.navigate("Timesheet", {
@@ -95,45 +91,6 @@ function TimesheetList({
   );
 }
 
-function SummaryRow({
-  summary,
-  onPress,
-}: {
-  summary: TimesheetSummary;
-  onPress: () => void;
-}): ReactNode {
-  const { t } = useTranslation();
-  const { memberName, totals, awaitingReviewCount } = summary;
-
-  return (
-    <PressableRow onPress={onPress} style={styles.row}>
-      <Avatar name={memberName} />
-      <View style={styles.content}>
-        <DurationLine
-          title={memberName}
-          variant="headline"
-          durationSeconds={totals.workedSeconds}
-        />
-        <Text variant="bodySmall" color="textSecondary">
-          {describeDayCounts(t, summary)}
-        </Text>
-        {awaitingReviewCount > 0 && (
-          <View style={styles.chip}>
-            <StatusChip
-              label={t("more.reviewCount", { count: awaitingReviewCount })}
-              icon={FlagIcon}
-              tone="warning"
-            />
-          </View>
-        )}
-      </View>
-    </PressableRow>
-  );
-}
-
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.lg },
-  row: { alignItems: "flex-start", paddingVertical: spacing.md },
-  content: { flex: 1 },
-  chip: { flexDirection: "row", marginTop: spacing.xs },
+  header: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

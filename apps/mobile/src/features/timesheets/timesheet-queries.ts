@@ -13,7 +13,7 @@ import {
   type PagedQuery,
 } from "../../api/company-queries";
 import { useShareDocument } from "../../api/useShareDocument";
-import type { DocumentSharing } from "../reports/DocumentExport";
+import type { DocumentSharing } from "../reports/ExportAction";
 import { addItemIds, type WithId } from "../reports/item-ids";
 
 export function useTimesheetSummaries(

@@ -1,21 +1,20 @@
 import { findEntryTimesIssue } from "@tidyshift/domain/rules/entry-times";
 import type { AttendanceEntry } from "@tidyshift/domain/schemas/attendance";
-import BanIcon from "lucide-react-native/icons/ban";
-import CalendarIcon from "lucide-react-native/icons/calendar";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useStackNavigation } from "../../navigation/routes";
 import { usePorts } from "../../ports/ports";
 import { Button } from "../../ui/Button";
-import { ListGroup } from "../../ui/ListGroup";
-import { ListRow } from "../../ui/ListRow";
 import { StickyFooter } from "../../ui/StickyFooter";
 import { spacing } from "../../ui/tokens";
 import { useDisclosure } from "../../ui/useDisclosure";
 import { CorrectTimeSheet } from "./CorrectTimeSheet";
 import { EntryStatusSheet } from "./EntryStatusSheet";
-import { useReviewTimeEntry } from "./time-entry-queries";
+import { useNextEntryToReview, useReviewTimeEntry } from "./time-entry-queries";
+
+/** The buttons share a row while each is this wide at the default text size. */
+const MIN_BUTTON_WIDTH = 132;
 
 /** A manager's main actions on an entry. */
 export function TimeEntryFooter({
@@ -24,11 +23,20 @@ export function TimeEntryFooter({
   entry: AttendanceEntry;
 }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const { clock } = usePorts();
   const reviewAction = useReviewTimeEntry(entry.id);
+  const nextEntry = useNextEntryToReview(entry.id);
   const correctionSheet = useDisclosure();
   const approvalSheet = useDisclosure();
+  const [wasUnreviewed] = useState(entry.needsReview);
+  const { fontScale } = useWindowDimensions();
   const isAccepted = entry.status === "accepted";
+  const isJustReviewed = wasUnreviewed && !entry.needsReview;
+  const buttonStyle = [
+    styles.button,
+    { flexBasis: MIN_BUTTON_WIDTH * fontScale },
+  ];
 
   // Times from a wrong phone clock must be corrected before the server accepts them.
   function startApproval(): void {
@@ -40,21 +48,36 @@ export function TimeEntryFooter({
     }
   }
 
+  function openNextEntry(): void {
+    if (nextEntry) {
+      navigation.replace("TimeEntryDetail", { timeEntryId: nextEntry.id });
+    } else {
+      navigation.goBack();
+    }
+  }
+
   return (
     <>
       <StickyFooter>
         <View style={styles.buttons}>
-          <Button
-            label={t("attendance.correct")}
-            variant={isAccepted && !entry.needsReview ? "primary" : "neutral"}
-            onPress={correctionSheet.open}
-            style={styles.button}
-          />
+          {(isAccepted || !isJustReviewed) && (
+            <Button
+              label={t("attendance.correct")}
+              variant={
+                isAccepted && !wasUnreviewed && !entry.needsReview
+                  ? "primary"
+                  : "neutral"
+              }
+              onPress={correctionSheet.open}
+              style={buttonStyle}
+            />
+          )}
           {!isAccepted && (
             <Button
               label={t("attendance.approve")}
+              variant={entry.status === "pending" ? "primary" : "neutral"}
               onPress={startApproval}
-              style={styles.button}
+              style={buttonStyle}
             />
           )}
           {isAccepted && entry.needsReview && (
@@ -62,7 +85,14 @@ export function TimeEntryFooter({
               label={t("attendance.markReviewed")}
               isLoading={reviewAction.isPending}
               onPress={reviewAction.run}
-              style={styles.button}
+              style={buttonStyle}
+            />
+          )}
+          {isJustReviewed && (
+            <Button
+              label={t(nextEntry ? "attendance.reviewNext" : "common.done")}
+              onPress={openNextEntry}
+              style={buttonStyle}
             />
           )}
         </View>
@@ -81,47 +111,7 @@ export function TimeEntryFooter({
   );
 }
 
-/** A manager's less frequent actions on an entry. */
-export function TimeEntryMenu({
-  entry,
-}: {
-  entry: AttendanceEntry;
-}): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useStackNavigation();
-  const voidSheet = useDisclosure();
-
-  return (
-    <>
-      <ListGroup inset="icon">
-        <ListRow
-          icon={CalendarIcon}
-          title={t("attendance.viewShift")}
-          onPress={() =>
-            navigation.navigate("ShiftOverview", { shiftId: entry.shiftId })
-          }
-        />
-        {entry.status !== "voided" && (
-          <ListRow
-            icon={BanIcon}
-            title={t("attendance.void")}
-            variant="danger"
-            onPress={voidSheet.open}
-          />
-        )}
-      </ListGroup>
-      {voidSheet.isOpen && (
-        <EntryStatusSheet
-          entry={entry}
-          status="voided"
-          onClose={voidSheet.close}
-        />
-      )}
-    </>
-  );
-}
-
 const styles = StyleSheet.create({
   buttons: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  button: { flexGrow: 1, flexShrink: 1 },
+  button: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

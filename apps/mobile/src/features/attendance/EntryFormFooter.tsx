@@ -4,18 +4,44 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormatters } from "../../i18n/FormattersProvider";
 import { Banner } from "../../ui/Banner";
+import { Button } from "../../ui/Button";
+import type { EntryFormSubmission } from "./entry-form";
 import { useFormatTimeSpan } from "./useFormatTimeSpan";
 
-interface EntryErrorBannerProps {
+interface EntryFormFooterProps {
+  label: string;
+  isDestructive?: boolean;
   timesError?: string;
-  overlap: EntryOverlapDetails | null;
+  submission: EntryFormSubmission;
 }
 
-/** Says why the times were refused. It sits above the submit button, because the time fields may be scrolled out of view. */
-export function EntryErrorBanner({
+/** The submit button. A refusal of the times is shown above it, because the time fields may be scrolled out of view. */
+export function EntryFormFooter({
+  label,
+  isDestructive = false,
+  timesError,
+  submission: { submitForm, isSubmitting, overlap },
+}: EntryFormFooterProps): ReactNode {
+  return (
+    <>
+      <TimesErrorBanner timesError={timesError} overlap={overlap} />
+      <Button
+        label={label}
+        variant={isDestructive ? "danger" : "primary"}
+        isLoading={isSubmitting}
+        onPress={submitForm}
+      />
+    </>
+  );
+}
+
+function TimesErrorBanner({
   timesError,
   overlap,
-}: EntryErrorBannerProps): ReactNode {
+}: {
+  timesError: string | undefined;
+  overlap: EntryOverlapDetails | null;
+}): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const formatTimeSpan = useFormatTimeSpan();
