@@ -28,7 +28,7 @@ export function MemberListSheet({
   const [search, setSearch] = useState("");
 
   function describeWork({ shiftCount, cost }: MemberAnalytics): string {
-    const shifts = t("analytics.shiftCount", { count: shiftCount });
+    const shifts = t("shifts.count", { count: shiftCount });
     if (cost === undefined) {
       return shifts;
     }

@@ -10,9 +10,9 @@ import { spacing } from "../../ui/tokens";
 import { useDisclosure } from "../../ui/useDisclosure";
 import { useToday } from "../../ui/useNow";
 import {
+  getAdjacentPeriod,
   getPresetPeriod,
   PERIOD_KINDS,
-  stepPeriod,
   type AnalyticsPeriod,
 } from "./periods";
 
@@ -63,7 +63,7 @@ export function PeriodPicker({
       </View>
       <PeriodStepper
         label={formatLabel()}
-        onStep={(step) => onChange(stepPeriod(period, step))}
+        onStep={(step) => onChange(getAdjacentPeriod(period, step))}
         onPressLabel={kind === "custom" ? rangeSheet.open : undefined}
       />
       {rangeSheet.isOpen && (

@@ -30,7 +30,7 @@ export function getPresetPeriod(
 }
 
 /** Returns the adjacent month, or the adjacent range of the same length. */
-export function stepPeriod(
+export function getAdjacentPeriod(
   { kind, range }: AnalyticsPeriod,
   step: -1 | 1,
 ): AnalyticsPeriod {
