@@ -5,10 +5,7 @@ import {
   MAX_REQUESTS_PER_MINUTE,
 } from "@tidyshift/domain/limits";
 import fastify, { type FastifyBaseLogger, type FastifyInstance } from "fastify";
-import {
-  serializerCompiler,
-  validatorCompiler,
-} from "fastify-type-provider-zod";
+import { validatorCompiler } from "fastify-type-provider-zod";
 import type { Dependencies } from "./dependencies";
 import { ApiError } from "./http/api-error";
 import { registerAuthentication } from "./http/authentication";
@@ -16,6 +13,7 @@ import { handleError, handleUnknownRoute } from "./http/error-handler";
 import { acceptEmptyJsonBody } from "./http/json-body";
 import { registerOpenApi } from "./http/openapi";
 import { createRequestTransactions } from "./http/request-context";
+import { createResponseSerializer } from "./http/response-serializer";
 import { registerRoutes } from "./routes";
 
 interface AppOptions {
@@ -36,7 +34,7 @@ export async function createApp(
   });
 
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(createResponseSerializer);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownRoute);
   acceptEmptyJsonBody(app);

@@ -26,6 +26,8 @@ export interface DatabaseOptions {
   stallTimeoutMilliseconds?: number;
 }
 
+type QueryCallback = (error: Error, result: pg.QueryResult) => void;
+
 function createSocket(timeoutMilliseconds: number): Socket {
   const socket = new Socket();
   return socket.setTimeout(timeoutMilliseconds, () => socket.destroy());
@@ -39,7 +41,11 @@ function adaptPool(pool: pg.Pool): PostgresPool {
   return {
     async connect() {
       const client = await pool.connect();
-      const query: unknown = promisify(client.query.bind(client));
+      const query: unknown = promisify(
+        (text: string, values: unknown[], callback: QueryCallback) => {
+          client.query(text, values, callback);
+        },
+      );
       return {
         // The type also has an overload for cursors, which Kysely uses only if the dialect is given one.
         query: query as PostgresPoolClient["query"],
