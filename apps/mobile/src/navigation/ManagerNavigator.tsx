@@ -89,32 +89,7 @@ export function ManagerNavigator(): ReactNode {
       <Stack.Screen name="TodayShifts" component={TodayShiftsScreen} />
       <Stack.Screen name="Attention" component={AttentionScreen} />
       <Stack.Screen name="ShiftOverview" component={ShiftOverviewScreen} />
-      <Stack.Screen
-        name="ShiftForm"
-        component={ShiftFormScreen}
-        options={FORM_SCREEN_OPTIONS}
-      />
-      <Stack.Screen
-        name="ClientForm"
-        component={ClientFormScreen}
-        options={FORM_SCREEN_OPTIONS}
-      />
-      <Stack.Screen
-        name="SiteForm"
-        component={SiteFormScreen}
-        options={FORM_SCREEN_OPTIONS}
-      />
-      <Stack.Screen
-        name="MemberForm"
-        component={MemberFormScreen}
-        options={FORM_SCREEN_OPTIONS}
-      />
       <Stack.Screen name="Attendance" component={AttendanceScreen} />
-      <Stack.Screen
-        name="TimeEntryForm"
-        component={TimeEntryFormScreen}
-        options={FORM_SCREEN_OPTIONS}
-      />
       <Stack.Screen name="DamageReports" component={DamageReportsScreen} />
       <Stack.Screen
         name="DamageReportDetail"
@@ -126,34 +101,21 @@ export function ManagerNavigator(): ReactNode {
       <Stack.Screen name="Statement" component={StatementScreen} />
       <Stack.Screen name="ActivityLog" component={ActivityLogScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
-      <Stack.Screen
-        name="CompanyForm"
-        component={CompanyFormScreen}
-        options={FORM_SCREEN_OPTIONS}
-      />
-      <Stack.Screen
-        name="FindCover"
-        component={FindCoverScreen}
-        options={FORM_SCREEN_OPTIONS}
-      />
-      <Stack.Screen
-        name="ClosureForm"
-        component={ClosureFormScreen}
-        options={FORM_SCREEN_OPTIONS}
-      />
-      <Stack.Screen
-        name="Import"
-        component={ImportScreen}
-        options={FORM_SCREEN_OPTIONS}
-      />
       <Stack.Screen name="ImportFile" component={ImportFileScreen} />
       <Stack.Screen name="SitesWithoutPin" component={SitesWithoutPinScreen} />
       <Stack.Screen name="Plan" component={PlanScreen} />
-      <Stack.Screen
-        name="DeleteCompany"
-        component={DeleteCompanyScreen}
-        options={FORM_SCREEN_OPTIONS}
-      />
+      <Stack.Group screenOptions={FORM_SCREEN_OPTIONS}>
+        <Stack.Screen name="ShiftForm" component={ShiftFormScreen} />
+        <Stack.Screen name="ClientForm" component={ClientFormScreen} />
+        <Stack.Screen name="SiteForm" component={SiteFormScreen} />
+        <Stack.Screen name="MemberForm" component={MemberFormScreen} />
+        <Stack.Screen name="TimeEntryForm" component={TimeEntryFormScreen} />
+        <Stack.Screen name="CompanyForm" component={CompanyFormScreen} />
+        <Stack.Screen name="FindCover" component={FindCoverScreen} />
+        <Stack.Screen name="ClosureForm" component={ClosureFormScreen} />
+        <Stack.Screen name="Import" component={ImportScreen} />
+        <Stack.Screen name="DeleteCompany" component={DeleteCompanyScreen} />
+      </Stack.Group>
     </StackNavigator>
   );
 }

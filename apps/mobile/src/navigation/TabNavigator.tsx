@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { TabBar } from "../ui/TabBar";
 import { Tabs } from "./StackNavigator";
 
-/** `children` are Tabs.Screen elements. `accessory` sits on top of the tab bar. */
+/** `children` are Tabs.Screen elements. The result of `renderAccessory` sits on top of the tab bar. */
 export function TabNavigator({
   renderAccessory,
   children,

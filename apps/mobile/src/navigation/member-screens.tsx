@@ -23,27 +23,13 @@ export const memberScreens = (
       component={ShiftFinishedScreen}
       options={{ animation: "fade" }}
     />
-    <Stack.Screen
-      name="ReportDamage"
-      component={ReportDamageScreen}
-      options={FORM_SCREEN_OPTIONS}
-    />
     <Stack.Screen name="Outbox" component={OutboxScreen} />
     <Stack.Screen name="TimeEntryDetail" component={TimeEntryDetailScreen} />
-    <Stack.Screen
-      name="ProfileForm"
-      component={ProfileFormScreen}
-      options={FORM_SCREEN_OPTIONS}
-    />
-    <Stack.Screen
-      name="AbsenceForm"
-      component={AbsenceFormScreen}
-      options={FORM_SCREEN_OPTIONS}
-    />
-    <Stack.Screen
-      name="DeleteAccount"
-      component={DeleteAccountScreen}
-      options={FORM_SCREEN_OPTIONS}
-    />
+    <Stack.Group screenOptions={FORM_SCREEN_OPTIONS}>
+      <Stack.Screen name="ReportDamage" component={ReportDamageScreen} />
+      <Stack.Screen name="ProfileForm" component={ProfileFormScreen} />
+      <Stack.Screen name="AbsenceForm" component={AbsenceFormScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+    </Stack.Group>
   </Stack.Group>
 );

@@ -1,25 +1,12 @@
-import {
-  shiftOverlapDetailsSchema,
-  type ShiftOverlapDetails,
-} from "@tidyshift/domain/schemas/shifts";
+import type { ShiftOverlapDetails } from "@tidyshift/domain/schemas/shifts";
 import { formatDuration } from "@tidyshift/locales/formatters";
 import CircleAlertIcon from "lucide-react-native/icons/circle-alert";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { hasErrorCode } from "../../api/api-error";
 import { useMembership } from "../../auth/membership-context";
 import { useFormatters } from "../../i18n/FormattersProvider";
 import { Banner } from "../../ui/Banner";
 import { toLocalShiftTimes } from "./local-times";
-
-/** Returns undefined unless `error` is the server's refusal of an overlap. */
-export function findShiftOverlap(
-  error: unknown,
-): ShiftOverlapDetails | undefined {
-  return hasErrorCode(error, "shift_overlap")
-    ? shiftOverlapDetailsSchema.safeParse(error.details).data
-    : undefined;
-}
 
 interface OverlapBannerProps {
   overlap: ShiftOverlapDetails;

@@ -10,7 +10,8 @@ import { Button } from "../../../ui/Button";
 import { CheckRow } from "../../../ui/CheckRow";
 import { ListGroup } from "../../../ui/ListGroup";
 import { Text } from "../../../ui/Text";
-import { findShiftOverlap, OverlapBanner } from "../../shifts/OverlapBanner";
+import { OverlapBanner } from "../../shifts/OverlapBanner";
+import { findShiftOverlap } from "../../shifts/shift-overlap";
 import { useExtendSeries } from "../dashboard-queries";
 
 const MONTH_COUNT_OPTIONS = [1, 3, 6, 12];
@@ -34,8 +35,10 @@ export function ExtendSeriesSheet({
   const { formatLocalDate } = useFormatters();
   const showErrorToast = useErrorToast();
   const [monthCount, setMonthCount] = useState(DEFAULT_MONTH_COUNT);
-  const { mutateAsync, isPending, error } = useExtendSeries(shiftId);
-  const overlap = findShiftOverlap(error);
+  const { mutateAsync, isPending, error, variables } = useExtendSeries(shiftId);
+  const newUntilDate = addMonths(untilDate, monthCount);
+  const overlap =
+    variables?.untilDate === newUntilDate ? findShiftOverlap(error) : undefined;
 
   function formatEndDate(addedMonthCount: number): string {
     return formatLocalDate(
@@ -46,7 +49,7 @@ export function ExtendSeriesSheet({
 
   async function extendSeries(): Promise<void> {
     try {
-      await mutateAsync({ untilDate: addMonths(untilDate, monthCount) });
+      await mutateAsync({ untilDate: newUntilDate });
       onClose();
       toast.success(
         t("dashboard.extendSheet.extended", {

@@ -10,7 +10,7 @@ import { useFormSubmit } from "../../../forms/useFormSubmit";
 import { useZodForm } from "../../../forms/useZodForm";
 import { usePorts } from "../../../ports/ports";
 import { moveStartTime } from "../local-times";
-import { findShiftOverlap } from "../OverlapBanner";
+import { findShiftOverlap } from "../shift-overlap";
 import { createShiftFormSchema } from "./shift-form-schema";
 import {
   buildNewShiftValues,

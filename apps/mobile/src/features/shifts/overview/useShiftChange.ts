@@ -8,7 +8,7 @@ import { useTranslation } from "react-i18next";
 import { toast } from "sonner-native";
 import { useErrorToast } from "../../../api/useErrorToast";
 import { usePorts } from "../../../ports/ports";
-import { findShiftOverlap } from "../OverlapBanner";
+import { findShiftOverlap } from "../shift-overlap";
 import { describeShiftChange, type ShiftChangeKind } from "../shift-messages";
 import type { ScopedRequest, ShiftMutation } from "../shift-queries";
 
