@@ -53,7 +53,8 @@ export function CoverHeader({
   const details = [
     absence && formatDateRange(absence),
     items.length > 0 && t("shifts.count", { count: countShifts(items) }),
-    items.length > 0 && formatDuration(plannedSeconds),
+    items.length > 0 &&
+      formatDuration(plannedSeconds).replaceAll(" ", "\u00A0"),
   ];
 
   return (

@@ -5,7 +5,7 @@ import RotateCcwIcon from "lucide-react-native/icons/rotate-ccw";
 import UserRoundPenIcon from "lucide-react-native/icons/user-round-pen";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, useWindowDimensions, View } from "react-native";
+import { Pressable, View } from "react-native";
 import { Button } from "../../../ui/Button";
 import { Icon } from "../../../ui/Icon";
 import { pressedStyle } from "../../../ui/motion";
@@ -18,9 +18,6 @@ import { MoveShiftSheet } from "./MoveShiftSheet";
 import { ReassignShiftSheet } from "./ReassignShiftSheet";
 import { RestoreShiftSheet } from "./RestoreShiftSheet";
 import type { ShiftSheetProps } from "./useShiftChange";
-
-// In points at normal text size. It fits the longest word of any language.
-const MIN_TILE_WIDTH = 104;
 
 const SHEETS = {
   move: MoveShiftSheet,
@@ -99,17 +96,12 @@ function ActionTile({
   onPress,
 }: ActionTileProps): ReactNode {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
 
   return (
     <Pressable
       role="button"
       onPress={onPress}
-      style={({ pressed }) => [
-        styles.tile,
-        { flexBasis: MIN_TILE_WIDTH * fontScale },
-        pressed && pressedStyle,
-      ]}
+      style={({ pressed }) => [styles.tile, pressed && pressedStyle]}
     >
       <Icon
         icon={icon}
@@ -129,8 +121,10 @@ function ActionTile({
 
 const useStyles = createThemedStyles((colors) => ({
   actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  // Three tiles share a row equally, unless a label needs more than its third.
   tile: {
     flexGrow: 1,
+    minWidth: "31%",
     minHeight: 72,
     alignItems: "center",
     justifyContent: "center",

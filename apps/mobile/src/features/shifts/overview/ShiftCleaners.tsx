@@ -49,7 +49,7 @@ export function ShiftCleaners({
       <SectionHeader title={t("shifts.cleaners")} />
       <ListGroup inset="avatar">
         {sortedEntries.map((entry) => (
-          <TimeEntryRow key={entry.id} entry={entry} />
+          <TimeEntryRow key={entry.id} entry={entry} isInShift />
         ))}
         {cleanersWithoutEntry.map((cleaner) => (
           <AssignedCleanerRow
