@@ -1,4 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { restartApp } from "../support/mobile/app";
 import { openCleanerSchedule, takePhoto } from "../support/mobile/cleaner";
 import { fillField, pressButton } from "../support/mobile/interactions";
 
@@ -40,4 +41,32 @@ test("links to the system settings when the camera is blocked", async () => {
   await waitFor(() =>
     expect(device.links.openedUrl.get()).toBe("app-settings:"),
   );
+});
+
+test("uploads the photo again when the report's first attempt fails", async () => {
+  const { device, owner } = await openCleanerSchedule();
+  const sendReport = jest
+    .fn(device.http.fetch)
+    .mockRejectedValueOnce(new TypeError("Network request failed"));
+  const fetch = jest.fn((url, init) =>
+    init.method === "POST" && url.endsWith("/damage-reports")
+      ? sendReport(url, init)
+      : device.http.fetch(url, init),
+  );
+  restartApp({ ...device, http: { ...device.http, fetch } });
+  await pressButton("Clock in");
+  await pressButton("Report damage");
+  await takePhoto();
+  await fillField("What is damaged?", "Cracked glass");
+
+  await pressButton("Send report");
+
+  await waitFor(async () =>
+    expect((await owner.get("/damage-reports")).items).toHaveLength(1),
+  );
+  expect(
+    fetch.mock.calls.filter(
+      ([url, { method }]) => method === "PUT" && url.includes("/photos/"),
+    ),
+  ).toHaveLength(2);
 });

@@ -101,7 +101,10 @@ const acknowledgementSchema = z.union([
   proofOfServiceSchema,
 ]);
 
-/** Uploads the event's photos, sends the event and returns the server's response. */
+/**
+ * Uploads the event's photos, sends the event and returns the server's response.
+ * Every attempt uploads them again, because the server deletes a photo that stays unattached.
+ */
 export async function sendEvent(
   { clock, queuedPhotos }: Pick<Ports, "clock" | "queuedPhotos">,
   session: Session,

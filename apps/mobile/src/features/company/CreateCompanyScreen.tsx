@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useAuth } from "../../auth/auth-context";
-import { DiscardSheet } from "../../forms/FormScreen";
+import { DiscardSheet } from "../../forms/DiscardSheet";
 import { Button } from "../../ui/Button";
 import { Logo } from "../../ui/Logo";
 import { NavBar } from "../../ui/NavBar";

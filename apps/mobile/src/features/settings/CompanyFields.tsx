@@ -32,8 +32,7 @@ export function CompanyContactFields({ form }: CompanyFieldsProps): ReactNode {
         <FormTextRow
           control={control}
           name="name"
-          label={t("common.name")}
-          aria-label={t("company.name")}
+          label={t("company.name")}
           {...inputKinds.name}
           {...getNextFieldProps(form, "phone")}
         />
