@@ -1,4 +1,5 @@
 import { EventEmitter, once } from "node:events";
+import { DAY_SECONDS, HOUR_SECONDS } from "@tidyshift/domain/rules/instants";
 import { deliverDueNotifications } from "@tidyshift/server/modules/notifications/notifications.jobs";
 import { EmailRefusedError } from "@tidyshift/server/ports/mailer";
 import { expect } from "vitest";
@@ -21,6 +22,10 @@ async function queueFinishEmail(server) {
   return scenario;
 }
 
+function refuseTemporarily() {
+  return Promise.reject(new Error("451 Try again later"));
+}
+
 /** Runs `work` while a delivery run is stalled on its email to `address`. */
 async function withStalledDelivery(server, address, work) {
   const events = new EventEmitter();
@@ -36,7 +41,7 @@ async function withStalledDelivery(server, address, work) {
 
   const deliveryRun = deliverDueNotifications({
     ...server,
-    mailer: { send: sendEmail },
+    mailer: { ...server.mailer, send: sendEmail },
   });
   await stalled;
   try {
@@ -47,11 +52,27 @@ async function withStalledDelivery(server, address, work) {
   }
 }
 
-test("stops after three retries", async ({ server }) => {
-  await queueFinishEmail(server);
-  server.mailer.isAvailable = false;
+test("delivers an email on its third retry, 6 hours after the second", async ({
+  server,
+}) => {
+  const { client } = await queueFinishEmail(server);
+  const { send } = server.mailer;
+  server.mailer.send = refuseTemporarily;
+  await runJobsAfterDelays(server, [0, 20, 900, 6 * HOUR_SECONDS - 1]);
 
-  await runJobsAfterDelays(server, [0, 20, 60, 900, 3600]);
+  server.mailer.send = send;
+  server.clock.advanceSeconds(1);
+
+  expect(await listFinishEmails(server, client)).toHaveLength(1);
+});
+
+test("stops after three retries that the mail server refuses", async ({
+  server,
+}) => {
+  await queueFinishEmail(server);
+  server.mailer.send = refuseTemporarily;
+
+  await runJobsAfterDelays(server, [0, 20, 900, 6 * HOUR_SECONDS, DAY_SECONDS]);
 
   expect(await getFinishNotificationRow(server)).toMatchObject({
     deliveryStatus: "failed",

@@ -5,15 +5,22 @@ import { EmailRefusedError, type Mailer } from "../ports/mailer";
 // Below the app's 10 s request timeout, because a sign-in request waits for its email.
 const SMTP_TIMEOUT_MILLISECONDS = 8000;
 
-// A 5xx reply to AUTH or STARTTLS has another code: it is a fault of the settings, not of one email.
+// A 5xx reply to AUTH, STARTTLS or MAIL FROM is a fault of the settings, not of one email.
 const permanentRefusalSchema = z.object({
-  code: z.enum(["EENVELOPE", "EMESSAGE"]),
+  command: z.enum(["RCPT TO", "DATA"]),
   responseCode: z.number().min(500),
   message: z.string(),
 });
 
-export function isLoopbackHost(hostname: string): boolean {
-  return /^(localhost|127(\.\d{1,3}){3}|\[::1\])$/i.test(hostname);
+const LOOPBACK_HOSTNAME = /^(localhost|127(\.\d{1,3}){3}|\[::1\])$/i;
+
+/** A relay on loopback has no certificate that is valid for its address. */
+export function getTlsOptions(
+  smtpUrl: string,
+): { ignoreTLS: true } | { requireTLS: true } {
+  return LOOPBACK_HOSTNAME.test(new URL(smtpUrl).hostname)
+    ? { ignoreTLS: true }
+    : { requireTLS: true };
 }
 
 export function createSmtpMailer({
@@ -25,10 +32,7 @@ export function createSmtpMailer({
 }): Mailer {
   const transport = createTransport({
     url: smtpUrl,
-    // A relay on loopback has no certificate that is valid for its address.
-    ...(isLoopbackHost(new URL(smtpUrl).hostname)
-      ? { ignoreTLS: true }
-      : { requireTLS: true }),
+    ...getTlsOptions(smtpUrl),
     dnsTimeout: SMTP_TIMEOUT_MILLISECONDS,
     connectionTimeout: SMTP_TIMEOUT_MILLISECONDS,
     greetingTimeout: SMTP_TIMEOUT_MILLISECONDS,
@@ -48,5 +52,6 @@ export function createSmtpMailer({
           : error;
       }
     },
+    checkConnection: () => transport.verify().catch(() => false),
   };
 }

@@ -11,4 +11,6 @@ export class EmailRefusedError extends Error {}
 export interface Mailer {
   /** Rejects if the mail server does not accept the email. Call it outside database transactions. */
   send: (email: Email) => Promise<void>;
+  /** Resolves to false if the mail server cannot be reached or refuses the login. */
+  checkConnection: () => Promise<boolean>;
 }

@@ -3,7 +3,7 @@ import type { Email, Mailer } from "@tidyshift/server/ports/mailer";
 export interface FakeMailer extends Mailer {
   /** Oldest first. */
   sentEmails: Email[];
-  /** While false, `send` rejects. */
+  /** While false, `send` rejects and `checkConnection` resolves to false. */
   isAvailable: boolean;
 }
 
@@ -18,6 +18,7 @@ export function createFakeMailer(): FakeMailer {
       mailer.sentEmails.push(email);
       return Promise.resolve();
     },
+    checkConnection: () => Promise.resolve(mailer.isAvailable),
   };
   return mailer;
 }

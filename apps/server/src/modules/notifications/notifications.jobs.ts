@@ -1,7 +1,7 @@
 import { addSeconds } from "@tidyshift/domain/rules/instants";
 import type { Dependencies } from "../../dependencies";
-import { EmailRefusedError, type Email } from "../../ports/mailer";
-import { getFailedState, getSentState } from "./delivery-state";
+import { getFailedState } from "./delivery-state";
+import { deliverEmail, type EmailDelivery } from "./email-delivery";
 import {
   claimDueNotifications,
   deleteNotification,
@@ -14,43 +14,19 @@ import { deliverPushBatch, type PushDelivery } from "./push-delivery";
 const BATCH_SIZE = 20;
 const CLAIM_SECONDS = 45;
 
-interface EmailDelivery {
-  notification: ClaimedNotification;
-  email: Email;
-}
-
-async function recordFailure(
+async function recordPreparationFailure(
   { database, clock, logger }: Dependencies,
   { id, attemptCount }: ClaimedNotification,
   error: unknown,
 ): Promise<void> {
   logger.error(
     { err: error, notificationId: id, attemptCount },
-    "Notification delivery failed",
+    "Preparing a notification failed",
   );
-  const isRetryable = !(error instanceof EmailRefusedError);
   await updateNotification(
     database,
     id,
-    getFailedState({ attemptCount, isRetryable }, clock.now()),
-  );
-}
-
-async function deliverEmail(
-  dependencies: Dependencies,
-  { notification, email }: EmailDelivery,
-): Promise<void> {
-  const { database, clock, mailer } = dependencies;
-  try {
-    await mailer.send(email);
-  } catch (error) {
-    await recordFailure(dependencies, notification, error);
-    return;
-  }
-  await updateNotification(
-    database,
-    notification.id,
-    getSentState(clock.now()),
+    getFailedState({ attemptCount, isRetryable: true }, clock.now()),
   );
 }
 
@@ -73,7 +49,7 @@ async function deliverBatch(
         emailDeliveries.push({ notification, email: delivery.email });
       }
     } catch (error) {
-      await recordFailure(dependencies, notification, error);
+      await recordPreparationFailure(dependencies, notification, error);
     }
   }
 

@@ -6,7 +6,11 @@ import {
   type Updateable,
 } from "kysely";
 import type { Database, Transaction } from "../../db/database";
-import type { DB, Notification } from "../../db/schema.generated";
+import type {
+  DB,
+  DeliveryStatus,
+  Notification,
+} from "../../db/schema.generated";
 import type { NotificationMessage, Recipient } from "./notification-types";
 
 export interface ClaimedNotification {
@@ -14,7 +18,10 @@ export interface ClaimedNotification {
   companyId: string;
   /** Includes the attempt that is about to be made. */
   attemptCount: number;
+  /** `failed` if this attempt is a retry. */
+  deliveryStatus: DeliveryStatus;
   isEmailFallback: boolean;
+  createdAt: Date;
   recipient: Recipient;
   message: NotificationMessage;
 }
@@ -63,7 +70,9 @@ export function claimDueNotifications(
       "notification.id",
       "companyId",
       "attemptCount",
+      "deliveryStatus",
       "isEmailFallback",
+      "createdAt",
       sql<Recipient>`jsonb_build_object('type', recipient_type, 'id', recipient_id)`.as(
         "recipient",
       ),

@@ -11,6 +11,7 @@ import {
   findRecipientDetails,
   type ClaimedNotification,
 } from "./notifications.repository";
+import { isNoticeOutdated } from "./outdated-notices";
 import { isNoticeEnabled } from "./preferences.service";
 import { listPushTokens } from "./push-devices.repository";
 
@@ -20,13 +21,14 @@ type Delivery =
 
 /**
  * Chooses the channel and renders the message. Returns undefined if nothing is to be sent: the company
- * is deleted, the recipient has lost access or turned the kind off, or the invite has been voided.
+ * is deleted, the recipient has lost access or turned the kind off, the invite has been voided, or a
+ * retried notice is outdated.
  */
 export function prepareDelivery(
   dependencies: Dependencies,
   notification: ClaimedNotification,
 ): Promise<Delivery | undefined> {
-  const { companyId, message, isEmailFallback } = notification;
+  const { companyId, message, deliveryStatus, isEmailFallback } = notification;
   const now = dependencies.clock.now();
 
   return dependencies.database.transaction().execute(async (transaction) => {
@@ -42,6 +44,16 @@ export function prepareDelivery(
     const localization = createLocalization(recipient.language, company);
 
     if (message.kind !== "invite") {
+      if (
+        deliveryStatus === "failed" &&
+        (await isNoticeOutdated(
+          { transaction, now, company },
+          recipient.id,
+          message,
+        ))
+      ) {
+        return undefined;
+      }
       if (!(await isNoticeEnabled(transaction, recipient, message.kind))) {
         return undefined;
       }
