@@ -1,4 +1,5 @@
 export const SITE_HEADER = "Client,Contact email,Site,Address";
+export const FULL_SITE_HEADER = `${SITE_HEADER},Latitude,Longitude,Price per visit,Instructions,Access notes`;
 export const MEMBER_HEADER = "Name,Email,Phone,Role,Hourly cost";
 export const SHIFT_HEADER = "Site,Cleaners,Weekdays,Start,End,From,Until";
 

@@ -7,7 +7,7 @@ import type { RequestContext } from "../../../http/context";
 import { insertRecurrences } from "../../shifts/recurrences.repository";
 import { recordSeriesUpdate } from "../../shifts/series.service";
 import { recordShiftActivity } from "../../shifts/shift-activity";
-import { saveShiftChanges } from "../../shifts/shift-changes.service";
+import { applyShiftChanges } from "../../shifts/shift-changes.service";
 import { createFileError } from "../file/file-error";
 import type { RowReader } from "../file/row-reader";
 import {
@@ -64,7 +64,7 @@ async function planAllSeries(
   return plans;
 }
 
-/** Saves all changes in one step, so that two series can swap their cleaners. It queues no notices. */
+/** Saves all changes in one step, so that two series can swap their cleaners and each cleaner gets one notice. */
 async function saveSeries(
   context: RequestContext,
   plans: SeriesPlan[],
@@ -82,7 +82,7 @@ async function saveSeries(
   )) {
     await insertRecurrences(transaction, batch);
   }
-  await saveShiftChanges(context, [...updates, ...creations]);
+  await applyShiftChanges(context, [...updates, ...creations]);
 
   await recordShiftActivity(context, "shift.created", creations);
   for (const { updatedSeries, rule, changes } of plans) {

@@ -1,6 +1,7 @@
 import type { Coordinates } from "@tidyshift/domain/schemas/fields";
 import {
   isFinanceField,
+  type ImportField,
   type ImportRow,
 } from "@tidyshift/domain/schemas/imports";
 import { randomUUID } from "node:crypto";
@@ -140,6 +141,11 @@ async function planSites(
   );
 }
 
+/** A new price has its own event, which needs finance access, and a new contact changes the client. */
+function isStoredInSite(field: ImportField): boolean {
+  return !isFinanceField(field) && field !== "contactEmail";
+}
+
 async function saveSites(
   context: RequestContext,
   plans: SitePlan[],
@@ -147,9 +153,8 @@ async function saveSites(
   const creations = plans
     .filter(({ preview }) => preview.action === "create")
     .map(({ site }) => site);
-  // A change of the price alone must leave no event that is visible without finance access.
   const updates = plans
-    .filter(({ preview }) => !preview.changedFields.every(isFinanceField))
+    .filter(({ preview }) => preview.changedFields.some(isStoredInSite))
     .map(({ site }) => site);
   const prices = plans.flatMap(({ site: { id, name }, newPrice }) =>
     newPrice === undefined ? [] : { id, name, amount: newPrice },
