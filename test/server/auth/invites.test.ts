@@ -1,6 +1,7 @@
 import { expect } from "vitest";
-import { createApiClient, sendRequest } from "../../support/api-client";
+import { sendRequest } from "../../support/api-client";
 import { readInviteCode } from "../../support/emails";
+import { acceptInvite, INVITE_REJECTION } from "../../support/invites";
 import {
   createTestClient,
   createTestCompany,
@@ -8,8 +9,6 @@ import {
   signIn,
 } from "../../support/scenarios";
 import { test } from "../../support/server-test";
-
-const REJECTION = { status: 401, code: "invalid_invite" };
 
 async function inviteCleaner(server, companyOverrides) {
   const { company, owner } = await createTestCompany(server, companyOverrides);
@@ -19,13 +18,6 @@ async function inviteCleaner(server, companyOverrides) {
     member,
     inviteCode: await readInviteCode(server, member.email),
   };
-}
-
-async function acceptInvite(server, inviteCode) {
-  const tokens = await createApiClient(server).post("/v1/auth/invites/accept", {
-    inviteCode,
-  });
-  return createApiClient(server, { tokens }).get("/v1/me");
 }
 
 test("signs the invitee in as the invited member", async ({ server }) => {
@@ -75,7 +67,7 @@ test("refuses a code after 14 days", async ({ server }) => {
   server.clock.advanceSeconds(14 * 24 * 3600);
 
   await expect(acceptInvite(server, inviteCode)).rejects.toMatchObject(
-    REJECTION,
+    INVITE_REJECTION,
   );
 });
 
@@ -94,7 +86,7 @@ test("voids the code once the invitee has joined by one-time code", async ({
   await signIn(server, member.email);
 
   await expect(acceptInvite(server, inviteCode)).rejects.toMatchObject(
-    REJECTION,
+    INVITE_REJECTION,
   );
 });
 
@@ -130,6 +122,19 @@ test("gives the contact of two clients one membership with the client role", asy
   expect(account.memberships).toMatchObject([
     { companyId: company.id, role: "client" },
   ]);
+});
+
+test("gives a client the language of the contact who joins", async ({
+  server,
+}) => {
+  const contact = await signIn(server);
+  await contact.patch("/v1/me", { language: "de" });
+  const { owner } = await createTestCompany(server);
+  const client = await createTestClient(owner, { contactEmail: contact.email });
+
+  await signIn(server, contact.email);
+
+  expect((await owner.get(`/clients/${client.id}`)).language).toBe("de");
 });
 
 test("shows the code and a link into the app on the invite page", async ({

@@ -106,6 +106,7 @@ export async function joinCompany(
   if (invite.clientId !== null) {
     const client = await updateClientRow(transaction, invite.clientId, {
       portalUserId: user.id,
+      language: user.language,
     });
     await completeJoin(
       transaction,
