@@ -15,6 +15,7 @@ import {
   signInAsManager,
 } from "../../support/scenarios";
 import { test } from "../../support/server-test";
+import { toBerlinInstant } from "../../support/times";
 
 const FILE = [
   MEMBER_HEADER,
@@ -84,6 +85,20 @@ test("sends all invites in one step", async ({ server }) => {
     await readInviteCode(server, "ivan@example.com"),
   );
   expect(account.memberships).toMatchObject([{ role: "manager" }]);
+});
+
+test("starts an invite's 14 days when it is sent, not when it is imported", async ({
+  server,
+}) => {
+  const owner = await createImportedTeam(server);
+  server.clock.setTime(toBerlinInstant("06:00", "2027-02-01"));
+
+  await owner.post("/imports/invites/send");
+
+  const inviteCode = await readInviteCode(server, "ana@example.com");
+  expect(await acceptInvite(server, inviteCode)).toMatchObject({
+    email: "ana@example.com",
+  });
 });
 
 test("sends no invite twice", async ({ server }) => {

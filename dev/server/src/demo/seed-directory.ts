@@ -10,7 +10,7 @@ import {
   updateCompany,
 } from "@tidyshift/server/modules/companies/companies.service";
 import { lockInvitesOfEmail } from "@tidyshift/server/modules/invites/invites.repository";
-import { joinCompany } from "@tidyshift/server/modules/invites/invites.service";
+import { joinCompany } from "@tidyshift/server/modules/invites/join-company.service";
 import {
   createMember,
   updateMember,

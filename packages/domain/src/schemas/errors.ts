@@ -42,6 +42,7 @@ export const ERROR_STATUS_BY_CODE = {
   rate_limited: 429,
   too_many_codes: 429,
   too_many_attempts: 429,
+  too_many_invites: 429,
   internal_error: 500,
   service_unavailable: 503,
   email_unavailable: 503,

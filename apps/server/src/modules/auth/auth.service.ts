@@ -12,7 +12,7 @@ import {
   lockInvitesOfEmail,
   type InviteRow,
 } from "../invites/invites.repository";
-import { joinCompany } from "../invites/invites.service";
+import { joinCompany } from "../invites/join-company.service";
 import { hashSecret } from "./auth-keys";
 import { startSession } from "./sessions.service";
 import { redeemSignInCode } from "./sign-in-codes.service";

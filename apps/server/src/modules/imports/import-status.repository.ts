@@ -3,11 +3,11 @@ import type { ImportStatus } from "@tidyshift/domain/schemas/imports";
 import { sql, type SelectQueryBuilder } from "kysely";
 import type { DB } from "../../db/schema.generated";
 import type { RequestContext } from "../../http/context";
+import type { AddressedInvite } from "../invites/invites.service";
 import type { Recipient } from "../notifications/notification-types";
 
-interface DeferredInvite extends Recipient {
+interface DeferredInvite extends AddressedInvite {
   name: string;
-  email: string;
 }
 
 /** Only an owner invites owners and managers. */
@@ -31,10 +31,11 @@ export function lockDeferredInvites(
   return selectDeferredInvites(context)
     .select([
       "email",
-      sql<string>`coalesce(member_id, client_id)`.as("id"),
-      sql<
-        Recipient["type"]
-      >`CASE WHEN member_id IS NULL THEN 'client' ELSE 'member' END`.as("type"),
+      "id as inviteId",
+      sql<Recipient>`json_build_object(
+        'type', CASE WHEN member_id IS NULL THEN 'client' ELSE 'member' END,
+        'id', coalesce(member_id, client_id)
+      )`.as("invitee"),
       sql<string>`coalesce(
         (SELECT name FROM member WHERE id = invite.member_id),
         (SELECT name FROM client WHERE id = invite.client_id)

@@ -1,7 +1,7 @@
 import type { ImportStatus } from "@tidyshift/domain/schemas/imports";
 import { MANAGING_ROLES, requireRole } from "../../http/authorization";
 import type { RequestContext } from "../../http/context";
-import { sendInvite } from "../invites/invites.service";
+import { releaseInvites } from "../invites/invites.service";
 import { RECIPIENT_TYPES } from "../notifications/notification-types";
 import { recordImportActivity } from "./import-activity";
 import {
@@ -22,14 +22,14 @@ export async function sendDeferredInvites(
   requireRole(context.actor, MANAGING_ROLES);
 
   const invites = await lockDeferredInvites(context);
-  for (const { type, id, email } of invites) {
-    await sendInvite(context, { type, id }, email);
-  }
+  await releaseInvites(context, invites);
   for (const type of RECIPIENT_TYPES) {
     await recordImportActivity(
       context,
       `${type}.invited`,
-      invites.filter((invite) => invite.type === type),
+      invites
+        .filter(({ invitee }) => invitee.type === type)
+        .map(({ invitee, name }) => ({ id: invitee.id, name })),
     );
   }
   return { sentCount: invites.length };

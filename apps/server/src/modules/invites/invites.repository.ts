@@ -4,7 +4,9 @@ import {
   type Insertable,
   type RawBuilder,
   type SelectQueryBuilder,
+  type Updateable,
 } from "kysely";
+import { isAnyOf } from "../../db/conditions";
 import type { Database, Transaction } from "../../db/database";
 import type { DB, Invite } from "../../db/schema.generated";
 import type { Recipient } from "../notifications/notification-types";
@@ -94,6 +96,24 @@ export function selectInvitedAt(
   return sql`(SELECT invite.created_at FROM invite WHERE ${inviteeIdColumn} = ${sql.table(inviteeType)}.id AND NOT invite.is_deferred)`;
 }
 
+/** Counts the invite emails for `invitee` at `email` that were queued after `createdAfter`. */
+export async function countInviteEmails(
+  transaction: Transaction,
+  invitee: Recipient,
+  email: string,
+  createdAfter: Date,
+): Promise<number> {
+  const { emailCount } = await transaction
+    .selectFrom("notification")
+    .select(sql<number>`count(*)::integer`.as("emailCount"))
+    .where("kind", "=", sql.lit("invite"))
+    .where("recipientId", "=", invitee.id)
+    .where("createdAt", ">", createdAfter)
+    .where(sql`payload ->> 'email'`, "=", email)
+    .executeTakeFirstOrThrow();
+  return emailCount;
+}
+
 export async function insertInvite(
   transaction: Transaction,
   invite: Insertable<Invite>,
@@ -104,6 +124,18 @@ export async function insertInvite(
     .returning("id")
     .executeTakeFirstOrThrow();
   return id;
+}
+
+export async function updateInvites(
+  transaction: Transaction,
+  inviteIds: string[],
+  changes: Updateable<Invite>,
+): Promise<void> {
+  await transaction
+    .updateTable("invite")
+    .set(changes)
+    .where(isAnyOf("id", inviteIds))
+    .execute();
 }
 
 export async function deleteInvite(

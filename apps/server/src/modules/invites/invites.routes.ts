@@ -1,5 +1,6 @@
 import { acceptInviteSchema } from "@tidyshift/domain/schemas/auth";
 import { getBrowserLanguage } from "../../http/accept-language";
+import { sendPage } from "../../http/page-response";
 import type { RouteDependencies, Router } from "../../http/routing";
 import { hashSecret } from "../auth/auth-keys";
 import { renderInvalidInvitePage, renderInvitePage } from "./invite.page";
@@ -25,13 +26,13 @@ export function registerInviteRoutes(
         hashSecret(authKeys, inviteCode),
         clock.now(),
       );
-      void reply.type("text/html; charset=utf-8");
       if (invite === undefined) {
-        return reply
-          .status(404)
-          .send(renderInvalidInvitePage(getBrowserLanguage(request)));
+        return sendPage(
+          reply.status(404),
+          renderInvalidInvitePage(getBrowserLanguage(request)),
+        );
       }
-      return reply.send(renderInvitePage(invite, inviteCode));
+      return sendPage(reply, renderInvitePage(invite, inviteCode));
     },
   );
 }

@@ -1,3 +1,4 @@
+import { addSeconds, DAY_SECONDS } from "@tidyshift/domain/rules/instants";
 import {
   INVITE_CODE_ALPHABET,
   INVITE_CODE_LENGTH,
@@ -5,21 +6,28 @@ import {
 import { getInviteExpiry } from "@tidyshift/domain/rules/invite-state";
 import type { Insertable } from "kysely";
 import { randomInt } from "node:crypto";
-import { enterCompanyScope, type Transaction } from "../../db/database";
+import type { Transaction } from "../../db/database";
 import type { Invite } from "../../db/schema.generated";
-import type { CompanyContext, UserContext } from "../../http/context";
-import { recordJoinEvent } from "../activity/activity-events.service";
+import { ApiError } from "../../http/api-error";
+import type { CompanyContext } from "../../http/context";
 import { hashSecret, type AuthKeys } from "../auth/auth-keys";
-import { updateClientRow } from "../clients/clients.repository";
-import { updateMemberRow } from "../members/members.repository";
-import { queueNotifications } from "../notifications/notification-queue";
+import { queueIndividualNotifications } from "../notifications/notification-queue";
 import type { Recipient } from "../notifications/notification-types";
 import {
+  countInviteEmails,
   deleteInvite,
   insertInvite,
   setInviteCodeHash,
-  type InviteRow,
+  updateInvites,
 } from "./invites.repository";
+
+const MAX_INVITE_EMAILS_PER_DAY = 5;
+
+export interface AddressedInvite {
+  inviteId: string;
+  invitee: Recipient;
+  email: string;
+}
 
 export function buildInvite(
   invitee: Recipient,
@@ -47,21 +55,59 @@ export async function deferInvite(
   });
 }
 
-/** Voids the invitee's earlier invite and queues an email with a new code. */
+function queueInviteEmails(
+  context: CompanyContext,
+  invites: AddressedInvite[],
+): Promise<void> {
+  return queueIndividualNotifications(
+    context,
+    invites.map(({ inviteId, invitee, email }) => ({
+      recipient: invitee,
+      message: { kind: "invite", payload: { inviteId, email } },
+    })),
+  );
+}
+
+/** Voids the invitee's earlier invite and queues an email with a new code. The caller has locked or just inserted the invitee. */
 export async function sendInvite(
   context: CompanyContext,
   invitee: Recipient,
   email: string,
 ): Promise<void> {
-  await deleteInvite(context.transaction, invitee);
-  const inviteId = await insertInvite(
-    context.transaction,
-    buildInvite(invitee, email, context.now),
+  const { transaction, now } = context;
+  const emailCount = await countInviteEmails(
+    transaction,
+    invitee,
+    email,
+    addSeconds(now, -DAY_SECONDS),
   );
-  await queueNotifications(context, [invitee], {
-    kind: "invite",
-    payload: { inviteId },
-  });
+  if (emailCount >= MAX_INVITE_EMAILS_PER_DAY) {
+    throw new ApiError(
+      "too_many_invites",
+      `The limit is ${MAX_INVITE_EMAILS_PER_DAY} invites per ${invitee.type} and email in 24 hours`,
+    );
+  }
+
+  await deleteInvite(transaction, invitee);
+  const inviteId = await insertInvite(
+    transaction,
+    buildInvite(invitee, email, now),
+  );
+  await queueInviteEmails(context, [{ inviteId, invitee, email }]);
+}
+
+/** Emails deferred `invites`, whose lifetime starts now. */
+export async function releaseInvites(
+  context: CompanyContext,
+  invites: AddressedInvite[],
+): Promise<void> {
+  const { transaction, now } = context;
+  await updateInvites(
+    transaction,
+    invites.map(({ inviteId }) => inviteId),
+    { isDeferred: false, createdAt: now, expiresAt: getInviteExpiry(now) },
+  );
+  await queueInviteEmails(context, invites);
 }
 
 /** Generates the invite's code and stores its hash. Returns null if the invite has been voided. */
@@ -81,48 +127,4 @@ export async function issueInviteCode(
     hashSecret(authKeys, inviteCode),
   );
   return isLive ? inviteCode : null;
-}
-
-/** Links the user to the invited member or client. The transaction stays in that company's scope afterwards. */
-export async function joinCompany(
-  { transaction, now, user }: Omit<UserContext, "sessionId">,
-  invite: InviteRow,
-): Promise<void> {
-  await enterCompanyScope(transaction, invite.companyId);
-
-  if (invite.memberId !== null) {
-    const member = await updateMemberRow(transaction, invite.memberId, {
-      authUserId: user.id,
-      joinedAt: now,
-      language: user.language,
-    });
-    await completeJoin(
-      transaction,
-      { type: "member", id: member.id },
-      member.name,
-      now,
-    );
-  }
-  if (invite.clientId !== null) {
-    const client = await updateClientRow(transaction, invite.clientId, {
-      portalUserId: user.id,
-      language: user.language,
-    });
-    await completeJoin(
-      transaction,
-      { type: "client", id: client.id },
-      client.name,
-      now,
-    );
-  }
-}
-
-async function completeJoin(
-  transaction: Transaction,
-  invitee: Recipient,
-  name: string,
-  now: Date,
-): Promise<void> {
-  await deleteInvite(transaction, invitee);
-  await recordJoinEvent(transaction, invitee, name, now);
 }

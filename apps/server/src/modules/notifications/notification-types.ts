@@ -66,6 +66,11 @@ export type NoticeMessage =
   | { kind: "late_clock_in"; payload: LateClockInPayload }
   | { kind: "sick_reported"; payload: SickReportedPayload };
 
+export interface InvitePayload {
+  inviteId: string;
+  email: string;
+}
+
 /** An invite shares the queue, but always goes by email. */
 export type NotificationMessage =
-  NoticeMessage | { kind: "invite"; payload: { inviteId: string } };
+  NoticeMessage | { kind: "invite"; payload: InvitePayload };
