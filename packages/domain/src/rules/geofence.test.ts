@@ -36,6 +36,7 @@ test.for([
   { distanceMeters: 251, accuracyMeters: 800, expectedOutcome: "outside" },
   { distanceMeters: 179, accuracyMeters: 30, expectedOutcome: "inside" },
   { distanceMeters: 151, accuracyMeters: null, expectedOutcome: "outside" },
+  { distanceMeters: 151, accuracyMeters: 1e9, expectedOutcome: "outside" },
   { distanceMeters: 149.5, accuracyMeters: -1, expectedOutcome: "inside" },
 ])(
   "$distanceMeters m with accuracy $accuracyMeters is $expectedOutcome",

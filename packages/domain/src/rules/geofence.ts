@@ -1,4 +1,5 @@
 import type { Coordinates, Position } from "../schemas/fields";
+import { getAccuracyMeters } from "./accuracy";
 
 export const EARTH_RADIUS_METERS = 6_371_000;
 const MAX_ACCURACY_ALLOWANCE_METERS = 100;
@@ -52,8 +53,7 @@ export function evaluateGeofence(
     return { outcome: "no_location", distanceMeters: null };
   }
 
-  // Phones report an unknown accuracy as null or as a negative number.
-  const accuracyMeters = Math.max(0, position.accuracyMeters ?? 0);
+  const accuracyMeters = getAccuracyMeters(position) ?? 0;
   const allowedMeters =
     site.geofenceMeters +
     Math.min(accuracyMeters, MAX_ACCURACY_ALLOWANCE_METERS);
