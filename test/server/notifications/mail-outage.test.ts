@@ -17,6 +17,7 @@ import {
   createStaffedCompany,
   createTestCompany,
   createTestMember,
+  signInAsManager,
 } from "../../support/scenarios";
 import { buildTimes } from "../../support/schedule";
 import { test } from "../../support/server-test";
@@ -182,3 +183,16 @@ test.for([
     );
   },
 );
+
+test("sends no sick report to a manager who became a cleaner during the outage", async ({
+  server,
+}) => {
+  const { owner, cleaner } = await createStaffedCompany(server);
+  const manager = await signInAsManager(server, owner);
+  await createTestAbsence(cleaner, cleaner);
+  await startOutage(server);
+
+  await owner.patch(`/members/${manager.memberId}`, { role: "cleaner" });
+
+  expect(await endOutage(server, manager, "07:00")).toEqual([]);
+});

@@ -1,5 +1,6 @@
 import { toLocalDate } from "@tidyshift/domain/rules/calendar";
 import type { CompanyContext } from "../../http/context";
+import { findMember } from "../members/members.repository";
 import { findAssignment } from "../shifts/assignments.repository";
 import { findShift } from "../shifts/shifts.repository";
 import type {
@@ -50,16 +51,21 @@ async function isShiftNoticeOutdated(
   );
 }
 
-/** True if the notice is no longer correct or of use. Proof of a visit or of damage is never outdated. */
+/** True if the notice is no longer correct, of use or meant for its recipient. */
 export async function isNoticeOutdated(
   context: DeliveryContext,
   recipientId: string,
   { kind, payload }: NoticeMessage,
 ): Promise<boolean> {
+  if (kind === "shift_assigned" || kind === "shift_changed") {
+    return isShiftNoticeOutdated(context, recipientId, payload);
+  }
+  // The other kinds go to no cleaner, so this recipient has been demoted since.
+  const member = await findMember(context.transaction, recipientId);
+  if (member?.role === "cleaner") {
+    return true;
+  }
   switch (kind) {
-    case "shift_assigned":
-    case "shift_changed":
-      return isShiftNoticeOutdated(context, recipientId, payload);
     case "late_clock_in":
       return isLateNoticeOutdated(context, payload);
     case "sick_reported":
