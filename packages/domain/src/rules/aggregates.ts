@@ -9,13 +9,20 @@ export function sumField<Field extends string>(
 export function groupBy<Row>(
   rows: Row[],
   getKey: (row: Row) => string,
-): Map<string, Row[]> {
-  const groups = new Map<string, Row[]>();
+): Map<string, [Row, ...Row[]]> {
+  const groups = new Map<string, [Row, ...Row[]]>();
   for (const row of rows) {
     const key = getKey(row);
-    const group = groups.get(key) ?? [];
-    group.push(row);
-    groups.set(key, group);
+    const group = groups.get(key);
+    if (group) {
+      group.push(row);
+    } else {
+      groups.set(key, [row]);
+    }
   }
   return groups;
+}
+
+export function hasNoDuplicates(values: (string | number)[]): boolean {
+  return new Set(values).size === values.length;
 }

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { MAX_BREAKS_PER_ENTRY, MAX_REPORT_MONTHS } from "../limits";
+import { hasNoDuplicates } from "../rules/aggregates";
 import { addMonths } from "../rules/calendar";
 import {
   idSchema,
@@ -40,7 +41,7 @@ export const correctTimeEntrySchema = z.object({
     )
     .max(MAX_BREAKS_PER_ENTRY)
     .refine(
-      (breaks) => new Set(breaks.map(({ id }) => id)).size === breaks.length,
+      (breaks) => hasNoDuplicates(breaks.map(({ id }) => id)),
       reportRule("duplicate_value"),
     )
     .optional(),

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { MAX_DAMAGE_PHOTOS } from "../limits";
+import { hasNoDuplicates } from "../rules/aggregates";
 import {
   idSchema,
   longTextSchema,
@@ -23,10 +24,7 @@ export const createDamageReportSchema = z.object({
     .array(idSchema)
     .min(1)
     .max(MAX_DAMAGE_PHOTOS)
-    .refine(
-      (ids) => new Set(ids).size === ids.length,
-      reportRule("duplicate_value"),
-    ),
+    .refine(hasNoDuplicates, reportRule("duplicate_value")),
   description: longTextSchema.min(1),
   severity: damageSeveritySchema,
   position: positionSchema.nullable(),

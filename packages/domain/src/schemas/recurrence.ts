@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { MAX_INTERVAL_WEEKS } from "../limits";
+import { hasNoDuplicates } from "../rules/aggregates";
 import { localDateSchema, localTimeSchema } from "./fields";
 import { reportRule } from "./validation-rules";
 
@@ -7,10 +8,7 @@ const weekdaysSchema = z
   .array(z.int().min(1).max(7))
   .min(1)
   .max(7)
-  .refine(
-    (weekdays) => new Set(weekdays).size === weekdays.length,
-    reportRule("duplicate_value"),
-  )
+  .refine(hasNoDuplicates, reportRule("duplicate_value"))
   .overwrite((weekdays) => [...weekdays].sort());
 
 export const recurrenceInputSchema = z.object({

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { MAX_CLEANERS_PER_SHIFT, MAX_SHIFT_HOURS } from "../limits";
+import { hasNoDuplicates } from "../rules/aggregates";
 import {
   getSecondsBetween,
   HOUR_SECONDS,
@@ -30,10 +31,7 @@ export type ShiftStatus = z.infer<typeof shiftStatusSchema>;
 const optionalCleanerIdsSchema = z
   .array(idSchema)
   .max(MAX_CLEANERS_PER_SHIFT)
-  .refine(
-    (ids) => new Set(ids).size === ids.length,
-    reportRule("duplicate_value"),
-  );
+  .refine(hasNoDuplicates, reportRule("duplicate_value"));
 const cleanerIdsSchema = optionalCleanerIdsSchema.min(1);
 
 interface ShiftTimes {

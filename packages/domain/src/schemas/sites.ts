@@ -5,6 +5,7 @@ import {
   MAX_SITE_PHOTOS,
   MIN_GEOFENCE_METERS,
 } from "../limits";
+import { hasNoDuplicates } from "../rules/aggregates";
 import {
   idSchema,
   latitudeSchema,
@@ -17,10 +18,6 @@ import {
 import { searchQuerySchema } from "./pagination";
 import { rateSchema } from "./rates";
 import { reportRule } from "./validation-rules";
-
-function hasNoDuplicates(values: string[]): boolean {
-  return new Set(values).size === values.length;
-}
 
 export const createSiteSchema = z.object({
   id: idSchema,

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { hasNoDuplicates } from "../rules/aggregates";
 import { absenceSchema } from "./absences";
 import { idSchema, timestampSchema } from "./fields";
 import { shiftReferenceSchema } from "./schedule";
@@ -32,8 +33,7 @@ const choicesSchema = z
   .array(choiceSchema)
   .max(MAX_PROPOSAL_ITEMS)
   .refine(
-    (items) =>
-      new Set(items.map(({ shiftId }) => shiftId)).size === items.length,
+    (items) => hasNoDuplicates(items.map(({ shiftId }) => shiftId)),
     reportRule("duplicate_value"),
   );
 

@@ -1,4 +1,5 @@
 import type { Language } from "@tidyshift/domain/languages";
+import { groupBy } from "@tidyshift/domain/rules/aggregates";
 import type {
   DateOrder,
   ImportField,
@@ -27,23 +28,6 @@ export interface ParseOptions {
   geocoder: Geocoder;
 }
 
-export function groupByKey<Item>(
-  items: Item[],
-  getKey: (item: Item) => string,
-): Map<string, [Item, ...Item[]]> {
-  const groups = new Map<string, [Item, ...Item[]]>();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key);
-    if (group) {
-      group.push(item);
-    } else {
-      groups.set(key, [item]);
-    }
-  }
-  return groups;
-}
-
 /** Returns the first input of each key, and reports the later ones in `field`. */
 export function rejectDuplicates<Input extends { row: RowReader }>(
   inputs: Input[],
@@ -51,7 +35,7 @@ export function rejectDuplicates<Input extends { row: RowReader }>(
   getKey: (input: Input) => string,
 ): Input[] {
   return Array.from(
-    groupByKey(inputs, getKey).values(),
+    groupBy(inputs, getKey).values(),
     ([first, ...duplicates]) => {
       for (const { row } of duplicates) {
         row.reportError(field, "duplicate_row", {

@@ -2,9 +2,9 @@ import {
   MAX_CLEANERS_PER_SHIFT,
   MAX_LONG_TEXT_LENGTH,
 } from "@tidyshift/domain/limits";
+import { groupBy } from "@tidyshift/domain/rules/aggregates";
 import type { CellParser } from "../cells/cell-parser";
 import { toMatchKey } from "../cells/text-cells";
-import { groupByKey } from "../import-plan";
 import type { ExistingMember } from "../members/member-import.repository";
 
 const LIST_SEPARATOR = /[;/|&\n]| \+ /;
@@ -21,9 +21,9 @@ export function createCleanerParser(
   members: ExistingMember[],
 ): CellParser<ExistingMember[]> {
   const indexes = [
-    groupByKey(members, ({ email }) => toPersonKey(email)),
-    groupByKey(members, ({ name }) => toPersonKey(name)),
-    groupByKey(members, ({ firstName }) => toPersonKey(firstName)),
+    groupBy(members, ({ email }) => toPersonKey(email)),
+    groupBy(members, ({ name }) => toPersonKey(name)),
+    groupBy(members, ({ firstName }) => toPersonKey(firstName)),
   ];
 
   function listMatches(reference: string): ExistingMember[] {

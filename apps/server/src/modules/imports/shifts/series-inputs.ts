@@ -1,3 +1,4 @@
+import { groupBy } from "@tidyshift/domain/rules/aggregates";
 import { mapInBatches } from "../../../batches";
 import type { RequestContext } from "../../../http/context";
 import type { PlannedSite } from "../../shifts/planned-shift";
@@ -7,7 +8,7 @@ import { toMatchKey } from "../cells/text-cells";
 import { parseTimeCell } from "../cells/time-cells";
 import { createWeekdayParser } from "../cells/weekday-cells";
 import type { RowReader } from "../file/row-reader";
-import { groupByKey, type ParseOptions } from "../import-plan";
+import type { ParseOptions } from "../import-plan";
 import {
   listExistingMembers,
   type ExistingMember,
@@ -94,7 +95,7 @@ export async function resolveSeriesInputs(
   context: RequestContext,
   seriesTimes: SeriesTimes[],
 ): Promise<SeriesInput[]> {
-  const sitesByName = groupByKey(await listExistingSites(context), ({ name }) =>
+  const sitesByName = groupBy(await listExistingSites(context), ({ name }) =>
     toMatchKey(name),
   );
   const parseCleaners = createCleanerParser(await listExistingMembers(context));

@@ -1,3 +1,4 @@
+import { groupBy } from "@tidyshift/domain/rules/aggregates";
 import { toLocalDate } from "@tidyshift/domain/rules/calendar";
 import {
   getEarliestInstant,
@@ -8,7 +9,6 @@ import { setImmediate } from "node:timers/promises";
 import type { RequestContext } from "../../../http/context";
 import { listActiveAssignments } from "../../shifts/assignments.repository";
 import type { RowReader } from "../file/row-reader";
-import { groupByKey } from "../import-plan";
 import { listExistingMembers } from "../members/member-import.repository";
 import type { SeriesPlan } from "./series-plan";
 
@@ -89,7 +89,7 @@ export async function reportOverlaps(
 ): Promise<void> {
   const planned = plans.flatMap(listPlannedAssignments);
   const unchanged = await listUnchangedAssignments(context, plans, planned);
-  const assignmentsByMemberId = groupByKey(
+  const assignmentsByMemberId = groupBy(
     [...unchanged, ...planned],
     ({ memberId }) => memberId,
   );

@@ -1,4 +1,5 @@
 import { MAX_IMPORT_SHIFTS } from "@tidyshift/domain/limits";
+import { groupBy } from "@tidyshift/domain/rules/aggregates";
 import type { ImportRow } from "@tidyshift/domain/schemas/imports";
 import type { RecurrenceRule } from "@tidyshift/domain/schemas/recurrence";
 import { setImmediate } from "node:timers/promises";
@@ -12,7 +13,6 @@ import { createFileError } from "../file/file-error";
 import type { RowReader } from "../file/row-reader";
 import {
   describeAction,
-  groupByKey,
   rejectDuplicates,
   type ImportPlanner,
   type ParseOptions,
@@ -37,7 +37,7 @@ async function planAllSeries(
   context: RequestContext,
   inputs: SeriesInput[],
 ): Promise<SeriesPlan[]> {
-  const seriesByKey = groupByKey(
+  const seriesByKey = groupBy(
     await listExistingSeries(context),
     ({ siteId, rule }) => toSeriesKey(siteId, rule),
   );

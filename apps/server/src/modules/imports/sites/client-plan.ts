@@ -1,3 +1,4 @@
+import { groupBy } from "@tidyshift/domain/rules/aggregates";
 import { randomUUID } from "node:crypto";
 import { mapInBatches } from "../../../batches";
 import type { RequestContext } from "../../../http/context";
@@ -9,7 +10,6 @@ import { deferInvite } from "../../invites/invites.service";
 import { toMatchKey } from "../cells/text-cells";
 import type { RowReader } from "../file/row-reader";
 import { recordImportActivity } from "../import-activity";
-import { groupByKey } from "../import-plan";
 import { listExistingMembers } from "../members/member-import.repository";
 import {
   lockExistingClients,
@@ -85,7 +85,7 @@ export async function planClients(
   context: RequestContext,
   inputs: SiteInput[],
 ): Promise<ClientPlan[]> {
-  const clientsByKey = groupByKey(
+  const clientsByKey = groupBy(
     await lockExistingClients(context.transaction),
     ({ name }) => toMatchKey(name),
   );
@@ -94,7 +94,7 @@ export async function planClients(
   );
 
   return mapInBatches(
-    [...groupByKey(inputs, ({ clientName }) => toMatchKey(clientName))],
+    [...groupBy(inputs, ({ clientName }) => toMatchKey(clientName))],
     ([key, siteInputs]) =>
       planClient(siteInputs, clientsByKey.get(key) ?? [], memberEmails),
   );

@@ -1,3 +1,4 @@
+import { groupBy } from "@tidyshift/domain/rules/aggregates";
 import type { Coordinates } from "@tidyshift/domain/schemas/fields";
 import {
   isFinanceField,
@@ -13,7 +14,6 @@ import type { RowReader } from "../file/row-reader";
 import { recordImportActivity } from "../import-activity";
 import {
   describeAction,
-  groupByKey,
   listChangedFields,
   rejectDuplicates,
   type ImportPlanner,
@@ -121,7 +121,7 @@ async function planSites(
   clients: ClientPlan[],
   geocodedPins: Map<string, Coordinates>,
 ): Promise<SitePlan[]> {
-  const sitesByKey = groupByKey(
+  const sitesByKey = groupBy(
     await listExistingSites(context),
     ({ clientId, name }) => `${clientId}:${toMatchKey(name)}`,
   );
