@@ -3,7 +3,8 @@ import { createApiClient, sendRequest } from "../../support/api-client";
 import { readPdfText, readXlsxSheets } from "../../support/documents";
 import { test } from "../../support/server-test";
 import { createAccessScenario, FORBIDDEN_CONTENT } from "./access-scenario";
-import { ALL_CALLERS, buildRouteTable } from "./route-table";
+import { buildRouteTable } from "./route-table";
+import { ALL_CALLERS } from "./routes/callers";
 
 // Reads come first and deletions last, so that each route finds its records.
 const METHOD_ORDER = ["GET", "PUT", "PATCH", "POST", "DELETE"];
