@@ -1,5 +1,6 @@
 import { PUSH_CHANNEL_ID } from "@tidyshift/domain/schemas/notifications";
 import { z } from "zod";
+import { splitIntoBatches } from "../batches";
 import type {
   PushFailure,
   PushMessage,
@@ -41,13 +42,6 @@ interface ExpoPushOptions {
   /** Required if the Expo project has enhanced push security turned on. */
   accessToken?: string;
   timeoutMilliseconds?: number;
-}
-
-function splitIntoChunks<Item>(items: Item[], chunkSize: number): Item[][] {
-  return Array.from(
-    { length: Math.ceil(items.length / chunkSize) },
-    (_, index) => items.slice(index * chunkSize, (index + 1) * chunkSize),
-  );
 }
 
 /** Leaves out Expo's `message`, which repeats the push token. */
@@ -130,7 +124,7 @@ export function createExpoPushSender({
     );
     if (status === 400 && messages.length > 1) {
       // One token of another Expo project makes Expo refuse the whole request.
-      return sendInChunks(messages, 1);
+      return sendInBatches(messages, 1);
     }
     if (status !== 200) {
       return messages.map(() => toHttpFailure(status));
@@ -149,7 +143,7 @@ export function createExpoPushSender({
     );
   }
 
-  async function sendChunk(messages: PushMessage[]): Promise<PushTicket[]> {
+  async function sendBatch(messages: PushMessage[]): Promise<PushTicket[]> {
     try {
       return await requestTickets(messages);
     } catch (error) {
@@ -160,12 +154,12 @@ export function createExpoPushSender({
     }
   }
 
-  async function sendInChunks(
+  async function sendInBatches(
     messages: PushMessage[],
-    chunkSize: number,
+    batchSize: number,
   ): Promise<PushTicket[]> {
     const tickets = await Promise.all(
-      splitIntoChunks(messages, chunkSize).map(sendChunk),
+      splitIntoBatches(messages, batchSize).map(sendBatch),
     );
     return tickets.flat();
   }
@@ -174,7 +168,7 @@ export function createExpoPushSender({
     ticketIds: string[],
   ): Promise<Map<string, PushReceipt>> {
     const receipts = new Map<string, PushReceipt>();
-    for (const ids of splitIntoChunks(ticketIds, MAX_RECEIPTS_PER_REQUEST)) {
+    for (const ids of splitIntoBatches(ticketIds, MAX_RECEIPTS_PER_REQUEST)) {
       const { status, text } = await postJson("getReceipts", { ids });
       if (status !== 200) {
         throw new Error(`Expo answered getReceipts with HTTP ${status}`);
@@ -193,7 +187,7 @@ export function createExpoPushSender({
   }
 
   return {
-    send: (...messages) => sendInChunks(messages, MAX_MESSAGES_PER_REQUEST),
+    send: (...messages) => sendInBatches(messages, MAX_MESSAGES_PER_REQUEST),
     getReceipts,
   };
 }
