@@ -27,6 +27,13 @@ export class BatchingPdfDocument extends PdfKitDocument {
     super.flushPages();
   }
 
+  /** Returns the operators of `draw` instead of adding them to the page. `draw` must not change the page. */
+  recordOperators(draw: () => void): string {
+    const startIndex = this.#operators.length;
+    draw();
+    return this.#operators.splice(startIndex).join("\n");
+  }
+
   #writeOperators(): void {
     if (this.#operators.length > 0) {
       super.addContent(this.#operators.join("\n"));

@@ -1,5 +1,6 @@
 import type { PdfDocument } from "./pdf-document";
-import { CONTENT_WIDTH, PAGE_MARGIN } from "./pdf-theme";
+import { drawLine, measureLine, type Line } from "./pdf-lines";
+import { CONTENT_WIDTH, PAGE_MARGIN, type TextStyle } from "./pdf-theme";
 
 export const CELL_PADDING_X = 6;
 /** A longer cell ends in an ellipsis, so that every row fits on one page. */
@@ -22,7 +23,7 @@ export interface MeasuredCell {
   text: string;
   box: CellBox;
   /** Null if the text needs more than one line. */
-  lineWidth: number | null;
+  line: Line | null;
   height: number;
 }
 
@@ -42,16 +43,17 @@ export function calculateCellBoxes(columns: TableColumn[]): CellBox[] {
 export function measureCell(
   document: PdfDocument,
   text: string,
+  style: TextStyle,
   box: CellBox,
 ): MeasuredCell {
   const { width } = box;
-  const lineWidth = document.widthOfString(text);
-  return lineWidth <= width && !text.includes("\n")
-    ? { text, box, lineWidth, height: document.currentLineHeight() }
+  const line = measureLine(document, text, style);
+  return line.width <= width && !text.includes("\n")
+    ? { text, box, line, height: document.currentLineHeight() }
     : {
         text,
         box,
-        lineWidth: null,
+        line: null,
         height: document.heightOfString(text, { width }),
       };
 }
@@ -59,12 +61,12 @@ export function measureCell(
 /** Most cells fit on one line, and skipping pdfkit's line wrapper for them is several times faster. */
 export function drawCell(
   document: PdfDocument,
-  { text, lineWidth, box: { left, width, align } }: MeasuredCell,
+  { text, line, box: { left, width, align } }: MeasuredCell,
   top: number,
 ): void {
-  if (lineWidth !== null) {
-    const offset = align === "right" ? width - lineWidth : 0;
-    document.text(text, left + offset, top, { lineBreak: false });
+  if (line !== null) {
+    const offset = align === "right" ? width - line.width : 0;
+    drawLine(document, line, left + offset, top);
   } else {
     document.text(text, left, top, {
       width,

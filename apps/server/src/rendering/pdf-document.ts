@@ -15,7 +15,7 @@ const FOOTER_HEIGHT = 16;
 const PAGE_NUMBER_WIDTH = 100;
 
 /** Each draw function starts at `document.y` and leaves it below what it drew. */
-export type PdfDocument = PDFKit.PDFDocument;
+export type PdfDocument = BatchingPdfDocument;
 
 interface PdfMetadata {
   title: string;

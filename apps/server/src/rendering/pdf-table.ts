@@ -98,7 +98,7 @@ function measureRow(
   const style = ROW_STYLES[row.variant ?? "body"];
   document.font(style.text.font).fontSize(style.text.size);
   const cells = boxes.map((box, index) =>
-    measureCell(document, row.cells[index] ?? "", box),
+    measureCell(document, row.cells[index] ?? "", style.text, box),
   );
   const textHeight = Math.max(...cells.map(({ height }) => height));
   const cellHeight = Math.min(textHeight, MAX_CELL_HEIGHT) + 2 * CELL_PADDING_Y;
