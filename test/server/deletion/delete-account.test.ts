@@ -132,13 +132,22 @@ test("turns off portal access when a client's contact deletes their account", as
 test("refuses the only owner who has joined, and keeps the account", async ({
   server,
 }) => {
-  const { owner, company } = await createTestCompany(server);
+  const { owner } = await createTestCompany(server);
   await createTestMember(owner, { role: "owner" });
 
   await expect(deleteAccount(owner)).rejects.toMatchObject({
     status: 409,
     code: "last_owner",
   });
+  expect(await owner.get("/v1/me")).toMatchObject({ email: owner.email });
+});
+
+test("lists the company of its only joined owner as a blocker", async ({
+  server,
+}) => {
+  const { owner, company } = await createTestCompany(server);
+  await createTestMember(owner, { role: "owner" });
+
   expect(await owner.get("/v1/me/deletion-blockers")).toEqual({
     soleOwnedCompanies: [{ id: company.id, name: company.name }],
   });
