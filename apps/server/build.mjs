@@ -14,9 +14,6 @@ await build({
   target: "node20",
   format: "esm",
   splitting: true,
-  sourcemap: true,
-  // Node keeps a source map in memory, and needs only its positions.
-  sourcesContent: false,
   // The workspace packages are TypeScript source, so they are bundled. The others load from node_modules.
   external: Object.keys(dependencies).filter(
     (name) => !name.startsWith("@tidyshift/"),
