@@ -12,8 +12,6 @@ import { ScreenBody } from "../ui/ScreenBody";
 import { StickyFooter } from "../ui/StickyFooter";
 import { DiscardSheet } from "./DiscardSheet";
 
-export { DiscardSheet };
-
 interface FormScreenProps {
   title: string;
   /** While true, leaving asks whether to discard the edits. */

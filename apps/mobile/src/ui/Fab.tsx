@@ -5,6 +5,7 @@ import { Icon } from "./Icon";
 import { pressedStyle } from "./motion";
 import { Text } from "./Text";
 import { createThemedStyles } from "./theme";
+import { ToastClearance } from "./ToastClearance";
 import { FLOATING_SHADOW, radii, spacing } from "./tokens";
 import { useBottomInset } from "./useBottomInset";
 
@@ -30,6 +31,7 @@ export function Fab({
       onPress={() => onPress()}
       style={({ pressed }) => [styles.fab, { bottom }, pressed && pressedStyle]}
     >
+      <ToastClearance />
       <Icon icon={PlusIcon} size={24} color="onPrimary" />
       {isLabelVisible && (
         <Text variant="headline" color="onPrimary" style={styles.label}>

@@ -1,7 +1,9 @@
-import type { ReactNode } from "react";
+import { TabBarLayoutContext } from "@react-navigation/bottom-tabs";
+import { useContext, type ReactNode } from "react";
 import { View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { createThemedStyles } from "./theme";
+import { ToastClearance } from "./ToastClearance";
 import { spacing } from "./tokens";
 import { useBottomInset } from "./useBottomInset";
 
@@ -15,10 +17,12 @@ export function StickyFooter({
 }): ReactNode {
   const styles = useStyles();
   const bottomInset = useBottomInset();
+  const isAboveTabBar = useContext(TabBarLayoutContext) !== undefined;
   const paddingBottom = Math.max(spacing.md, bottomInset + spacing.xs);
   return (
     <KeyboardStickyView offset={{ opened: paddingBottom - spacing.md }}>
       <View style={[styles.plain, styles[variant], { paddingBottom }]}>
+        {isAboveTabBar && <ToastClearance />}
         {children}
       </View>
     </KeyboardStickyView>

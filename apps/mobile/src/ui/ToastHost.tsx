@@ -16,10 +16,13 @@ import { Toaster } from "sonner-native";
 import { useRequiredContext } from "../useRequiredContext";
 import { Icon } from "./Icon";
 import { createThemedStyles } from "./theme";
+import { ToastClearanceContext } from "./ToastClearance";
 import { MAX_FONT_SCALE, radii, spacing, typography } from "./tokens";
 
-// Clears a StickyFooter, or the tab bar and a Fab.
-const BOTTOM_OFFSET = 136;
+// Clears a StickyFooter or the tab bar.
+const BOTTOM_OFFSET = 92;
+// Clears the tab bar and a control above it.
+const RAISED_BOTTOM_OFFSET = 144;
 // Clears the header of a full-screen layer.
 const TOP_OFFSET = 88;
 // An action that would leave the text less width goes below it.
@@ -40,6 +43,7 @@ export function ToastProvider({
   children: ReactNode;
 }): ReactNode {
   const [layerIds, setLayerIds] = useState<string[]>([]);
+  const [clearanceCount, setClearanceCount] = useState(0);
   const addLayer = useCallback((layerId: string) => {
     setLayerIds((ids) => [...ids, layerId]);
     return () => setLayerIds((ids) => ids.filter((id) => id !== layerId));
@@ -47,8 +51,15 @@ export function ToastProvider({
 
   return (
     <ToastLayersContext value={{ topLayerId: layerIds.at(-1), addLayer }}>
-      {children}
-      {layerIds.length === 0 && <ThemedToaster />}
+      <ToastClearanceContext value={setClearanceCount}>
+        {children}
+      </ToastClearanceContext>
+      {layerIds.length === 0 && (
+        <ThemedToaster
+          edge="bottom"
+          offset={clearanceCount > 0 ? RAISED_BOTTOM_OFFSET : BOTTOM_OFFSET}
+        />
+      )}
     </ToastLayersContext>
   );
 }
@@ -61,7 +72,9 @@ export function ToastHost(): ReactNode {
     "ToastProvider",
   );
   useEffect(() => addLayer(layerId), [addLayer, layerId]);
-  return topLayerId === layerId && <ThemedToaster isAtTop />;
+  return (
+    topLayerId === layerId && <ThemedToaster edge="top" offset={TOP_OFFSET} />
+  );
 }
 
 /** Moves VoiceOver to the toasts. The library's own iOS overlay would also hide the rest of the app from it. */
@@ -84,13 +97,20 @@ function VoiceOverToastFrame({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-function ThemedToaster({ isAtTop = false }: { isAtTop?: boolean }): ReactNode {
+/** `offset` is the distance from the safe area at `edge`. */
+function ThemedToaster({
+  edge,
+  offset,
+}: {
+  edge: "top" | "bottom";
+  offset: number;
+}): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <Toaster
-      position={isAtTop ? "top-center" : "bottom-center"}
-      offset={isAtTop ? insets.top + TOP_OFFSET : insets.bottom + BOTTOM_OFFSET}
+      position={`${edge}-center`}
+      offset={insets[edge] + offset}
       visibleToasts={2}
       ToasterOverlayWrapper={
         Platform.OS === "ios" ? VoiceOverToastFrame : undefined
