@@ -223,10 +223,22 @@ test("filters the damage reports by status", async () => {
   expect(await screen.findByText("No matching reports")).toBeOnTheScreen();
 });
 
+test("calls the company from a visit", async () => {
+  const { device } = await openPortal(({ owner }) =>
+    owner.patch("", { phone: "+385 1 5550 142" }),
+  );
+  await pressButton(/Cleaned today/);
+
+  await pressButton("Call Blistavo d.o.o.");
+
+  expect(device.links.openedUrl.get()).toBe("tel:+38515550142");
+});
+
 test("calls the company from a visit's damage report", async () => {
   const { device } = await openPortal(addDamageReport);
   await pressButton(/1 damage report/);
   await pressButton(/Cracked glass panel/);
+  await screen.findByText("Severity");
 
   await pressButton("Call Blistavo d.o.o.");
 

@@ -39,7 +39,11 @@ export function Banner({
         {message !== undefined && <Text variant="bodySmall">{message}</Text>}
         {action && (
           <View style={styles.action}>
-            <TextLink {...action} color={content} icon={ArrowRightIcon} />
+            <TextLink
+              {...action}
+              color={tone === "neutral" ? "primary" : content}
+              icon={ArrowRightIcon}
+            />
           </View>
         )}
       </View>

@@ -38,6 +38,7 @@ export function ClientFields({
           label={t("common.name")}
           aria-label={t("clients.name")}
           placeholder={t("clients.name")}
+          isWrapping
           {...inputKinds.name}
           {...getNextFieldProps(form, "contactEmail")}
         />

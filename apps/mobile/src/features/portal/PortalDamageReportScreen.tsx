@@ -1,19 +1,17 @@
-import PhoneIcon from "lucide-react-native/icons/phone";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useMembership } from "../../auth/membership-context";
 import type { ScreenProps } from "../../navigation/routes";
-import { Button } from "../../ui/Button";
 import { NavBar } from "../../ui/NavBar";
 import { QueryView } from "../../ui/QueryView";
 import { Screen } from "../../ui/Screen";
 import { ScreenBody } from "../../ui/ScreenBody";
 import { StickyFooter } from "../../ui/StickyFooter";
-import { useOpenUrl } from "../../ui/useOpenUrl";
 import {
   DamageReportSkeleton,
   DamageReportView,
 } from "../damage/DamageReportView";
+import { CallCompanyButton } from "./CallCompanyButton";
 import { usePortalDamageReport } from "./portal-queries";
 import { SharePdfButton } from "./SharePdfButton";
 
@@ -22,8 +20,7 @@ export function PortalDamageReportScreen({
   navigation,
 }: ScreenProps<"PortalDamageReport">): ReactNode {
   const { t } = useTranslation();
-  const { name: companyName, phone } = useMembership().company;
-  const openUrl = useOpenUrl();
+  const { phone } = useMembership().company;
   const { damageReportId } = route.params;
   const reportQuery = usePortalDamageReport(damageReportId);
 
@@ -46,11 +43,7 @@ export function PortalDamageReportScreen({
             </ScreenBody>
             {phone !== null && (
               <StickyFooter>
-                <Button
-                  label={t("portal.damage.call", { companyName })}
-                  icon={PhoneIcon}
-                  onPress={() => openUrl(`tel:${phone}`)}
-                />
+                <CallCompanyButton variant="primary" />
               </StickyFooter>
             )}
           </>

@@ -15,6 +15,7 @@ import { radii } from "../../ui/tokens";
 import { DamageStatusChip } from "../damage/DamageStatusChip";
 import { PhotoGrid } from "../photos/PhotoGrid";
 import { SiteThumbnail } from "../photos/SiteThumbnail";
+import { CallCompanyButton } from "./CallCompanyButton";
 import { usePortalVisit } from "./portal-queries";
 import { RatingFooter } from "./RatingFooter";
 import { SharePdfButton } from "./SharePdfButton";
@@ -70,6 +71,7 @@ export function PortalVisitScreen({
                 </ListGroup>
               )}
               <VisitSiteCard site={visit.site} />
+              <CallCompanyButton variant="neutral" />
               <TimezoneNote />
             </ScreenBody>
             <RatingFooter visit={visit} />

@@ -74,6 +74,7 @@ export function RateSheet({
         icon={BanknoteIcon}
         autoFocus={isFirstRate}
         selectTextOnFocus
+        onSubmitEditing={isFirstRate ? submitForm : undefined}
         {...inputKinds.amount}
       />
       {!isFirstRate && (

@@ -125,6 +125,7 @@ function SiteEditor({
           label={t("sites.nameLabel")}
           aria-label={t("sites.name")}
           placeholder={t("sites.name")}
+          isWrapping
           {...inputKinds.name}
           {...getNextFieldProps(form, "address")}
         />
