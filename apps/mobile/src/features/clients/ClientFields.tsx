@@ -35,7 +35,7 @@ export function ClientFields({
         <FormTextRow
           control={control}
           name="name"
-          label={t("common.name")}
+          label={t("sites.nameLabel")}
           aria-label={t("clients.name")}
           placeholder={t("clients.name")}
           isWrapping

@@ -50,7 +50,7 @@ function PreviewCounts({ preview }: { preview: ImportResult }): ReactNode {
             >
               {formatNumber(preview[key])}
             </Text>
-            <Text variant="bodySmall" color="onBrandSecondary">
+            <Text variant="caption" color="onBrandSecondary">
               {t(`import.${key}`)}
             </Text>
           </View>
@@ -157,6 +157,11 @@ export function PreviewHeader({
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingBottom: spacing.md },
-  counts: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md },
+  counts: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: spacing.xl,
+    rowGap: spacing.md,
+  },
   count: { flexGrow: 1 },
 });
