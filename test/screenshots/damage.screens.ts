@@ -46,6 +46,22 @@ test("damage reports", async ({ server, page, phone, t }) => {
   await phone.capture("damage-report-resolved");
 });
 
+test("damage report without a response", async ({ server, page, phone, t }) => {
+  const { owner, cleaner, shift } = await createCurrentShift(server);
+  await createTestDamageReport(server, cleaner, shift);
+  await captureLoadStates(
+    { page, phone, t },
+    {
+      name: "damage-report",
+      url: /damage-reports\//,
+      openScreen: async () => {
+        await openMoreMenuItem({ phone, t }, owner, "damageReports");
+        await phone.press("Cracked glass panel");
+      },
+    },
+  );
+});
+
 test("damage reports without a response", async ({
   server,
   page,

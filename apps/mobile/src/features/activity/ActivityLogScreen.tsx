@@ -9,13 +9,14 @@ import { useMembership } from "../../auth/membership-context";
 import { useFormatters } from "../../i18n/FormattersProvider";
 import { useFormatDay } from "../../i18n/useFormatDay";
 import { EmptyState } from "../../ui/EmptyState";
+import { FilterRow } from "../../ui/FilterChip";
 import { PagedList, type ListSection } from "../../ui/PagedList";
 import { Screen } from "../../ui/Screen";
 import { useToday } from "../../ui/useNow";
-import { FilterBar } from "../filters/FilterBar";
 import { resolvePeriod, type Period } from "../filters/period";
 import { PeriodFilterChip } from "../filters/PeriodFilterChip";
 import { MemberFilterChip } from "../filters/RecordFilterChips";
+import { SavedListNotice } from "../filters/SavedListNotice";
 import { SearchNavBar } from "../filters/SearchNavBar";
 import { useActivityEvents } from "./activity-queries";
 import { ActivityEventRow } from "./ActivityEventRow";
@@ -50,11 +51,12 @@ export function ActivityLogScreen(): ReactNode {
         placeholder={t("activity.searchPlaceholder")}
         onSearch={setSearch}
       />
-      <FilterBar>
+      <FilterRow>
         <KindFilterChip value={kind} onChange={setKind} />
         <MemberFilterChip selectedId={actorId} onChange={setActorId} />
         <PeriodFilterChip value={period} onChange={setPeriod} />
-      </FilterBar>
+      </FilterRow>
+      <SavedListNotice query={query} />
       <PagedList
         key={JSON.stringify(filters)}
         query={query}

@@ -4,6 +4,7 @@ import TrendingDownIcon from "lucide-react-native/icons/trending-down";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { DetailLine } from "../../ui/DetailLine";
 import { PressableRow } from "../../ui/PressableRow";
 import { StatusChip } from "../../ui/StatusChip";
 import { Text } from "../../ui/Text";
@@ -61,9 +62,11 @@ export function SiteFiguresRow({
     : [];
   if (averageDurationSeconds !== null && averagePlannedSeconds !== null) {
     details.push(
-      t("analytics.averageAgainstPlanned", {
-        average: formatDuration(averageDurationSeconds),
-        planned: formatDuration(averagePlannedSeconds),
+      t("analytics.averageValue", {
+        duration: formatDuration(averageDurationSeconds),
+      }),
+      t("analytics.plannedValue", {
+        duration: formatDuration(averagePlannedSeconds),
       }),
     );
   }
@@ -91,11 +94,7 @@ export function SiteFiguresRow({
             ))}
           </View>
         </View>
-        {details.length > 0 && (
-          <Text variant="caption" color="textSecondary">
-            {details.join(" · ")}
-          </Text>
-        )}
+        <DetailLine parts={details} variant="caption" />
         {(isLossMaking || hasMissingRates(figures)) && (
           <SiteChips figures={figures} />
         )}

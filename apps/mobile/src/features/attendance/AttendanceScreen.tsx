@@ -5,14 +5,15 @@ import { StyleSheet, View } from "react-native";
 import { useFormatters } from "../../i18n/FormattersProvider";
 import type { ScreenProps } from "../../navigation/routes";
 import { Fab } from "../../ui/Fab";
+import { FilterRow } from "../../ui/FilterChip";
 import { Screen } from "../../ui/Screen";
 import { SegmentedControl } from "../../ui/SegmentedControl";
 import { spacing } from "../../ui/tokens";
 import { useToday } from "../../ui/useNow";
-import { FilterBar } from "../filters/FilterBar";
 import { resolvePeriod, type Period } from "../filters/period";
 import { PeriodFilterChip } from "../filters/PeriodFilterChip";
 import { MemberFilterChip, SiteFilterChip } from "../filters/RecordFilterChips";
+import { SavedListNotice } from "../filters/SavedListNotice";
 import { SearchNavBar } from "../filters/SearchNavBar";
 import { AttendanceList } from "./AttendanceList";
 import { useAttendance } from "./time-entry-queries";
@@ -71,13 +72,14 @@ export function AttendanceScreen({
           onChange={setFilter}
         />
       </View>
-      <FilterBar>
+      <FilterRow>
         {filter !== "needs_review" && (
           <PeriodFilterChip value={period} onChange={setPeriod} />
         )}
         <MemberFilterChip selectedId={memberId} onChange={setMemberId} />
         <SiteFilterChip selectedId={siteId} onChange={setSiteId} />
-      </FilterBar>
+      </FilterRow>
+      <SavedListNotice query={query} />
       <AttendanceList
         key={JSON.stringify(filters)}
         query={query}

@@ -26,10 +26,10 @@ export function TimeEntryFooter({
   const navigation = useStackNavigation();
   const { clock } = usePorts();
   const reviewAction = useReviewTimeEntry(entry.id);
-  const nextEntry = useNextEntryToReview(entry.id);
   const correctionSheet = useDisclosure();
   const approvalSheet = useDisclosure();
   const [wasUnreviewed] = useState(entry.needsReview);
+  const nextEntry = useNextEntryToReview(entry.id, wasUnreviewed);
   const { fontScale } = useWindowDimensions();
   const isAccepted = entry.status === "accepted";
   const isJustReviewed = wasUnreviewed && !entry.needsReview;

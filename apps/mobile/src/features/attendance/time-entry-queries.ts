@@ -31,6 +31,7 @@ export type AttendanceFilters = Pick<
 
 export function useAttendance(
   filters: AttendanceFilters,
+  enabled = true,
 ): PagedQuery<AttendancePage> {
   return useCompanyList(
     ["attendance", filters],
@@ -38,15 +39,19 @@ export function useAttendance(
       api.GET("/v1/companies/{companyId}/time-entries", {
         params: { path: { companyId }, query: { ...filters, cursor } },
       }),
-    getSearchOptions(filters.search),
+    { ...getSearchOptions(filters.search), enabled },
   );
 }
 
 /** The first entry other than `currentId` that needs review. */
 export function useNextEntryToReview(
   currentId: string,
+  enabled: boolean,
 ): AttendanceEntry | undefined {
-  const { data } = useAttendance({ filter: "needs_review", search: "" });
+  const { data } = useAttendance(
+    { filter: "needs_review", search: "" },
+    enabled,
+  );
   return data?.items.find(({ id }) => id !== currentId);
 }
 

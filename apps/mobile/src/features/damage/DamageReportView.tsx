@@ -13,16 +13,13 @@ import { TimezoneNote } from "../../i18n/TimezoneNote";
 import { usePorts } from "../../ports/ports";
 import { FieldRow, ValueRow } from "../../ui/FieldRow";
 import { ListGroup } from "../../ui/ListGroup";
-import { PressableRow } from "../../ui/PressableRow";
-import { SkeletonBlock } from "../../ui/Skeleton";
+import { SkeletonBlock, SkeletonForm } from "../../ui/Skeleton";
 import { Text } from "../../ui/Text";
 import { radii, spacing } from "../../ui/tokens";
 import { DamageStatusChip } from "./DamageStatusChip";
 import { formatCoordinates } from "./format-coordinates";
 import { PhotoPager } from "./PhotoPager";
 import { SeverityChip } from "./SeverityChip";
-
-const SKELETON_VALUE_WIDTHS = ["25%", "60%", "40%", "35%", "50%"] as const;
 
 interface DamageReportViewProps {
   /** A client receives only the reporter's first name. */
@@ -40,13 +37,18 @@ export function DamageReportView({ report }: DamageReportViewProps): ReactNode {
       <PhotoPager photoIds={report.photoIds} />
       <View>
         <View style={styles.titleLine}>
-          <Text role="heading" variant="title2" style={styles.title}>
+          <Text role="heading" variant="title2">
             {getDamageTitle(report.description)}
           </Text>
           <DamageStatusChip status={report.status} />
         </View>
         {body !== "" && (
-          <Text variant="bodySmall" color="textSecondary" selectable>
+          <Text
+            variant="bodySmall"
+            color="textSecondary"
+            selectable
+            style={styles.body}
+          >
             {body}
           </Text>
         )}
@@ -119,21 +121,20 @@ export function DamageReportSkeleton(): ReactNode {
       <SkeletonBlock height={200} radius={radii.lg} />
       <SkeletonBlock width="60%" height={24} />
       <SkeletonBlock width="85%" height={12} />
-      <ListGroup>
-        {SKELETON_VALUE_WIDTHS.map((width) => (
-          <PressableRow key={width}>
-            <SkeletonBlock width={72} height={10} />
-            <SkeletonBlock width={width} height={14} />
-          </PressableRow>
-        ))}
-      </ListGroup>
+      <SkeletonForm />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  titleLine: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  title: { flex: 1 },
+  titleLine: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.md,
+  },
+  body: { marginTop: spacing.xs },
   coordinates: {
     flexDirection: "row",
     flexWrap: "wrap",

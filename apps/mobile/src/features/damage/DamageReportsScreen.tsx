@@ -4,12 +4,12 @@ import { useTranslation } from "react-i18next";
 import { useFormatters } from "../../i18n/FormattersProvider";
 import type { ScreenProps } from "../../navigation/routes";
 import { EmptyState } from "../../ui/EmptyState";
-import { FilterChip } from "../../ui/FilterChip";
+import { FilterChip, FilterRow } from "../../ui/FilterChip";
 import { NavBar } from "../../ui/NavBar";
 import { PagedList } from "../../ui/PagedList";
 import { Screen } from "../../ui/Screen";
-import { FilterBar } from "../filters/FilterBar";
 import { SiteFilterChip } from "../filters/RecordFilterChips";
+import { SavedListNotice } from "../filters/SavedListNotice";
 import { useDamageReports } from "./damage-queries";
 import { DamageReportRow } from "./DamageReportRow";
 
@@ -36,7 +36,7 @@ export function DamageReportsScreen({
         title={t("more.damageReports")}
         onBack={() => navigation.goBack()}
       />
-      <FilterBar>
+      <FilterRow>
         {STATUSES.map((filterStatus) => (
           <FilterChip
             key={filterStatus}
@@ -46,7 +46,8 @@ export function DamageReportsScreen({
           />
         ))}
         <SiteFilterChip selectedId={siteId} onChange={setSiteId} />
-      </FilterBar>
+      </FilterRow>
+      <SavedListNotice query={query} />
       <PagedList
         key={[status, siteId].join()}
         query={query}

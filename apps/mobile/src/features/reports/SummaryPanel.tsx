@@ -85,6 +85,7 @@ const useStyles = createThemedStyles((colors) => ({
   figure: {
     flexGrow: 1,
     flexBasis: "40%",
+    justifyContent: "space-between",
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.md,

@@ -1,16 +1,14 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { useStackNavigation } from "../../navigation/routes";
 import { Avatar } from "../../ui/Avatar";
-import { ConnectionNotice } from "../../ui/ConnectionNotice";
 import { EmptyState } from "../../ui/EmptyState";
 import { ListRow } from "../../ui/ListRow";
 import { PagedList } from "../../ui/PagedList";
-import { SearchField } from "../../ui/SearchField";
+import { ListSearchField } from "../../ui/SearchField";
 import { Text } from "../../ui/Text";
-import { spacing } from "../../ui/tokens";
 import { useClients } from "../clients/client-queries";
+import { SavedListNotice } from "../filters/SavedListNotice";
 
 /** Asks whose statement to show. */
 export function StatementClientList({
@@ -21,15 +19,14 @@ export function StatementClientList({
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const [search, setSearch] = useState("");
+  const query = useClients(search);
 
   return (
     <>
-      <View style={styles.header}>
-        <SearchField placeholder={t("clients.search")} onSearch={setSearch} />
-        <ConnectionNotice />
-      </View>
+      <ListSearchField placeholder={t("clients.search")} onSearch={setSearch} />
+      <SavedListNotice query={query} />
       <PagedList
-        query={useClients(search)}
+        query={query}
         search={search}
         inset="avatar"
         header={
@@ -60,11 +57,3 @@ export function StatementClientList({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.xs,
-  },
-});

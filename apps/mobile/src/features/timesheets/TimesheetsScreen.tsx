@@ -1,15 +1,13 @@
 import type { DateRange } from "@tidyshift/domain/rules/calendar";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { useStackNavigation, type ScreenProps } from "../../navigation/routes";
-import { ConnectionNotice } from "../../ui/ConnectionNotice";
 import { EmptyState } from "../../ui/EmptyState";
 import { NavBar } from "../../ui/NavBar";
 import { PagedList } from "../../ui/PagedList";
 import { Screen } from "../../ui/Screen";
-import { SearchField } from "../../ui/SearchField";
-import { spacing } from "../../ui/tokens";
+import { ListSearchField } from "../../ui/SearchField";
+import { SavedListNotice } from "../filters/SavedListNotice";
 import { DocumentExport } from "../reports/DocumentExport";
 import { MonthStepper } from "../reports/MonthStepper";
 import { useMonthSelection } from "../reports/useMonthSelection";
@@ -39,10 +37,7 @@ export function TimesheetsScreen({
           />
         }
       />
-      <View style={styles.header}>
-        <SearchField placeholder={t("common.search")} onSearch={setSearch} />
-        <ConnectionNotice />
-      </View>
+      <ListSearchField placeholder={t("common.search")} onSearch={setSearch} />
       <MonthStepper month={month} />
       {/* The key keeps one month's hours from being shown while another month loads. */}
       <TimesheetList
@@ -63,34 +58,34 @@ function TimesheetList({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  const query = useTimesheetSummaries(range, search);
 
   return (
-    <PagedList
-      query={useTimesheetSummaries(range, search)}
-      search={search}
-      inset="avatar"
-      renderRow={(summary) => (
-        <TimesheetSummaryRow
-          summary={summary}
-          onPress={() =>
-            navigation.navigate("Timesheet", {
-              memberId: summary.memberId,
-              date: range.from,
-            })
-          }
-        />
-      )}
-      empty={
-        <EmptyState
-          illustration="emptyTeam"
-          title={t("timesheets.emptyTitle")}
-          message={t("timesheets.emptyMessage")}
-        />
-      }
-    />
+    <>
+      <SavedListNotice query={query} />
+      <PagedList
+        query={query}
+        search={search}
+        inset="avatar"
+        renderRow={(summary) => (
+          <TimesheetSummaryRow
+            summary={summary}
+            onPress={() =>
+              navigation.navigate("Timesheet", {
+                memberId: summary.memberId,
+                date: range.from,
+              })
+            }
+          />
+        )}
+        empty={
+          <EmptyState
+            illustration="emptyTeam"
+            title={t("timesheets.emptyTitle")}
+            message={t("timesheets.emptyMessage")}
+          />
+        }
+      />
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-});
