@@ -122,18 +122,18 @@ const LISTS = [
   {
     name: "client picker",
     url: /\/clients(\?|$)/,
-    steps: [MORE, ["more.statements"], ["statements.chooseClient"]],
+    steps: [SITES, ["sites.add"], [/^Client/]],
+  },
+  {
+    name: "statement's clients",
+    url: /\/clients(\?|$)/,
+    steps: [MORE, ["more.statements"]],
   },
   {
     name: "statement",
     url: /\/statement\?/,
     keyPath: "sites",
-    steps: [
-      MORE,
-      ["more.statements"],
-      ["statements.chooseClient"],
-      [/Lumen/, "radio"],
-    ],
+    steps: [MORE, ["more.statements"], [/Lumen/]],
   },
   { name: "own schedule", role: "cleaner", url: /\/shifts\?/, steps: [] },
   {

@@ -10,7 +10,13 @@ import {
   useState,
   type ReactNode,
 } from "react";
-import { AccessibilityInfo, Platform, StyleSheet, View } from "react-native";
+import {
+  AccessibilityInfo,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Toaster } from "sonner-native";
 import { useRequiredContext } from "../useRequiredContext";
@@ -107,6 +113,7 @@ function ThemedToaster({
 }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   return (
     <Toaster
       position={`${edge}-center`}
@@ -125,7 +132,7 @@ function ThemedToaster({
       toastOptions={{
         style: styles.toast,
         textContainerStyle: styles.content,
-        titleStyle: styles.title,
+        titleStyle: { ...styles.title, flexBasis: MIN_TITLE_WIDTH * fontScale },
         buttonsStyle: styles.actions,
         actionButtonStyle: styles.action,
         actionButtonTextStyle: styles.actionLabel,
@@ -145,7 +152,6 @@ const useStyles = createThemedStyles((colors) => ({
   title: {
     ...typography.label,
     flexGrow: 1,
-    flexBasis: MIN_TITLE_WIDTH,
     fontWeight: "normal",
     color: colors.onInverse,
   },
