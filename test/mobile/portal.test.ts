@@ -1,4 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { DEFAULT_PAGE_SIZE } from "@tidyshift/domain/limits";
 import { createTestDamageReport } from "../support/damage-reports";
 import {
   createTestServer,
@@ -184,6 +185,25 @@ test("filters the visits by site", async () => {
     await screen.findByText("Cleaned yesterday at 08:00"),
   ).toBeOnTheScreen();
   expect(screen.queryByText("Sava Depot")).not.toBeOnTheScreen();
+});
+
+test("filters the visits by a site beyond the first page", async () => {
+  await openPortal(async ({ owner, client }) => {
+    for (let index = 0; index < DEFAULT_PAGE_SIZE; index++) {
+      await createTestSite(owner, client, { name: `Branch ${index}` });
+    }
+  });
+  await pressButton("All sites");
+
+  await fillField("Search", "Lumen Offices");
+  await pressControl("radio", /Lumen Offices/);
+
+  expect(
+    await screen.findByRole("button", {
+      name: "Lumen Offices",
+      selected: true,
+    }),
+  ).toBeOnTheScreen();
 });
 
 test("opens a site's visits from the Sites tab", async () => {

@@ -2,6 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import ChevronRightIcon from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { DetailLine } from "./DetailLine";
 import { Icon } from "./Icon";
 import { PressableRow } from "./PressableRow";
 import { Text } from "./Text";
@@ -9,8 +10,8 @@ import { spacing, type ColorName } from "./tokens";
 
 interface ListRowProps {
   title: string;
-  /** A row with a subtitle has a bold title. */
-  subtitle?: string;
+  /** A row with a subtitle has a bold title. A list is shown as a DetailLine. */
+  subtitle?: string | string[];
   /** Secondary text at the right edge. */
   value?: string;
   /** A chip at the right edge. Like `value`, it wraps below a title that needs the width. */
@@ -52,11 +53,12 @@ export function ListRow({
           >
             {title}
           </Text>
-          {subtitle !== undefined && (
+          {typeof subtitle === "string" && (
             <Text variant="bodySmall" color="textSecondary">
               {subtitle}
             </Text>
           )}
+          {Array.isArray(subtitle) && <DetailLine parts={subtitle} />}
         </View>
         {value !== undefined && (
           <Text color="textSecondary" numberOfLines={1}>

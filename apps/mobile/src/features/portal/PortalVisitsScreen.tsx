@@ -104,7 +104,7 @@ function NextVisitCard({
           )
         }
         title={describeNextVisit(visit)}
-        subtitle={`${visit.siteName} · ${formatTimeRange(visit.start, visit.end)}`}
+        subtitle={[visit.siteName, formatTimeRange(visit.start, visit.end)]}
         onPress={onPress}
       />
     </ListGroup>
