@@ -1,6 +1,6 @@
 import { Image } from "expo-image";
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 import cameraDenied from "../../assets/illustrations/camera-denied.png";
 import emptyDamage from "../../assets/illustrations/empty-damage.png";
 import emptySchedule from "../../assets/illustrations/empty-schedule.png";
@@ -11,6 +11,7 @@ import locationDenied from "../../assets/illustrations/location-denied.png";
 import noResults from "../../assets/illustrations/no-results.png";
 import offline from "../../assets/illustrations/offline.png";
 import shiftFinished from "../../assets/illustrations/shift-finished.png";
+import { useIsShortWindow } from "./useIsShortWindow";
 
 // Each PNG is an export of the SVG file beside it, at 3.5 times its size.
 const SOURCES = {
@@ -26,14 +27,10 @@ const SOURCES = {
   shiftFinished,
 };
 
-// Below this window height at font scale 1, the full size would push the explanation out of view.
-const MIN_FULL_SIZE_WINDOW_HEIGHT = 660;
-
 export type IllustrationName = keyof typeof SOURCES;
 
 export function Illustration({ name }: { name: IllustrationName }): ReactNode {
-  const { height, fontScale } = useWindowDimensions();
-  const isCompact = height / fontScale < MIN_FULL_SIZE_WINDOW_HEIGHT;
+  const isCompact = useIsShortWindow();
   return (
     <Image
       source={SOURCES[name]}
