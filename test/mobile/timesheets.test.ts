@@ -15,7 +15,8 @@ import {
   createVisitedCompany,
   waitForSharedFile,
 } from "../support/mobile/reports";
-import { insertAbsence, recordVisit } from "../support/reports";
+import { recordVisit } from "../support/reports";
+import { insertAbsence } from "../support/schedule";
 import {
   createCurrentShift,
   createTestShift,

@@ -1,5 +1,4 @@
 // Builders for the tests of analytics, timesheets and statements.
-import { randomUUID } from "node:crypto";
 import {
   completeShift,
   createStaffedCompany,
@@ -33,23 +32,4 @@ export async function recordVisit(
     timeEntries.push(await completeShift(server, crewMember, shift));
   }
   return { shift, timeEntry: timeEntries[0] };
-}
-
-export function insertAbsence(
-  server,
-  { companyId, memberId },
-  { fromDate, toDate },
-) {
-  return server.database
-    .insertInto("absence")
-    .values({
-      id: randomUUID(),
-      companyId,
-      memberId,
-      kind: "sick",
-      fromDate,
-      toDate,
-      createdAt: server.clock.now(),
-    })
-    .execute();
 }

@@ -10,10 +10,10 @@ import {
 } from "../../support/documents";
 import {
   createRatedCompany,
-  insertAbsence,
   JANUARY,
   recordVisit,
 } from "../../support/reports";
+import { insertAbsence } from "../../support/schedule";
 import {
   completeShift,
   createCurrentShift,

@@ -1,6 +1,7 @@
 import { addDays } from "@tidyshift/domain/rules/calendar";
 import { buildBreak } from "../breaks";
-import { createRatedCompany, insertAbsence, recordVisit } from "../reports";
+import { createRatedCompany, recordVisit } from "../reports";
+import { insertAbsence } from "../schedule";
 import {
   completeShift,
   createTestShift,

@@ -17,7 +17,7 @@ export function getSetupProgress(
   return transaction
     .selectNoFrom([
       sql<boolean>`EXISTS (SELECT FROM site)`.as("hasSite"),
-      sql<boolean>`EXISTS (SELECT FROM member WHERE role <> 'owner')`.as(
+      sql<boolean>`EXISTS (SELECT FROM member WHERE role = 'cleaner')`.as(
         "hasTeam",
       ),
       // Unlike EXISTS, min() always reads the company's index instead of scanning other companies' shifts.
