@@ -53,7 +53,8 @@ describe("a refused clock-in", () => {
     const { owner, site, cleaner, shift, device } = scenario;
     await owner.patch(`/sites/${site.id}`, { lat: 52.6, lng: 13.405 });
     await pressButton("Clock in");
-    await pressButton("Cancel");
+    await screen.findByText("Clock in anyway");
+    await pressButton("Back");
     await cleaner.clockIn(shift.id, { reason: "Getting keys" });
     await refreshScreen();
     await waitForSavedText(device, "Getting keys");
