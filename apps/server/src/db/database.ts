@@ -34,18 +34,25 @@ function createSocket(timeoutMilliseconds: number): Socket {
 }
 
 /**
- * Sends queries through pg's callback API. Its promise API leaves each result reachable from V8's old generation,
+ * Uses pg's callback API. Its promise API leaves each result reachable from V8's old generation,
  * so that every row would stay in memory until a full garbage collection.
  */
+const sendQuery = promisify(
+  (
+    client: pg.PoolClient,
+    text: string,
+    values: unknown[],
+    callback: QueryCallback,
+  ) => {
+    client.query(text, values, callback);
+  },
+);
+
 function adaptPool(pool: pg.Pool): PostgresPool {
   return {
     async connect() {
       const client = await pool.connect();
-      const query: unknown = promisify(
-        (text: string, values: unknown[], callback: QueryCallback) => {
-          client.query(text, values, callback);
-        },
-      );
+      const query: unknown = sendQuery.bind(undefined, client);
       return {
         // The type also has an overload for cursors, which Kysely uses only if the dialect is given one.
         query: query as PostgresPoolClient["query"],

@@ -74,11 +74,11 @@ async function saveExistingShifts(
 }
 
 /**
- * The one write path of the schedule: validates and saves any number of changes as a whole.
- * The caller holds `lockSchedule`, has read each `before` with `lockPlannedShifts`, and records the
- * activity event. Returns the changes that had an effect, by start.
+ * The one write path of the schedule: validates and saves any number of changes as a whole, and queues one
+ * notice per affected cleaner. The caller holds `lockSchedule`, has read each `before` with
+ * `lockPlannedShifts`, and records the activity event. Returns the changes that had an effect, by start.
  */
-export async function saveShiftChanges(
+export async function applyShiftChanges(
   context: CompanyContext,
   plannedChanges: ShiftChange[],
 ): Promise<ShiftChange[]> {
@@ -103,15 +103,6 @@ export async function saveShiftChanges(
     await saveNewShifts(context, batch);
     await assignAddedCleaners(transaction, batch, now);
   }
-  return changes;
-}
-
-/** Like `saveShiftChanges`, and queues one notice per affected cleaner. */
-export async function applyShiftChanges(
-  context: CompanyContext,
-  plannedChanges: ShiftChange[],
-): Promise<ShiftChange[]> {
-  const changes = await saveShiftChanges(context, plannedChanges);
   await queueShiftNotices(context, changes);
   return changes;
 }
