@@ -22,6 +22,7 @@ import {
 import {
   DistanceLabel,
   MAP_PIN_SIZE,
+  MarkerName,
   PositionDot,
   SitePin,
 } from "../ui/map/MapMarkers";
@@ -47,8 +48,15 @@ function toRegion({ center, radiusMeters }: MapViewport): Region {
 }
 
 export function NativeSiteMap(props: SiteMapProps): ReactNode {
-  const { pin, geofenceMeters, position, distanceLabel, onMovePin, insets } =
-    props;
+  const {
+    pin,
+    geofenceMeters,
+    position,
+    distanceLabel,
+    markerNames,
+    onMovePin,
+    insets,
+  } = props;
   const { t } = useTranslation();
   const colors = useColors();
   const isDarkTheme = useIsDarkTheme();
@@ -127,6 +135,16 @@ export function NativeSiteMap(props: SiteMapProps): ReactNode {
             anchor={CENTER_ANCHOR}
           >
             <DistanceLabel text={distanceLabel} />
+          </Marker>
+        </>
+      )}
+      {pin && position && markerNames && (
+        <>
+          <Marker coordinate={toLatLng(pin)} anchor={CENTER_ANCHOR}>
+            <MarkerName text={markerNames.pin} />
+          </Marker>
+          <Marker coordinate={toLatLng(position)} anchor={CENTER_ANCHOR}>
+            <MarkerName text={markerNames.position} />
           </Marker>
         </>
       )}

@@ -9,6 +9,8 @@ export interface SiteMapProps {
   position?: Coordinates | null;
   /** Labels a dotted line from `position` to `pin`. */
   distanceLabel?: string;
+  /** Shown below the pin and the dot. */
+  markerNames?: { pin: string; position: string };
   /** Makes the map interactive: the user can pan it, drag the pin and tap to move it. */
   onMovePin?: (pin: Coordinates) => void;
   /** The heights that other views cover. */

@@ -7,6 +7,8 @@ import {
 import {
   DistanceLabel,
   MAP_PIN_SIZE,
+  MARKER_NAME_SIZE,
+  MarkerName,
   POSITION_DOT_SIZE,
   PositionDot,
   SitePin,
@@ -27,6 +29,10 @@ import { DEMO_ADDRESSES } from "../demo-addresses";
 import { measureOffset, offsetPosition } from "../positions";
 
 const LABEL_BOX = { width: 160, height: 28 };
+const NAME_ANCHOR = {
+  x: MARKER_NAME_SIZE.width / 2,
+  y: MARKER_NAME_SIZE.height / 2,
+};
 
 interface Point {
   x: number;
@@ -40,6 +46,7 @@ export function FakeSiteMap(props: SiteMapProps): ReactNode {
     geofenceMeters,
     position,
     distanceLabel,
+    markerNames,
     onMovePin,
     insets = { top: 0, bottom: 0 },
   } = props;
@@ -119,6 +126,16 @@ export function FakeSiteMap(props: SiteMapProps): ReactNode {
           />
         )}
       </Svg>
+      {pin && position && markerNames && (
+        <>
+          <View style={getMarkerStyle(pin, NAME_ANCHOR)}>
+            <MarkerName text={markerNames.pin} />
+          </View>
+          <View style={getMarkerStyle(position, NAME_ANCHOR)}>
+            <MarkerName text={markerNames.position} />
+          </View>
+        </>
+      )}
       {position && (
         <View
           style={getMarkerStyle(position, {

@@ -94,6 +94,7 @@ function ClockInReason({
           site={shift.site}
           position={params.position}
           distanceLabel={distance}
+          markerNames={{ pin: shift.site.name, position: t("team.you") }}
           style={[
             styles.map,
             {

@@ -62,7 +62,40 @@ export function DistanceLabel({ text }: { text: string }): ReactNode {
   );
 }
 
+const NAME_HEIGHT = 24;
+export const MARKER_NAME_SIZE = {
+  width: 160,
+  height: 2 * NAME_HEIGHT + POSITION_DOT_SIZE,
+};
+
+/** Centered on a marker's coordinates, it shows `text` below that marker. */
+export function MarkerName({ text }: { text: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.nameFrame}>
+      <View style={styles.name}>
+        <Text variant="micro" numberOfLines={1} allowFontScaling={false}>
+          {text}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
 const useStyles = createThemedStyles((colors) => ({
+  nameFrame: {
+    ...MARKER_NAME_SIZE,
+    alignItems: "center",
+    justifyContent: "flex-end",
+  },
+  name: {
+    height: NAME_HEIGHT,
+    maxWidth: "100%",
+    justifyContent: "center",
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.sm,
+    backgroundColor: colors.surface,
+  },
   label: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
