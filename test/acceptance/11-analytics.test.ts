@@ -18,6 +18,6 @@ test("shows 4 hours and a revenue of 160 for two 2-hour shifts at a site priced 
   expect(
     screen.getByRole("button", { name: /Lumen Offices/ }),
   ).toHaveTextContent(
-    /€160\.00.*€60\.00.*€100\.00.*2 visits · avg\. 2 h, planned 2 h/,
+    /€160\.00.*€60\.00.*€100\.00.*2 visits · avg\. 2 h · planned 2 h/,
   );
 });

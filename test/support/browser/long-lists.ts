@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { expect } from "@playwright/test";
 
-export const ROW_COUNT = 3000;
+const ROW_COUNT = 3000;
 const MIN_ROW_SIZE = 30;
 const ROW_ID_KEYS = ["id", "shiftId", "siteId", "memberId"];
 

@@ -1,7 +1,7 @@
 // For a route whose request carries a wrong code or token.
 export const NOBODY = [];
 // No caller of the test is an owner of the company.
-export const OWNERS = NOBODY;
+export const OWNERS = [];
 export const MANAGERS = ["manager"];
 export const MEMBERS = [...MANAGERS, "cleaner"];
 export const CLIENTS = ["client"];

@@ -66,7 +66,7 @@ export type NoticeMessage =
   | { kind: "late_clock_in"; payload: LateClockInPayload }
   | { kind: "sick_reported"; payload: SickReportedPayload };
 
-export interface InvitePayload {
+interface InvitePayload {
   inviteId: string;
   email: string;
 }
