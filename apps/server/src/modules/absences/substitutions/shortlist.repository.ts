@@ -102,7 +102,8 @@ export async function listFreeNearbyMembers(
           AND NOT EXISTS (
             SELECT FROM shift_assignment AS other
             WHERE other.member_id = assignment.member_id AND other.unassigned_at IS NULL AND NOT other.is_canceled
-              AND other.start_at > vacancy.earliest_start AND other.start_at < greatest(vacancy.end_at, shift.start_at)
+              AND other.start_at > vacancy.earliest_start AND other.start_at < vacancy.day_end
+              AND other.start_at < greatest(vacancy.end_at, shift.start_at)
               AND other.end_at > least(vacancy.start_at, shift.end_at)
           )
       )) AS free (member_id)
