@@ -122,21 +122,21 @@ export function NativeSiteMap(props: SiteMapProps): ReactNode {
           strokeWidth={1.5}
         />
       )}
+      {pin && position && (distanceLabel ?? markerNames) !== undefined && (
+        <Polyline
+          coordinates={[toLatLng(position), toLatLng(pin)]}
+          strokeColor={colors.textPrimary}
+          strokeWidth={2}
+          lineDashPattern={[2, 6]}
+        />
+      )}
       {pin && position && distanceLabel !== undefined && (
-        <>
-          <Polyline
-            coordinates={[toLatLng(position), toLatLng(pin)]}
-            strokeColor={colors.textPrimary}
-            strokeWidth={2}
-            lineDashPattern={[2, 6]}
-          />
-          <Marker
-            coordinate={toLatLng(getMidpoint(position, pin))}
-            anchor={CENTER_ANCHOR}
-          >
-            <DistanceLabel text={distanceLabel} />
-          </Marker>
-        </>
+        <Marker
+          coordinate={toLatLng(getMidpoint(position, pin))}
+          anchor={CENTER_ANCHOR}
+        >
+          <DistanceLabel text={distanceLabel} />
+        </Marker>
       )}
       {pin && position && markerNames && (
         <>

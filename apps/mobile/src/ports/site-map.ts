@@ -9,7 +9,7 @@ export interface SiteMapProps {
   position?: Coordinates | null;
   /** Labels a dotted line from `position` to `pin`. */
   distanceLabel?: string;
-  /** Shown below the pin and the dot. */
+  /** Shown below the ends of that line, in place of `distanceLabel`, which they would overlap. */
   markerNames?: { pin: string; position: string };
   /** Makes the map interactive: the user can pan it, drag the pin and tap to move it. */
   onMovePin?: (pin: Coordinates) => void;

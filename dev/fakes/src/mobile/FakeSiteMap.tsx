@@ -91,7 +91,8 @@ export function FakeSiteMap(props: SiteMapProps): ReactNode {
     onMovePin?.({ lat, lng });
   }
 
-  const hasDistanceLine = pin && position && distanceLabel !== undefined;
+  const hasDistanceLine =
+    pin && position && (distanceLabel ?? markerNames) !== undefined;
   return (
     <View
       style={styles.map}
@@ -156,7 +157,7 @@ export function FakeSiteMap(props: SiteMapProps): ReactNode {
           <SitePin />
         </View>
       )}
-      {hasDistanceLine && (
+      {hasDistanceLine && distanceLabel !== undefined && (
         <View
           style={getMarkerStyle(getMidpoint(pin, position), {
             x: LABEL_BOX.width / 2,

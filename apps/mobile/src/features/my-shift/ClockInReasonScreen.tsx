@@ -93,7 +93,6 @@ function ClockInReason({
         <ShiftMapHeader
           site={shift.site}
           position={params.position}
-          distanceLabel={distance}
           markerNames={{ pin: shift.site.name, position: t("team.you") }}
           style={[
             styles.map,

@@ -24,7 +24,7 @@ export const MAP_OVERLAP = radii.xxl;
 
 interface ShiftMapHeaderProps extends Pick<
   SiteMapProps,
-  "position" | "distanceLabel" | "markerNames"
+  "position" | "markerNames"
 > {
   site: SiteSummary;
   style: StyleProp<ViewStyle>;
