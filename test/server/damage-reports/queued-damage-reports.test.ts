@@ -66,6 +66,22 @@ test("keeps a report with its site when the shift has moved to another", async (
   });
 });
 
+test("refuses a report for a site at which the moved shift never was", async ({
+  server,
+}) => {
+  const { owner, cleaner, client, shift } = await createCurrentShift(server);
+  const newSite = await createTestSite(owner, client);
+  const unrelatedSite = await createTestSite(owner, client);
+  await owner.patch(`/shifts/${shift.id}`, { siteId: newSite.id });
+
+  await expect(
+    syncReportAfterFiveDays(server, cleaner, {
+      ...shift,
+      siteId: unrelatedSite.id,
+    }),
+  ).rejects.toMatchObject({ status: 404 });
+});
+
 test("accepts a report queued before the member's deactivation", async ({
   server,
 }) => {

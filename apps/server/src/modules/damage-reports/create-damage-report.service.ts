@@ -48,7 +48,7 @@ async function findReportedShift(
     "shift",
     shiftId,
   );
-  if (shift.siteId !== siteId && shift.movedAt === null) {
+  if (shift.siteId !== siteId && !shift.previousSiteIds.includes(siteId)) {
     throw createNotFoundError("shift of this site", shiftId);
   }
   return shift;

@@ -48,6 +48,7 @@ export const INTERNAL_COLUMNS = [
   "auth_user_id",
   "portal_user_id",
   "storage_id",
+  "previous_site_ids",
   "last_uploaded_at",
   "plan_requested_version",
   "plan_applied_version",

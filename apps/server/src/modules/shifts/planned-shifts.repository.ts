@@ -157,6 +157,7 @@ export async function updatePlannedShifts(
   await sql`
     UPDATE shift SET
       site_id = planned.site_id,
+      previous_site_ids = array_remove(shift.previous_site_ids || shift.site_id, planned.site_id),
       client_id = planned.client_id,
       is_individually_edited = planned.is_individually_edited,
       start_at = planned.start_at,
