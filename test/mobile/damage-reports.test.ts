@@ -65,7 +65,7 @@ test("says that it is offline instead of listing open reports as resolved", asyn
   await pressButton("Resolved 0");
 
   expect(await screen.findByText("You’re offline")).toBeOnTheScreen();
-  expect(screen.queryByText(/Showing saved data/)).not.toBeOnTheScreen();
+  expect(screen.queryByText(/Only saved data/)).not.toBeOnTheScreen();
 });
 
 test("shares a report as a PDF", async () => {
