@@ -118,3 +118,24 @@ test("refuses a cleaner's removal of another member's photo", async ({
     otherCleaner.delete(`/shifts/${shift.id}/finish-photos/${photoId}`),
   ).rejects.toMatchObject({ status: 404 });
 });
+
+test.for([
+  { queuedTime: "07:00", expectedStatus: 200 },
+  { queuedTime: "09:30", expectedStatus: 404 },
+])(
+  "answers $expectedStatus to a removal queued at $queuedTime by a member deactivated at 09:00",
+  async ({ queuedTime, expectedStatus }, { server }) => {
+    const { owner, cleaner, shift } = await createCurrentShift(server);
+    const photoId = await addFinishPhoto(server, cleaner, shift);
+    server.clock.setTime(toBerlinInstant("09:00"));
+    await owner.delete(`/members/${cleaner.memberId}`);
+    server.clock.setTime(toBerlinInstant("10:00"));
+
+    const { status } = await cleaner.request(
+      "DELETE",
+      `/shifts/${shift.id}/finish-photos/${photoId}?queuedAt=${toBerlinInstant(queuedTime)}`,
+    );
+
+    expect(status).toBe(expectedStatus);
+  },
+);

@@ -75,7 +75,12 @@ function requestEvent(
     case "finishPhotoRemoval":
       return api.DELETE(
         "/v1/companies/{companyId}/shifts/{id}/finish-photos/{photoId}",
-        { params: { path: { ...shiftPath, photoId: event.photoId } } },
+        {
+          params: {
+            path: { ...shiftPath, photoId: event.photoId },
+            query: { queuedAt: timestamps.occurredAt },
+          },
+        },
       );
     case "damageReport": {
       const { photoIds, description, severity, position } = event;

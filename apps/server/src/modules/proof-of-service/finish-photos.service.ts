@@ -52,9 +52,16 @@ export async function removeFinishPhoto(
   context: RequestContext,
   shiftId: string,
   photoId: string,
+  queuedAt: string | undefined,
 ): Promise<ProofOfService> {
   const { transaction, actor, now } = context;
   requireRole(actor, MEMBER_ROLES);
+  const timestamps = {
+    occurredAt: queuedAt ?? now,
+    sentAt: now,
+    offlineQueued: queuedAt !== undefined,
+  };
+  requireActiveAt(context, resolveEventTime(timestamps, now));
 
   const shift = await lockShift(transaction, shiftId);
   const photo = await findPhoto(transaction, photoId);

@@ -1,10 +1,11 @@
-import { idSchema } from "@tidyshift/domain/schemas/fields";
+import { idSchema, timestampSchema } from "@tidyshift/domain/schemas/fields";
 import {
   checklistEventSchema,
   proofOfServiceSchema,
   shiftRatingSchema,
 } from "@tidyshift/domain/schemas/proof-of-service";
 import { deviceTimestampsSchema } from "@tidyshift/domain/schemas/time-entries";
+import { z } from "zod";
 import {
   recordParamsSchema,
   type RouteDependencies,
@@ -65,12 +66,18 @@ export function registerProofOfServiceRoutes(
       schema: {
         summary: "Remove a finish photo",
         params: finishPhotoParamsSchema,
+        querystring: z.object({ queuedAt: timestampSchema.optional() }),
         response: { 200: proofOfServiceSchema },
       },
     },
     (request) =>
-      withCompany(request, (context) =>
-        removeFinishPhoto(context, request.params.id, request.params.photoId),
+      withCompanyForSync(request, (context) =>
+        removeFinishPhoto(
+          context,
+          request.params.id,
+          request.params.photoId,
+          request.query.queuedAt,
+        ),
       ),
   );
 
