@@ -14,6 +14,8 @@ await build({
   target: "node20",
   format: "esm",
   splitting: true,
+  // The build tests read the list of bundled files from the maps. Node loads them only with --enable-source-maps.
+  sourcemap: true,
   // The workspace packages are TypeScript source, so they are bundled. The others load from node_modules.
   external: Object.keys(dependencies).filter(
     (name) => !name.startsWith("@tidyshift/"),
