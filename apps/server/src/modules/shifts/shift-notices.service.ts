@@ -1,5 +1,5 @@
 import type { CompanyContext } from "../../http/context";
-import { queueNotifications } from "../notifications/notification-queue";
+import { queueIndividualNotifications } from "../notifications/notification-queue";
 import type {
   NotificationMessage,
   ShiftChangedPayload,
@@ -101,11 +101,11 @@ export async function queueShiftNotices(
   if (actor !== null && actor.role !== "client") {
     effectsByMemberId.delete(actor.memberId);
   }
-  for (const [id, effects] of effectsByMemberId) {
-    await queueNotifications(
-      context,
-      [{ type: "member", id }],
-      summarizeEffects(effects),
-    );
-  }
+  await queueIndividualNotifications(
+    context,
+    Array.from(effectsByMemberId, ([id, effects]) => ({
+      recipient: { type: "member", id },
+      message: summarizeEffects(effects),
+    })),
+  );
 }
