@@ -5,6 +5,7 @@ import { purgeDeletedCompany } from "./modules/deletion/purge.jobs";
 import { deliverDueNotifications } from "./modules/notifications/notifications.jobs";
 import { checkPushReceipts } from "./modules/notifications/push-receipts.jobs";
 import { purgeUnattachedPhotos } from "./modules/photos/photos.jobs";
+import { deleteStaleUploadFiles } from "./modules/photos/upload-file";
 import {
   closeStaleEntries,
   markMissedShifts,
@@ -31,6 +32,7 @@ export const SCHEDULED_JOBS: ScheduledJob[] = [
   { run: syncDuePlans, intervalSeconds: 60, maxConcurrentRuns: 1 },
   { run: purgeDeletedCompany, intervalSeconds: 5, maxConcurrentRuns: 1 },
   { run: purgeUnattachedPhotos, intervalSeconds: 3600, maxConcurrentRuns: 1 },
+  { run: deleteStaleUploadFiles, intervalSeconds: 3600, maxConcurrentRuns: 1 },
   // Runs overlap, so that a slow recipient does not delay the notifications queued after it.
   { run: deliverDueNotifications, intervalSeconds: 1, maxConcurrentRuns: 10 },
 ];
