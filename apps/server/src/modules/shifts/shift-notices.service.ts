@@ -1,3 +1,4 @@
+import { groupBy } from "@tidyshift/domain/rules/aggregates";
 import type { CompanyContext } from "../../http/context";
 import { queueIndividualNotifications } from "../notifications/notification-queue";
 import type {
@@ -8,6 +9,7 @@ import { isMove, type PlannedShift, type ShiftChange } from "./planned-shift";
 
 /** What a change means for one member. */
 interface Effect {
+  memberId: string;
   type: "assigned" | ShiftChangedPayload["change"];
   shift: PlannedShift;
 }
@@ -23,35 +25,21 @@ function findEffect(change: ShiftChange, memberId: string): Effect | null {
   const wasExpected = before !== null && isExpectedAt(before, memberId);
   if (!isExpectedAt(after, memberId)) {
     const type = after.isCanceled ? "canceled" : "unassigned";
-    return wasExpected ? { type, shift: before } : null;
+    return wasExpected ? { memberId, type, shift: before } : null;
   }
   if (!wasExpected) {
-    return { type: before?.isCanceled ? "restored" : "assigned", shift: after };
+    const type = before?.isCanceled ? "restored" : "assigned";
+    return { memberId, type, shift: after };
   }
-  return isMove(change) ? { type: "updated", shift: after } : null;
+  return isMove(change) ? { memberId, type: "updated", shift: after } : null;
 }
 
-function groupEffectsByMemberId(changes: ShiftChange[]): Map<string, Effects> {
-  const effectsByMemberId = new Map<string, Effects>();
-  for (const change of changes) {
-    const previousIds = change.before?.cleanerIds ?? [];
-    for (const memberId of new Set([
-      ...previousIds,
-      ...change.after.cleanerIds,
-    ])) {
-      const effect = findEffect(change, memberId);
-      if (effect === null) {
-        continue;
-      }
-      const effects = effectsByMemberId.get(memberId);
-      if (effects === undefined) {
-        effectsByMemberId.set(memberId, [effect]);
-      } else {
-        effects.push(effect);
-      }
-    }
-  }
-  return effectsByMemberId;
+function listEffects(change: ShiftChange): Effect[] {
+  const previousIds = change.before?.cleanerIds ?? [];
+  const memberIds = new Set([...previousIds, ...change.after.cleanerIds]);
+  return [...memberIds].flatMap(
+    (memberId) => findEffect(change, memberId) ?? [],
+  );
 }
 
 function toMessage(
@@ -92,11 +80,13 @@ export async function queueShiftNotices(
   changes: ShiftChange[],
 ): Promise<void> {
   const { actor, now } = context;
-  const effectsByMemberId = groupEffectsByMemberId(
-    changes.filter(
-      ({ before, after }) =>
-        after.end > now || (before !== null && before.end > now),
-    ),
+  const upcomingChanges = changes.filter(
+    ({ before, after }) =>
+      after.end > now || (before !== null && before.end > now),
+  );
+  const effectsByMemberId = groupBy(
+    upcomingChanges.flatMap(listEffects),
+    ({ memberId }) => memberId,
   );
   if (actor !== null && actor.role !== "client") {
     effectsByMemberId.delete(actor.memberId);

@@ -1,3 +1,4 @@
+import { groupBy } from "@tidyshift/domain/rules/aggregates";
 import {
   addDays,
   getEnclosingRange,
@@ -51,22 +52,15 @@ function toLocatedShift(
 }
 
 /** An occurrence that was edited on its own forms its own group. */
-function groupBySeries(shifts: PlannedShift[]): ShiftGroup[] {
-  const groupsByKey = new Map<string, ShiftGroup>();
-  for (const shift of shifts) {
-    const { id, recurrenceId, site, isIndividuallyEdited } = shift;
-    const key =
-      recurrenceId === null || isIndividuallyEdited
-        ? id
-        : `${recurrenceId}:${site.id}`;
-    const group = groupsByKey.get(key);
-    if (group === undefined) {
-      groupsByKey.set(key, [shift]);
-    } else {
-      group.push(shift);
-    }
-  }
-  return [...groupsByKey.values()];
+function getSeriesKey({
+  id,
+  recurrenceId,
+  site,
+  isIndividuallyEdited,
+}: PlannedShift): string {
+  return recurrenceId === null || isIndividuallyEdited
+    ? id
+    : `${recurrenceId}:${site.id}`;
 }
 
 /** Time zone conversion is slow, and the shifts share few days and weeks, so each range is converted once. */
@@ -121,7 +115,7 @@ export async function getVacancyBatch(
   const horizon = addSeconds(shifts[0]?.start ?? now, HORIZON_SECONDS);
   const allGroups =
     "leavingMemberId" in source
-      ? groupBySeries(shifts)
+      ? [...groupBy(shifts, getSeriesKey).values()]
       : shifts.map((shift): ShiftGroup => [shift]);
   const groups = allGroups
     .filter(([{ start }]) => start < horizon)
