@@ -21,7 +21,7 @@ export function renderInvitePage(
 
 export function renderInvalidInvitePage(language: Language): string {
   const t = getTranslator(language);
-  return renderPage("invite-page", {
+  return renderPage("notice-page", {
     language,
     title: t("invite.page.invalidTitle"),
     explanation: t("invite.page.invalidExplanation"),
