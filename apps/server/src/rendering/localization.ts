@@ -17,6 +17,7 @@ const translators = new Map<Language, Translate>();
 
 /** Each language has its own instance, whose `t` is three times as fast as one from `getFixedT`. */
 export function getTranslator(language: Language): Translate {
+  // i18next types the `t` of every instance by one global default namespace, which is "app".
   const translator =
     translators.get(language) ??
     (createI18n("server", serverMessages, language).t as unknown as Translate);
