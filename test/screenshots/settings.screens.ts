@@ -59,7 +59,7 @@ test("cleaner's settings", async ({ server, phone, t }) => {
 
   await phone.fill(t("settings.firstName"), "Anica");
   await phone.press(t("common.saveChanges"));
-  await phone.waitForText(t("settings.saved"));
+  await phone.waitForText(t("common.changesSaved"));
   await phone.capture("settings-saved");
 
   await phone.press(t("common.signOut"));

@@ -41,7 +41,7 @@ function ProfileForm({ profile }: { profile: Profile }): ReactNode {
   const { isDirty, isSubmitting, dirtyFields } = form.formState;
   const submitForm = useFormSubmit(form, async (values) => {
     await updateProfile.mutateAsync(pickChangedValues(values, dirtyFields));
-    toast.success(t("settings.saved"));
+    toast.success(t("common.changesSaved"));
   });
 
   return (

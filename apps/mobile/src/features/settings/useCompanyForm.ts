@@ -41,7 +41,7 @@ export function useCompanyForm(company: Company): CompanyFormState {
   const { dirtyFields } = form.formState;
   const submitForm = useFormSubmit(form, async (values) => {
     await updateCompany.mutateAsync(pickChangedValues(values, dirtyFields));
-    toast.success(t("settings.saved"));
+    toast.success(t("common.changesSaved"));
   });
 
   return { form, submitForm, isSaved: updateCompany.isSuccess };

@@ -102,7 +102,7 @@ export function useMemberForm(
       toast.success(
         isNewlyInvited
           ? t("invites.sent", { email: savedMember.email })
-          : t("team.saved"),
+          : t("common.changesSaved"),
       );
       onSaved();
     },
