@@ -11,6 +11,9 @@ import type { Bytes, Camera, ViewfinderProps } from "../ports/photos";
 import { toPermissionState } from "./permission-state";
 import { MAX_PHOTO_EDGE_PIXELS, PHOTO_QUALITY } from "./photo-settings";
 
+/** Higher than `PHOTO_QUALITY`, because the picture is compressed again after resizing. */
+const CAPTURE_QUALITY = 0.9;
+
 async function readResizedPicture({
   uri,
   width,
@@ -23,14 +26,11 @@ async function readResizedPicture({
   const image = await ImageManipulator.manipulate(uri)
     .resize(size)
     .renderAsync();
-  const resizedFile = new File(
-    (
-      await image.saveAsync({
-        format: SaveFormat.JPEG,
-        compress: PHOTO_QUALITY,
-      })
-    ).uri,
-  );
+  const savedImage = await image.saveAsync({
+    format: SaveFormat.JPEG,
+    compress: PHOTO_QUALITY,
+  });
+  const resizedFile = new File(savedImage.uri);
   const bytes = await resizedFile.bytes();
   image.release();
   resizedFile.delete();
@@ -51,7 +51,7 @@ function NativeViewfinder({
         throw new Error("takePhoto requires a mounted CameraView");
       }
       return readResizedPicture(
-        await cameraRef.current.takePictureAsync({ quality: 0.9 }),
+        await cameraRef.current.takePictureAsync({ quality: CAPTURE_QUALITY }),
       );
     },
   }));

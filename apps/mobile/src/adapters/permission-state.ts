@@ -1,5 +1,5 @@
 import { PermissionStatus, type PermissionResponse } from "expo";
-import type { PermissionState } from "../ports/photos";
+import type { PermissionState } from "../ports/permission-state";
 
 export function toPermissionState({
   granted,

@@ -1,13 +1,7 @@
 import type { Position } from "@tidyshift/domain/schemas/fields";
+import type { PermissionState } from "./permission-state";
 
-/** "denied" can be asked for again; "blocked" can be changed only in the system settings. */
-export type LocationAccess =
-  | "granted"
-  | "undetermined"
-  | "denied"
-  | "blocked"
-  | "approximate"
-  | "services_off";
+export type LocationAccess = PermissionState | "approximate" | "services_off";
 
 export interface LocationFix {
   position: Position;
@@ -18,7 +12,7 @@ export interface LocationProvider {
   getAccess: () => Promise<LocationAccess>;
   /** Shows the system's prompt if it still can be shown. */
   requestAccess: () => Promise<LocationAccess>;
-  /** Resolves to null if the phone gives up. It may never settle, so the caller sets a timeout. */
+  /** Resolves to null if the system reports an error. It may never settle, so the caller sets a timeout. */
   getFix: () => Promise<LocationFix | null>;
   /** Returns a function that stops the updates. */
   watchFixes: (onFix: (fix: LocationFix) => void) => () => void;

@@ -1,4 +1,5 @@
 import type { ComponentType, Ref } from "react";
+import type { PermissionState } from "./permission-state";
 
 export type Bytes = Uint8Array<ArrayBuffer>;
 
@@ -16,9 +17,6 @@ export interface PhotoLibrary {
   /** Resolves to resized JPEGs, and to none if the user cancels. */
   pickPhotos: (maxCount: number) => Promise<Bytes[] | "denied">;
 }
-
-/** "denied" can be asked for again; "blocked" can be changed only in the system settings. */
-export type PermissionState = "granted" | "undetermined" | "denied" | "blocked";
 
 export interface CameraHandle {
   /** Resolves to a resized JPEG. */

@@ -1,4 +1,4 @@
-import type { PermissionState } from "./photos";
+import type { PermissionState } from "./permission-state";
 
 export interface PushListeners {
   /** A message arrived while the app was in the foreground. */

@@ -1,6 +1,6 @@
+import type { PermissionState } from "@tidyshift/mobile/src/ports/permission-state";
 import type {
   Camera,
-  PermissionState,
   ViewfinderProps,
 } from "@tidyshift/mobile/src/ports/photos";
 import { Image } from "expo-image";

@@ -1,4 +1,4 @@
-import type { PermissionState } from "@tidyshift/mobile/src/ports/photos";
+import type { PermissionState } from "@tidyshift/mobile/src/ports/permission-state";
 import type { Push, PushListeners } from "@tidyshift/mobile/src/ports/push";
 import {
   createObservableValue,

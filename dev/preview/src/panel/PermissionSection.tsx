@@ -1,4 +1,4 @@
-import type { PermissionState } from "@tidyshift/mobile/src/ports/photos";
+import type { PermissionState } from "@tidyshift/mobile/src/ports/permission-state";
 import type { ReactNode } from "react";
 import type { PhoneControls } from "../phone-controls";
 import { SettingSelect } from "./SettingSelect";

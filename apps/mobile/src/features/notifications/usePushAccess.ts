@@ -1,5 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
-import type { PermissionState } from "../../ports/photos";
+import type { PermissionState } from "../../ports/permission-state";
 import { usePorts } from "../../ports/ports";
 
 const PUSH_ACCESS_QUERY_KEY = ["pushAccess"];

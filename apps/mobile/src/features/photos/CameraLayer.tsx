@@ -4,7 +4,7 @@ import SettingsIcon from "lucide-react-native/icons/settings";
 import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useIsInForeground } from "../../api/device-state";
-import type { PermissionState } from "../../ports/photos";
+import type { PermissionState } from "../../ports/permission-state";
 import { usePorts } from "../../ports/ports";
 import { EmptyState } from "../../ui/EmptyState";
 import { ModalLayer } from "../../ui/ModalLayer";
