@@ -61,6 +61,7 @@ export async function createCompletedVisit(server, overrides) {
 export async function createSharedPath(server, { company, client }, target) {
   const url = await withSystemContext(server, company.id, (context) =>
     createSharedLinkUrl(context, server, {
+      notificationId: randomUUID(),
       clientId: client.id,
       contactEmail: client.contactEmail,
       target,

@@ -1,5 +1,5 @@
 import { expect } from "vitest";
-import { readInviteCode } from "../../support/emails";
+import { listEmailsTo, readInviteCode } from "../../support/emails";
 import { acceptInvite, INVITE_REJECTION } from "../../support/invites";
 import {
   createTestClient,
@@ -135,6 +135,62 @@ test("gives a contact who has joined a further client at once", async ({
     inviteStatus: "joined",
     portalUserId: account.id,
   });
+});
+
+test("gives a further client the language of its joined contact", async ({
+  server,
+}) => {
+  const { owner, client } = await createCompanyWithClient(server);
+  const contact = await signIn(server, client.contactEmail);
+  await contact.patch("/v1/me", { language: "hr" });
+
+  const secondClient = await createTestClient(owner, {
+    contactEmail: contact.email,
+  });
+
+  expect(secondClient.language).toBe("hr");
+});
+
+test("gives a client the language of its new contact who has already joined", async ({
+  server,
+}) => {
+  const { owner, client } = await createCompanyWithClient(server);
+  const contact = await signIn(server, client.contactEmail);
+  await contact.patch("/v1/me", { language: "hr" });
+  const secondClient = await createTestClient(owner, {
+    contactEmail: NEW_EMAIL,
+  });
+
+  const updatedClient = await owner.patch(`/clients/${secondClient.id}`, {
+    contactEmail: contact.email,
+  });
+
+  expect(updatedClient.language).toBe("hr");
+});
+
+test("names the client in each invite to a contact of two clients", async ({
+  server,
+}) => {
+  const { owner } = await createTestCompany(server);
+  await createTestClient(owner, { name: "Nordbank", contactEmail: NEW_EMAIL });
+  await createTestClient(owner, {
+    name: "Praxis Weber",
+    contactEmail: NEW_EMAIL,
+  });
+
+  await server.runJobs();
+
+  const emails = listEmailsTo(server, NEW_EMAIL);
+  expect(emails).toEqual(
+    expect.arrayContaining(
+      ["Nordbank", "Praxis Weber"].map((clientName) =>
+        expect.objectContaining({
+          subject: expect.stringContaining(clientName),
+          text: expect.stringContaining(clientName),
+        }),
+      ),
+    ),
+  );
 });
 
 test("invites a contact who has joined only another company", async ({

@@ -3,6 +3,7 @@ import { createHmac, hkdfSync, subtle, type webcrypto } from "node:crypto";
 export interface AuthKeys {
   signingKey: webcrypto.CryptoKey;
   hashingKey: Buffer;
+  sharedLinkKey: Buffer;
 }
 
 function deriveKeyBytes(authSecret: string, purpose: string): Buffer {
@@ -20,6 +21,7 @@ export async function deriveAuthKeys(authSecret: string): Promise<AuthKeys> {
       ["sign", "verify"],
     ),
     hashingKey: deriveKeyBytes(authSecret, "hashing"),
+    sharedLinkKey: deriveKeyBytes(authSecret, "shared-link"),
   };
 }
 

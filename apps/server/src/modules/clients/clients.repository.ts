@@ -55,18 +55,17 @@ export function findClientPage(
   return fetchCountedPage(matchingClients, sortByName("client"), query);
 }
 
-/** Returns the user who has joined as the contact of any client under `contactEmail`. */
-export async function findPortalUserId(
+/** Finds the contact who has joined for any client under `contactEmail`. */
+export function findJoinedContact(
   transaction: Transaction,
   contactEmail: string,
-): Promise<string | null> {
-  const client = await transaction
+): Promise<Pick<ClientRow, "portalUserId" | "language"> | undefined> {
+  return transaction
     .selectFrom("client")
-    .select("portalUserId")
+    .select(["portalUserId", "language"])
     .where("contactEmail", "=", contactEmail)
     .where("portalUserId", "is not", null)
     .executeTakeFirst();
-  return client?.portalUserId ?? null;
 }
 
 /**

@@ -2,25 +2,30 @@ import { INVITE_LIFETIME_DAYS } from "@tidyshift/domain/limits";
 import { formatInviteCode } from "@tidyshift/domain/rules/invite-code";
 import type { EmailContent } from "../../rendering/email";
 import type { Localization } from "../../rendering/localization";
-import type { Recipient } from "../notifications/notification-types";
+import type { RecipientDetails } from "../notifications/notifications.repository";
 
 interface InviteEmailData {
-  inviteeType: Recipient["type"];
+  invitee: RecipientDetails;
   companyName: string;
   inviteCode: string;
   publicUrl: string;
 }
 
+/** A contact gets one invite per client, so the email names the client. */
 export function buildInviteEmail(
   { t }: Localization,
-  { inviteeType, companyName, inviteCode, publicUrl }: InviteEmailData,
+  { invitee, companyName, inviteCode, publicUrl }: InviteEmailData,
 ): EmailContent {
   const formattedCode = formatInviteCode(inviteCode);
   return {
-    subject: t(`invite.${inviteeType}.subject`, { companyName }),
+    subject: t(`invite.${invitee.type}.subject`, {
+      companyName,
+      inviteeName: invitee.name,
+    }),
     senderName: "Tidyshift",
     heading: t("invite.heading", { companyName }),
-    paragraphs: [t(`invite.${inviteeType}.explanation`)],
+    subheading: invitee.type === "client" ? invitee.name : undefined,
+    paragraphs: [t(`invite.${invitee.type}.explanation`)],
     action: {
       label: t("invite.accept"),
       url: `${publicUrl}/invite/${formattedCode}`,

@@ -10,6 +10,7 @@ import type { NoticeMessage, NotificationMessage } from "./notification-types";
 import type { RecipientDetails } from "./notifications.repository";
 
 interface EmailContext extends CompanyContext {
+  notificationId: string;
   recipient: RecipientDetails;
   localization: Localization;
 }
@@ -24,7 +25,7 @@ async function prepareInviteEmail(
     return undefined;
   }
   return buildInviteEmail(localization, {
-    inviteeType: recipient.type,
+    invitee: recipient,
     companyName: company.name,
     inviteCode,
     publicUrl,
@@ -36,7 +37,7 @@ async function prepareNoticeEmail(
   dependencies: Dependencies,
   message: NoticeMessage,
 ): Promise<EmailContent> {
-  const { company, recipient, localization } = context;
+  const { company, notificationId, recipient, localization } = context;
   const { title, email, clientLink } = buildNotice(localization, message);
   const content: EmailContent = {
     ...email,
@@ -51,6 +52,7 @@ async function prepareNoticeEmail(
   }
 
   const url = await createSharedLinkUrl(context, dependencies, {
+    notificationId,
     clientId: recipient.id,
     contactEmail: recipient.email,
     target: clientLink.target,

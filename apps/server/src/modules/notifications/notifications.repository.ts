@@ -27,6 +27,7 @@ export interface ClaimedNotification {
 }
 
 export interface RecipientDetails extends Recipient {
+  name: string;
   email: string;
   language: Language;
   /** Null until the recipient has joined. */
@@ -127,13 +128,14 @@ export async function findRecipientDetails(
     recipient.type === "member"
       ? transaction
           .selectFrom("member")
-          .select(["email", "language", "authUserId as userId"])
+          .select(["name", "email", "language", "authUserId as userId"])
           .where("companyId", "=", companyId)
           .where("id", "=", recipient.id)
           .where("deactivatedAt", "is", null)
       : transaction
           .selectFrom("client")
           .select([
+            "name",
             "contactEmail as email",
             "language",
             "portalUserId as userId",

@@ -77,7 +77,15 @@ export function prepareDelivery(
     // The company scope starts only here, because it has no access to a user's devices.
     await enterCompanyScope(transaction, companyId);
     const content = await prepareEmailContent(
-      { transaction, now, company, actor: null, recipient, localization },
+      {
+        transaction,
+        now,
+        company,
+        actor: null,
+        notificationId: notification.id,
+        recipient,
+        localization,
+      },
       dependencies,
       message,
     );

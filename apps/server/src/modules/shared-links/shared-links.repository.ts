@@ -33,11 +33,19 @@ export async function lockPortalContact(
   return client !== undefined;
 }
 
-export async function insertSharedLink(
+export async function upsertSharedLink(
   transaction: Transaction,
   sharedLink: Insertable<SharedLink>,
 ): Promise<void> {
-  await transaction.insertInto("sharedLink").values(sharedLink).execute();
+  await transaction
+    .insertInto("sharedLink")
+    .values(sharedLink)
+    .onConflict((conflict) =>
+      conflict
+        .column("tokenHash")
+        .doUpdateSet({ expiresAt: sharedLink.expiresAt }),
+    )
+    .execute();
 }
 
 export async function deleteExpiredSharedLinks(

@@ -1,19 +1,19 @@
-import { randomBytes } from "node:crypto";
+import { createHmac } from "node:crypto";
 import { addSeconds, DAY_SECONDS } from "@tidyshift/domain/rules/instants";
 import type { Dependencies } from "../../dependencies";
 import type { CompanyContext } from "../../http/context";
 import { hashSecret } from "../auth/auth-keys";
 import {
   deleteExpiredSharedLinks,
-  insertSharedLink,
+  upsertSharedLink,
   lockPortalContact,
   type SharedLinkTarget,
 } from "./shared-links.repository";
 
-const TOKEN_BYTES = 32;
 const LIFETIME_DAYS = 90;
 
 interface NewSharedLink {
+  notificationId: string;
   clientId: string;
   /** The address that the link is sent to. */
   contactEmail: string;
@@ -24,12 +24,15 @@ interface NewSharedLink {
 export async function createSharedLinkUrl(
   { transaction, now }: CompanyContext,
   { authKeys, publicUrl }: Pick<Dependencies, "authKeys" | "publicUrl">,
-  { clientId, contactEmail, target }: NewSharedLink,
+  { notificationId, clientId, contactEmail, target }: NewSharedLink,
 ): Promise<string> {
-  const token = randomBytes(TOKEN_BYTES).toString("hex");
+  // Every attempt to send a notification to one address yields the same token, and so the same row.
+  const token = createHmac("sha256", authKeys.sharedLinkKey)
+    .update(`${notificationId}:${contactEmail}`)
+    .digest("hex");
   if (await lockPortalContact(transaction, clientId, contactEmail)) {
     await deleteExpiredSharedLinks(transaction, clientId, now);
-    await insertSharedLink(transaction, {
+    await upsertSharedLink(transaction, {
       ...target,
       tokenHash: hashSecret(authKeys, token),
       clientId,
