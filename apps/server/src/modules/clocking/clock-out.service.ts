@@ -15,11 +15,11 @@ import { requireRole } from "../../http/authorization";
 import type { RequestContext } from "../../http/context";
 import { recordActivityEvent } from "../activity/activity-events.service";
 import { recomputeShiftStatus } from "../shifts/shift-status.service";
-import { findOverlappingEntry } from "../time-entries/attendance.repository";
 import { toTimeEntry } from "../time-entries/time-entries.mapper";
 import { updateTimeEntryRow } from "../time-entries/time-entries.repository";
 import { describeTimeEntry } from "../time-entries/time-entry-activity";
 import { lockMemberEntry } from "../time-entries/time-entry-lock";
+import { hasOverlapUntil } from "./entry-overlap";
 
 /** Never refuses for place or time: whatever is implausible is flagged for a manager. */
 export async function clockOut(
@@ -46,10 +46,11 @@ export async function clockOut(
     shift.endAt,
     eventTime,
   );
-  const isOverlapping =
-    timeEntry.status === "accepted" &&
-    (await findOverlappingEntry(transaction, { ...timeEntry, clockOutAt })) !==
-      undefined;
+  const isOverlapping = await hasOverlapUntil(
+    transaction,
+    timeEntry,
+    clockOutAt,
+  );
   const newFlags = [
     ...eventTime.flags,
     ...selectFlags({
