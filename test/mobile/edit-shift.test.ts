@@ -122,3 +122,19 @@ test("starts a series on the new weekday of a shift that moves in the same edit"
     12, 14, 19, 21,
   ]);
 });
+
+test("extends a started shift that becomes a series in the same edit", async () => {
+  const server = await createTestServer();
+  const { owner, cleaner, shift } = await createCurrentShift(server);
+  await cleaner.clockIn(shift.id);
+  await openShift(server, owner);
+  await pressButton("Edit shift");
+  await pickDateOrTime(/^End/, "09:00");
+
+  await saveAsSeries("2027-01-14");
+
+  expect(await listShifts(owner)).toMatchObject([
+    buildTimes("06:00", "09:00"),
+    buildTimes("06:00", "09:00", "2027-01-14"),
+  ]);
+});

@@ -21,6 +21,8 @@ export interface Occurrence extends PlannedShift {
 export interface Series {
   id: string;
   rule: RecurrenceRule;
+  /** True if this request started the series from a shift that did not repeat. */
+  isNew: boolean;
   /** The occurrence that the request names. */
   chosen: Occurrence;
   /** By start. Omits those that an edit removed from the series, other than `chosen`. */
@@ -88,7 +90,7 @@ export async function lockShiftScope(
     );
   return {
     shift,
-    series: { ...recurrence, chosen: shift, occurrences },
+    series: { ...recurrence, isNew: false, chosen: shift, occurrences },
   };
 }
 

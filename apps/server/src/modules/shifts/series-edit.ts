@@ -10,7 +10,11 @@ import {
   planShiftUpdate,
   type ShiftChange,
 } from "./planned-shift";
-import { listFutureOccurrences, type Occurrence } from "./schedule-lock";
+import {
+  listFutureOccurrences,
+  type Occurrence,
+  type Series,
+} from "./schedule-lock";
 import {
   planDates,
   type DatePlan,
@@ -18,12 +22,20 @@ import {
 } from "./series-dates";
 import { applyShiftEdit } from "./shift-edit";
 
+/** A started shift from which a series is made takes the edit as a single shift would, whatever the weekdays. */
+function isStartedOrigin(series: Series, occurrence: Occurrence): boolean {
+  return series.isNew && occurrence.isStarted;
+}
+
 function planOccurrenceEdit(
-  { edit, timezone }: SeriesEditRequest,
+  { series, edit, timezone }: SeriesEditRequest,
   { isDateChanged, isDateRemoved }: DatePlan,
   resolveInterval: (date: string) => Interval,
   occurrence: Occurrence,
 ): ShiftChange {
+  if (isStartedOrigin(series, occurrence)) {
+    return planShiftUpdate(occurrence, applyShiftEdit(occurrence, edit));
+  }
   if (isDateRemoved(occurrence.occurrenceDate)) {
     return planCancellation(occurrence, "rule_change");
   }
@@ -91,7 +103,7 @@ export function planSeriesEdit(request: SeriesEditRequest): {
       occurrence,
     );
     const isProtected =
-      occurrence.isStarted ||
+      (occurrence.isStarted && !isStartedOrigin(series, occurrence)) ||
       occurrence.isCanceled ||
       (occurrence.isIndividuallyEdited && occurrence.id !== series.chosen.id);
     if (!isProtected) {

@@ -30,5 +30,5 @@ export async function startSeries(
   await updateShiftRow(transaction, shift.id, occurrenceFields);
 
   const chosen = { ...shift, ...occurrenceFields };
-  return { id, rule, chosen, occurrences: [chosen] };
+  return { id, rule, isNew: true, chosen, occurrences: [chosen] };
 }

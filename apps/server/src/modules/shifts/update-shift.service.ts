@@ -24,11 +24,10 @@ import {
 import { getShift } from "./shifts.service";
 import { startSeries } from "./start-series.service";
 
-async function updateSingleShift(
-  context: RequestContext,
+function requireStartedShiftUnmoved(
   shift: PlannedShift,
   edit: ShiftEdit,
-): Promise<ChangedShift> {
+): void {
   const editedShift = applyShiftEdit(shift, edit);
   const keepsSiteAndStart =
     editedShift.site.id === shift.site.id &&
@@ -39,7 +38,14 @@ async function updateSingleShift(
       `Shift ${shift.id} has a time entry, so siteId and start cannot change`,
     );
   }
+}
 
+async function updateSingleShift(
+  context: RequestContext,
+  shift: PlannedShift,
+  edit: ShiftEdit,
+): Promise<ChangedShift> {
+  const editedShift = applyShiftEdit(shift, edit);
   const isIndividuallyEdited =
     shift.isIndividuallyEdited ||
     hasEffect({ before: shift, after: editedShift });
@@ -93,13 +99,15 @@ export async function updateShift(
     ]);
     edit.site = getSite(siteId);
   }
-  if (series === null && recurrence === undefined) {
+  const seriesEdit = { ...edit, ...recurrence };
+  if (series !== null) {
+    return updateSeries(context, series, seriesEdit, "shift.updated");
+  }
+
+  requireStartedShiftUnmoved(shift, edit);
+  if (recurrence === undefined) {
     return updateSingleShift(context, shift, edit);
   }
-  return updateSeries(
-    context,
-    series ?? (await startSeries(context, shift)),
-    { ...edit, ...recurrence },
-    "shift.updated",
-  );
+  const newSeries = await startSeries(context, shift);
+  return updateSeries(context, newSeries, seriesEdit, "shift.updated");
 }
