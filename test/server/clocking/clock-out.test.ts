@@ -1,5 +1,6 @@
 import { offsetPosition } from "@tidyshift/fakes/positions";
 import { expect } from "vitest";
+import { listActivityEventRows } from "../../support/activity-events";
 import {
   completeShift,
   createCurrentShift,
@@ -104,4 +105,28 @@ test("answers 404 for another member's entry", async ({ server }) => {
   await expect(owner.clockOut(timeEntry.id)).rejects.toMatchObject({
     status: 404,
   });
+});
+
+test("records one activity event for a clock-out sent 3 times", async ({
+  server,
+}) => {
+  const { cleaner, shift } = await createCurrentShift(server);
+  const timeEntry = await cleaner.clockIn(shift.id);
+
+  await Promise.all([1, 2, 3].map(() => cleaner.clockOut(timeEntry.id)));
+
+  expect(
+    await listActivityEventRows(server, "time_entry.clocked_out"),
+  ).toHaveLength(1);
+});
+
+test("flags a mock location at the clock-out", async ({ server }) => {
+  const { cleaner, shift, site } = await createCurrentShift(server);
+  const timeEntry = await cleaner.clockIn(shift.id);
+
+  const closedEntry = await cleaner.clockOut(timeEntry.id, {
+    position: { ...offsetPosition(site, {}), mocked: true },
+  });
+
+  expect(closedEntry.flags).toEqual(["mock_location"]);
 });

@@ -62,21 +62,21 @@ test("clears the proposal when a manager accepts it", async ({ server }) => {
   });
 });
 
-test("keeps a manager's clock-out when the phone's arrives", async ({
-  server,
-}) => {
-  const { owner, cleaner, timeEntry } = await createAutoClosedEntry(server);
-  await correctEntry(owner, timeEntry, {
-    clockOutAt: toBerlinInstant("08:20"),
-  });
+test.for(["08:40", "19:00"])(
+  "keeps a manager's clock-out when the phone's from %s arrives",
+  async (localTime, { server }) => {
+    const { owner, cleaner, timeEntry } = await createAutoClosedEntry(server);
+    const clockOutAt = toBerlinInstant("08:20");
+    await correctEntry(owner, timeEntry, { clockOutAt });
 
-  const closedEntry = await cleaner.clockOut(
-    timeEntry.id,
-    buildQueuedEvent(server, toBerlinInstant("08:40")),
-  );
+    const closedEntry = await cleaner.clockOut(
+      timeEntry.id,
+      buildQueuedEvent(server, toBerlinInstant(localTime)),
+    );
 
-  expect(closedEntry.clockOutAt).toBe(toBerlinInstant("08:20"));
-});
+    expect(closedEntry).toMatchObject({ clockOutAt, proposedClockOutAt: null });
+  },
+);
 
 test("shortens the automatic end for a queued clock-in to the next shift", async ({
   server,
@@ -113,4 +113,43 @@ test("sends the finish notice when a manager reviews an auto-closed entry", asyn
   await owner.post(`/time-entries/${timeEntry.id}/review`);
 
   expect(await listFinishEmails(server, client)).toHaveLength(1);
+});
+
+test("sends the finish notice with the real time once a clock-out replaces the auto-close", async ({
+  server,
+}) => {
+  const { cleaner, client, timeEntry } = await createAutoClosedEntry(server);
+
+  await cleaner.clockOut(
+    timeEntry.id,
+    buildQueuedEvent(server, toBerlinInstant("08:40")),
+  );
+
+  expect(await listFinishEmails(server, client)).toMatchObject([
+    { text: expect.stringContaining("Finished: 08:40") },
+  ]);
+});
+
+test("sends the finish notice with the corrected time when a manager corrects an auto-closed entry", async ({
+  server,
+}) => {
+  const { owner, client, timeEntry } = await createAutoClosedEntry(server);
+
+  await correctEntry(owner, timeEntry, {
+    clockOutAt: toBerlinInstant("08:20"),
+  });
+
+  expect(await listFinishEmails(server, client)).toMatchObject([
+    { text: expect.stringContaining("Finished: 08:20") },
+  ]);
+});
+
+test("sends no finish notice for a clock-out that is only proposed", async ({
+  server,
+}) => {
+  const { cleaner, client, timeEntry } = await createAutoClosedEntry(server);
+
+  await cleaner.clockOut(timeEntry.id);
+
+  expect(await listFinishEmails(server, client)).toEqual([]);
 });

@@ -55,7 +55,18 @@ test("keeps the device time of a queued clock-in", async ({ server }) => {
   });
 });
 
-test("judges the window at the time of a queued clock-in", async ({
+test("refuses a clock-in queued at 05:29:59 that arrives inside the window", async ({
+  server,
+}) => {
+  const { cleaner, shift } = await createCurrentShift(server);
+  const event = buildQueuedEvent(server, toBerlinInstant("05:29:59"));
+
+  await expect(cleaner.clockIn(shift.id, event)).rejects.toMatchObject({
+    code: "outside_clock_in_window",
+  });
+});
+
+test("accepts a clock-in queued at 06:00 that arrives after the window has closed", async ({
   server,
 }) => {
   const { cleaner, shift } = await createCurrentShift(server);

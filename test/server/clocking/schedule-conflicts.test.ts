@@ -130,14 +130,14 @@ test("closes a forgotten entry at a clock-in to a canceled shift", async ({
   );
 });
 
-test("keeps an entry's geofence result when the pin moves", async ({
+test("accepts a clock-in sent at once to a shift that has moved", async ({
   server,
 }) => {
-  const { owner, site, timeEntry } = await createOpenEntry(server);
+  const { owner, cleaner, shift } = await createCurrentShift(server);
+  await owner.patch(`/shifts/${shift.id}`, { start: toBerlinInstant("06:15") });
 
-  await owner.patch(`/sites/${site.id}`, { lat: 45.815, lng: 15.9819 });
-
-  expect(await owner.get(`/time-entries/${timeEntry.id}`)).toMatchObject(
-    timeEntry,
-  );
+  expect(await cleaner.clockIn(shift.id)).toMatchObject({
+    status: "accepted",
+    flags: [],
+  });
 });

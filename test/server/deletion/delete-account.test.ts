@@ -179,3 +179,12 @@ test("lets an owner leave right after deleting their company", async ({
 
   await expect(owner.get("/v1/me")).rejects.toMatchObject({ status: 401 });
 });
+
+test("deletes the account of a deactivated member", async ({ server }) => {
+  const { owner, cleaner } = await createStaffedCompany(server);
+  await owner.delete(`/members/${cleaner.memberId}`);
+
+  await deleteAccount(cleaner);
+
+  await expect(cleaner.get("/v1/me")).rejects.toMatchObject({ status: 401 });
+});

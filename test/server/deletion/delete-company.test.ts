@@ -10,9 +10,11 @@ import {
 } from "../../support/populated-company";
 import { createCompletedVisit, createSharedPath } from "../../support/portal";
 import {
+  createCurrentShift,
   createStaffedCompany,
   createTestCompany,
   createTestMember,
+  signIn,
 } from "../../support/scenarios";
 import { test } from "../../support/server-test";
 
@@ -154,4 +156,46 @@ test("leaves no file of a photo that was being uploaded", async ({
   await expect(uploadTestPhoto(cleaner)).rejects.toMatchObject({ status: 401 });
 
   expect(server.photoStore.files.size).toBe(0);
+});
+
+test("ends a client contact's access before the rows are removed", async ({
+  server,
+}) => {
+  const { owner, contact } = await createCompletedVisit(server);
+
+  await deleteCompany(owner);
+
+  await expect(contact.get("/portal/visits")).rejects.toMatchObject({
+    status: 404,
+  });
+});
+
+test("refuses a queued clock-in before the rows are removed", async ({
+  server,
+}) => {
+  const { owner, cleaner, shift } = await createCurrentShift(server);
+
+  await deleteCompany(owner);
+
+  await expect(
+    cleaner.clockIn(shift.id, { offlineQueued: true }),
+  ).rejects.toMatchObject({ status: 404 });
+});
+
+test("keeps a user who is a client contact of another company signed in", async ({
+  server,
+}) => {
+  const { owner, cleaner } = await createStaffedCompany(server);
+  const { company } = await createStaffedCompany(server, {
+    company: { name: "Other" },
+    client: { contactEmail: cleaner.email },
+  });
+  const contact = await signIn(server, cleaner.email);
+
+  await deleteCompany(owner);
+  await server.runJobs();
+
+  expect(await contact.get("/v1/me")).toMatchObject({
+    memberships: [{ companyId: company.id, role: "client" }],
+  });
 });

@@ -135,3 +135,14 @@ test("serves a damage photo to managers, the reporter and the report's client", 
     "contact",
   ]);
 });
+
+test("stops serving a site photo to cleaners whose shift is canceled", async ({
+  server,
+}) => {
+  const { users, site, shift } = await createShiftWithUsers(server);
+  const photoId = await addSitePhoto(users.manager, site);
+
+  await users.manager.post(`/shifts/${shift.id}/cancel`);
+
+  expect(await listReaderNames(users, photoId)).toEqual(["manager"]);
+});

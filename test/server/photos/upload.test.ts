@@ -37,21 +37,40 @@ test.for(["jpeg", "png", "webp"])(
   },
 );
 
-test("rotates a photo upright and strips its EXIF data", async ({ server }) => {
-  const { owner } = await createTestCompany(server);
-  const bytes = await createImage(40, 30)
-    .withMetadata({ orientation: 6 })
-    .jpeg()
-    .toBuffer();
+test.for(["full", "thumbnail"])(
+  "rotates the %s size upright",
+  async (size, { server }) => {
+    const { owner } = await createTestCompany(server);
+    const bytes = await createImage(40, 30)
+      .withMetadata({ orientation: 6 })
+      .jpeg()
+      .toBuffer();
 
-  const metadata = await readMetadata(
-    owner,
-    await uploadTestPhoto(owner, { bytes }),
-  );
+    const photoId = await uploadTestPhoto(owner, { bytes });
 
-  expect(metadata).toMatchObject({ width: 30, height: 40 });
-  expect(metadata.exif).toBeUndefined();
-});
+    expect(await readMetadata(owner, photoId, size)).toMatchObject({
+      width: 30,
+      height: 40,
+    });
+  },
+);
+
+test.for(["full", "thumbnail"])(
+  "strips the EXIF data from the %s size",
+  async (size, { server }) => {
+    const { owner } = await createTestCompany(server);
+    const bytes = await createImage(40, 30)
+      .withExif({
+        IFD3: { GPSLatitudeRef: "N", GPSLatitude: "52/1 31/1 12/1" },
+      })
+      .jpeg()
+      .toBuffer();
+
+    const photoId = await uploadTestPhoto(owner, { bytes });
+
+    expect((await readMetadata(owner, photoId, size)).exif).toBeUndefined();
+  },
+);
 
 test.for([
   ["full", 2048],
@@ -175,6 +194,17 @@ test("refuses a request without a body", async ({ server }) => {
   await expect(owner.put(`/photos/${randomUUID()}`)).rejects.toMatchObject({
     status: 400,
   });
+});
+
+test("accepts exactly 50 megapixels", async ({ server }) => {
+  const { owner } = await createTestCompany(server);
+  const bytes = await createImage(10_000, 5000)
+    .jpeg({ optimiseCoding: false })
+    .toBuffer();
+
+  const photoId = await uploadTestPhoto(owner, { bytes });
+
+  expect(await readMetadata(owner, photoId)).toMatchObject({ width: 2048 });
 });
 
 test("refuses more than 50 megapixels", async ({ server }) => {

@@ -18,6 +18,8 @@ import {
 } from "../../support/scenarios";
 import { buildTimes } from "../../support/schedule";
 import { test } from "../../support/server-test";
+import { buildQueuedEvent, correctEntry } from "../../support/time-entries";
+import { toBerlinInstant } from "../../support/times";
 
 const LIST_PATHS = [
   "/portal/sites",
@@ -112,6 +114,26 @@ test("keeps visits and damage with the previous client when a site changes clien
   expect(await listRecordStatuses(contact, scenario)).toEqual([200]);
 });
 
+test("gives a queued damage report to the client who had the site when it was made", async ({
+  server,
+}) => {
+  const { owner, cleaner, contact, site, shift } =
+    await createCompletedVisit(server);
+  const newClient = await createTestClient(owner);
+  await owner.patch(`/sites/${site.id}`, { clientId: newClient.id });
+
+  const { id } = await createTestDamageReport(
+    server,
+    cleaner,
+    shift,
+    buildQueuedEvent(server, shift.start),
+  );
+
+  expect((await contact.get("/portal/damage-reports")).items).toMatchObject([
+    { id },
+  ]);
+});
+
 test("gives the new client of a site its planned visits and none of its history", async ({
   server,
 }) => {
@@ -182,9 +204,16 @@ test("omits internal details from every response, page and PDF", async ({
   });
   const report = await createTestDamageReport(server, cleaner, shift);
   await cleaner.clockOut(timeEntry.id, { position, finishNote: "Very untidy" });
+  await correctEntry(owner, timeEntry, {
+    clockInAt: toBerlinInstant("05:45"),
+    editReason: "Forgot the phone",
+  });
   const contact = await signIn(server, client.contactEmail);
   const sharedPath = await createSharedPath(server, scenario, {
     shiftId: shift.id,
+  });
+  const sharedDamagePath = await createSharedPath(server, scenario, {
+    damageReportId: report.id,
   });
   const paths = [
     ...LIST_PATHS,
@@ -195,7 +224,11 @@ test("omits internal details from every response, page and PDF", async ({
   const output = JSON.stringify([
     await Promise.all(paths.map((path) => contact.get(path))),
     (await sendRequest(server, "GET", sharedPath)).body,
+    (await sendRequest(server, "GET", sharedDamagePath)).body,
     await readPdfText(await contact.get(`/portal/visits/${shift.id}/pdf`)),
+    await readPdfText(
+      await contact.get(`/portal/damage-reports/${report.id}/pdf`),
+    ),
   ]);
 
   const internalValues = [
@@ -204,6 +237,7 @@ test("omits internal details from every response, page and PDF", async ({
     "987.65",
     "Collecting keys",
     "Very untidy",
+    "Forgot the phone",
     "Horvat",
     referencePhotoId,
     String(position.lat),

@@ -1,5 +1,6 @@
 import { expect } from "vitest";
 import { listActivityEventRows } from "../../support/activity-events";
+import { createTestDamageReport } from "../../support/damage-reports";
 import { uploadTestPhoto } from "../../support/photos";
 import { addFinishPhoto, createCompletedVisit } from "../../support/portal";
 import {
@@ -139,3 +140,44 @@ test.for([
     expect(status).toBe(expectedStatus);
   },
 );
+
+test("refuses a photo that is attached to a damage report", async ({
+  server,
+}) => {
+  const { cleaner, shift } = await createCurrentShift(server);
+  const { photoIds } = await createTestDamageReport(server, cleaner, shift);
+
+  await expect(
+    addFinishPhoto(server, cleaner, shift, { photoId: photoIds[0] }),
+  ).rejects.toMatchObject({ code: "photo_unavailable" });
+});
+
+test("adds a photo that was queued before the member's deactivation", async ({
+  server,
+}) => {
+  const { owner, cleaner, shift } = await createCurrentShift(server);
+  server.clock.setTime(toBerlinInstant("09:00"));
+  await owner.delete(`/members/${cleaner.memberId}`);
+
+  const photoId = await addFinishPhoto(server, cleaner, shift, {
+    occurredAt: toBerlinInstant("07:00"),
+  });
+
+  expect((await owner.get(`/shifts/${shift.id}`)).finishPhotoIds).toEqual([
+    photoId,
+  ]);
+});
+
+test("answers 404 to a photo taken after the member's deactivation", async ({
+  server,
+}) => {
+  const { owner, cleaner, shift } = await createCurrentShift(server);
+  await owner.delete(`/members/${cleaner.memberId}`);
+  server.clock.setTime(toBerlinInstant("09:00"));
+
+  await expect(
+    addFinishPhoto(server, cleaner, shift, {
+      occurredAt: toBerlinInstant("07:00"),
+    }),
+  ).rejects.toMatchObject({ status: 404 });
+});

@@ -82,3 +82,17 @@ test("ignores a cleaner's filter for another member's shifts", async ({
 
   expect(items).toEqual([]);
 });
+
+test("lists a shift for a cleaner who was unassigned after clocking in", async ({
+  server,
+}) => {
+  const { owner, cleaner, shift } = await createCurrentShift(server);
+  const timeEntry = await cleaner.clockIn(shift.id);
+
+  await owner.patch(`/shifts/${shift.id}`, { cleanerIds: [] });
+
+  const { items } = await cleaner.get(
+    `/shifts?from=${TEST_DATE}&to=${TEST_DATE}&cleanerId=${cleaner.memberId}`,
+  );
+  expect(items).toMatchObject([{ ownTimeEntries: [{ id: timeEntry.id }] }]);
+});

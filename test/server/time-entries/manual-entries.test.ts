@@ -154,3 +154,14 @@ test("answers 403 to a cleaner", async ({ server }) => {
     status: 403,
   });
 });
+
+test("refuses an end before the start", async ({ server }) => {
+  const { owner, shift } = await createMissedShift(server);
+
+  await expect(
+    createManualEntry(owner, shift, { clockOutAt: toBerlinInstant("05:59") }),
+  ).rejects.toMatchObject({
+    status: 400,
+    details: { issues: [{ rule: "end_before_start" }] },
+  });
+});
