@@ -92,6 +92,40 @@ test("does not use a fix that is older than 2 minutes", async () => {
   expect(await screen.findByText("We can’t locate you")).toBeOnTheScreen();
 });
 
+test.each([
+  [249, "Clock out"],
+  [251, "Clock in anyway"],
+])(
+  "answers Clock in %i m from the site at the accuracy 800 with %s",
+  async (northMeters, expectedButton) => {
+    const { device, site } = await openCleanerSchedule();
+    act(() =>
+      device.location.position.set(
+        offsetPosition(site, { northMeters, accuracyMeters: 800 }),
+      ),
+    );
+
+    await pressButton("Clock in");
+
+    expect(
+      await screen.findByRole("button", { name: expectedButton }),
+    ).toBeOnTheScreen();
+  },
+);
+
+test("uses a fix that is exactly 2 minutes old", async () => {
+  const scenario = await openCleanerSchedule();
+  await screen.findByText("60 m away");
+  scenario.device.location.position.set(null);
+  scenario.server.clock.advanceSeconds(120);
+
+  await pressButton("Clock in");
+
+  await expectServerShift(scenario, {
+    ownTimeEntries: [{ clockInDistanceMeters: 60 }],
+  });
+});
+
 test("says that a mock location will be flagged", async () => {
   const { device, site } = await openCleanerSchedule();
   act(() =>

@@ -242,6 +242,29 @@ test("sends a clock-out while a photo upload is stalled", async () => {
   );
 });
 
+test("holds a photo removal while an earlier upload is stalled", async () => {
+  const outbox = startOutbox({
+    sendEvent: jest.fn((event) =>
+      event.type === "finishPhoto" ? waitForever() : undefined,
+    ),
+  });
+  const upload = {
+    id: "upload",
+    type: "finishPhoto",
+    photoId: "photo",
+    occurredAt: OCCURRED_AT,
+  };
+  const removal = { ...upload, id: "removal", type: "finishPhotoRemoval" };
+  await outbox.enqueue(upload);
+
+  await outbox.enqueue(removal);
+  await outbox.enqueue(CLOCK_OUT);
+
+  await waitFor(() =>
+    expect(outbox.sendEvent.mock.calls.flat()).toEqual([upload, CLOCK_OUT]),
+  );
+});
+
 test("does not send one user's events as the next user of the phone", async () => {
   const storage = await createStorageWithShiftEvents();
   const otherOutbox = startOutbox({ storage, userId: "ivan" });

@@ -2,7 +2,13 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { addSeconds } from "@tidyshift/domain/rules/instants";
 import { offsetPosition } from "@tidyshift/fakes/positions";
 import { createCurrentShift, SITE_COORDINATES } from "../scenarios";
-import { createTestDevice, createTestServer, launchApp } from "./app";
+import {
+  createTestDevice,
+  createTestServer,
+  launchApp,
+  setAirplaneMode,
+  waitForSavedText,
+} from "./app";
 import { pressButton } from "./interactions";
 
 /** Opens My Schedule for a cleaner whose shift starts now. A null `distanceMeters` means no GPS signal. */
@@ -26,6 +32,15 @@ export async function openCleanerSchedule({
   launchApp(device);
   await screen.findByText("Lumen Offices");
   return { server, device, ...scenario };
+}
+
+export async function clockInOffline(overrides) {
+  const scenario = await openCleanerSchedule(overrides);
+  await waitForSavedText(scenario.device, "Lumen Offices");
+  setAirplaneMode(scenario.device, true);
+  await pressButton("Clock in");
+  await screen.findByText("No connection. Keep working.");
+  return scenario;
 }
 
 export function openShiftDetail() {
