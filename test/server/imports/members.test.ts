@@ -151,6 +151,26 @@ test("joins the first name and surname columns", async ({ server }) => {
   expect(rows).toMatchObject([{ name: "Anne Martin" }]);
 });
 
+test.for([
+  ["Horvat, Ana", "Ana"],
+  ["Horvat,Ana Marija", "Ana"],
+  ["Tom Lee, Jr.", "Tom"],
+])(
+  "gives the member %s the first name %s",
+  async ([name, firstName], { server }) => {
+    const { owner } = await createTestCompany(server);
+
+    await importFile(owner, "members", [
+      "Name;Email",
+      `${name};ana@example.com`,
+    ]);
+
+    expect((await owner.get("/members")).items).toContainEqual(
+      expect.objectContaining({ name, firstName }),
+    );
+  },
+);
+
 test("lets a manager add and change only cleaners", async ({ server }) => {
   const owner = await createImportedTeam(server);
   const manager = await signInAsManager(server, owner);

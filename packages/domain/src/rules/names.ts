@@ -1,5 +1,11 @@
+/** The first word, or the second in the form "Horvat, Ana". */
 export function getDefaultFirstName(name: string): string {
-  return name.trim().split(/\s+/)[0] ?? "";
+  return (
+    name
+      .trim()
+      .replace(/^[^\s,]+,\s*(?=\S)/, "")
+      .split(/\s+/)[0] ?? ""
+  );
 }
 
 /** The first letters of the first and the last word. */
