@@ -127,6 +127,39 @@ test("takes Von and Bis for the start and end when they hold times", async () =>
   expect(records).toMatchObject([{ start: "6:00", end: "8:00" }]);
 });
 
+test.for([
+  "Objekt;Personal;Tage;Von;Bis;Gültig ab;Gültig bis",
+  "Site;Cleaners;Days;From;To;Start date;End date",
+  "Site;Agents;Jours;De;À;Du;Au",
+  "Objekt;Čistači;Dani;Od;Do;Od;Do",
+])("reads both the times and the dates of %s", async (header) => {
+  const records = await readRecords(
+    `${header}\nLumen;Ana;1;6:00;8:00;1.3.2027;30.6.2027`,
+    { kind: "shifts" },
+  );
+
+  expect(records).toMatchObject([
+    { start: "6:00", end: "8:00", from: "1.3.2027", until: "30.6.2027" },
+  ]);
+});
+
+test.for([
+  ["Preis (netto)", "pricePerVisit"],
+  ["Price (€ per visit)", "pricePerVisit"],
+  ["Preis (mtl.)", null],
+  ["Preis (pro Stunde)", null],
+  ["Price (monthly)", null],
+  ["Prix (€/h)", null],
+  ["Precio (€/mes)", null],
+  ["Cijena [m²]", null],
+])("gives the column %s the field %s", async ([header, field]) => {
+  const { columns } = await readTable(`Client;Site;${header}\nVita;Depot;900`, {
+    kind: "sites",
+  });
+
+  expect(columns.at(-1).field).toBe(field);
+});
+
 test("reads the matching worksheet, with its time and date cells", async () => {
   const workbook = await writeWorkbook({
     Team: [
