@@ -1,5 +1,6 @@
 import { DEMO_ADDRESSES } from "@tidyshift/fakes/demo-addresses";
 import { expect } from "vitest";
+import writeExcelFile from "write-excel-file/node";
 import { listActivityEventRows } from "../../support/activity-events";
 import {
   FULL_SITE_HEADER,
@@ -179,3 +180,44 @@ test("joins the street, postcode and city columns", async ({ server }) => {
     { address: "Parkweg 12, 14467 Potsdam" },
   ]);
 });
+
+test.for([
+  ["Via Roma 10", "Roma", "Via Roma 10, Roma"],
+  ["12 rue de Paris", "Paris", "12 rue de Paris, Paris"],
+  ["12 London Road", "London", "12 London Road, London"],
+  ["Via Roma 10, Roma", "Roma", "Via Roma 10, Roma"],
+  ["Parkweg 12a Potsdam", "Potsdam", "Parkweg 12a Potsdam"],
+])(
+  "joins the street %s and the city %s as %s",
+  async ([street, city, address], { server }) => {
+    const { owner } = await createTestCompany(server);
+
+    await importFile(owner, "sites", [
+      "Client;Email;Site;Street;City",
+      `Vita;vita@example.com;Depot;${street};${city}`,
+    ]);
+
+    expect((await owner.get("/sites")).items).toMatchObject([{ address }]);
+  },
+);
+
+test.for([
+  ["Europe/Berlin", 1067, "01067"],
+  ["Europe/Rome", 184, "00184"],
+  ["Europe/Vienna", 1010, "1010"],
+])(
+  "reads the numeric postcode of a company in %s, %s, as %s",
+  async ([timezone, cell, postcode], { server }) => {
+    const { owner } = await createTestCompany(server, { timezone });
+    const workbook = await writeExcelFile([
+      ["Client", "Email", "Site", "Street", "Postcode"],
+      ["Vita", "vita@example.com", "Depot", "Parkweg 12", cell],
+    ]).toBuffer();
+
+    await importFile(owner, "sites", workbook);
+
+    expect((await owner.get("/sites")).items).toMatchObject([
+      { address: `Parkweg 12, ${postcode}` },
+    ]);
+  },
+);

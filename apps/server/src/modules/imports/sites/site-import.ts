@@ -170,10 +170,10 @@ async function saveSites(
 
 export async function prepareSiteImport(
   rows: RowReader[],
-  { locale, geocoder }: ParseOptions,
+  options: ParseOptions,
 ): Promise<ImportPlanner> {
-  const inputs = await mapInBatches(rows, (row) => readSiteInput(row, locale));
-  const geocodedPins = await geocodeAddresses(geocoder, inputs);
+  const inputs = await mapInBatches(rows, (row) => readSiteInput(row, options));
+  const geocodedPins = await geocodeAddresses(options.geocoder, inputs);
 
   return async (context) => {
     await lockExistingSites(context.transaction);

@@ -8,9 +8,16 @@ import {
   parseNameCell,
 } from "../cells/text-cells";
 import type { RowReader } from "../file/row-reader";
+import type { ParseOptions } from "../import-plan";
 
 /** Leaves most of the connection pool to other requests. */
 const GEOCODING_CONCURRENCY = 4;
+
+const ZERO_PADDED_POSTCODE_COUNTRIES = ["DE", "ES", "FR", "IT", "US"];
+const PADDED_POSTCODE_LENGTH = 5;
+
+/** Includes a leading house number. The name may contain a city's, as in "Via Roma". */
+const STREET_NAME = /^(\d\w*\W*)?[^\d,\n]*/;
 
 /** An undefined value is an empty cell. */
 export interface SiteInput {
@@ -25,13 +32,25 @@ export interface SiteInput {
   accessNotes?: string;
 }
 
-/** Appends the postcode and city of their own columns, unless the address contains them. */
-function readAddress(row: RowReader): string | undefined {
+/** A numeric cell has lost the leading zeros that postcodes can have in `country`. */
+function readPostcode(row: RowReader, country: string | null): string {
+  const cell = row.getCell("postcode");
+  return typeof cell === "number" &&
+    ZERO_PADDED_POSTCODE_COUNTRIES.includes(country ?? "")
+    ? String(cell).padStart(PADDED_POSTCODE_LENGTH, "0")
+    : String(cell);
+}
+
+/** Appends the postcode and city of their own columns, unless the address has them after the street's name. */
+function readAddress(
+  row: RowReader,
+  country: string | null,
+): string | undefined {
   return row.readOptional("address", (cell) => {
     const street = String(cell);
-    const locality = [row.getCell("postcode"), row.getCell("city")]
-      .map(String)
-      .filter((part) => part !== "" && !containsWords(street, part))
+    const remainder = street.replace(STREET_NAME, "");
+    const locality = [readPostcode(row, country), String(row.getCell("city"))]
+      .filter((part) => part !== "" && !containsWords(remainder, part))
       .join(" ");
     return parseNameCell(locality === "" ? street : `${street}, ${locality}`);
   });
@@ -56,13 +75,13 @@ function readCoordinates(row: RowReader): Coordinates | undefined {
 /** Returns undefined if the row identifies no site. */
 export function readSiteInput(
   row: RowReader,
-  locale: string,
+  { locale, country }: ParseOptions,
 ): SiteInput | undefined {
   const clientName = row.readRequired("client", parseNameCell);
   const name = row.readRequired("site", parseNameCell);
   const values = {
     contactEmail: row.readOptional("contactEmail", parseEmailCell),
-    address: readAddress(row),
+    address: readAddress(row, country),
     coordinates: readCoordinates(row),
     pricePerVisit: row.readOptional("pricePerVisit", (cell) =>
       parseAmountCell(cell, locale),
