@@ -87,6 +87,12 @@ test.for([
   ["Mon-Wed-Fri", [1, 3, 5]],
   ["Tuesdays and Thursdays", [2, 4]],
   ["Mo–Mi, Fr", [1, 2, 3, 5]],
+  ["Mon\u2011Wed", [1, 2, 3]],
+  ["Mo \u2212 Mi", [1, 2, 3]],
+  ["Mon..Wed", [1, 2, 3]],
+  ["Mon … Wed", [1, 2, 3]],
+  ["lun > mer", [1, 2, 3]],
+  ["Mon → Wed", [1, 2, 3]],
   ["Sat to Mon", [1, 6, 7]],
   ["du lundi au mercredi", [1, 2, 3]],
   ["L, X y V", [1, 3, 5]],
@@ -118,6 +124,19 @@ test.for([
     expect(parseWeekdays("Do")).toEqual(expected);
   },
 );
+
+test.for([
+  ["L, M, V", "es", { value: [1, 2, 5] }],
+  ["L, M, V", "fr", { code: "ambiguous_weekdays" }],
+  ["L, M, V", "it", { code: "ambiguous_weekdays" }],
+  ["M-S", "en", { code: "ambiguous_weekdays" }],
+  ["D", "de", { code: "ambiguous_weekdays" }],
+  ["M, W, F", "en", { value: [1, 3, 5] }],
+])("reads the initials %s in %s as %j", async ([cell, language, expected]) => {
+  const parseWeekdays = await createWeekdayParser([cell], language);
+
+  expect(parseWeekdays(cell)).toEqual(expected);
+});
 
 test.for(["every 2nd Monday", "Mo 14-tägig", "1. Montag", "Mon-", "8"])(
   "refuses the weekdays %s",
@@ -154,6 +173,17 @@ test.for(["091 555 0142", "'+385 91 555 0142", 915550142, 385915550142])(
     expect(parsePhoneCell(cell, "HR")).toEqual({ value: "+385915550142" });
   },
 );
+
+test.for([
+  [385915550142, "+385915550142"],
+  [48601234567, "+48601234567"],
+  [40721234567, "+40721234567"],
+  [4915712345678, "+4915712345678"],
+  [15712345678, "+4915712345678"],
+  [30123456789, "+4930123456789"],
+])("reads the numeric phone cell %s in Germany as %s", ([cell, value]) => {
+  expect(parsePhoneCell(cell, "DE")).toEqual({ value });
+});
 
 test("reads an email address that was copied with its name", () => {
   expect(parseEmailCell("Ana Horvat <Ana@Example.com>")).toEqual({

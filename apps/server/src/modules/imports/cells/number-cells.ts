@@ -4,6 +4,7 @@ import {
   latitudeSchema,
   longitudeSchema,
 } from "@tidyshift/domain/schemas/fields";
+import { isValidPhoneNumber as isMobileNumber } from "libphonenumber-js/mobile";
 import type { SourceCell } from "../file/source-sheet";
 import type { CellResult } from "./cell-parser";
 import { collapseSpaces } from "./text-cells";
@@ -45,14 +46,22 @@ export function parseCoordinateCell(
   return isValid ? { value } : { code: "invalid_coordinate" };
 }
 
-/** A spreadsheet drops the plus sign of an international number that it takes for a numeric value. */
+/**
+ * A spreadsheet drops the leading plus sign or zero of a number that it takes for a numeric value. Germany has
+ * a landline for almost any digits, so a long number is national only if it is mobile or not valid otherwise.
+ */
 export function parsePhoneCell(
   cell: SourceCell,
   country: string | null,
 ): CellResult<string> {
   const text = collapseSpaces(cell);
+  const national = parsePhone(text, country);
+  const international = /^\d{11,}$/.test(text)
+    ? parsePhone(`+${text}`, null)
+    : null;
   const value =
-    parsePhone(text, country) ??
-    (/^\d{11,}$/.test(text) ? parsePhone(`+${text}`, null) : null);
+    national !== null && isMobileNumber(national)
+      ? national
+      : (international ?? national);
   return value === null ? { code: "invalid_phone" } : { value };
 }

@@ -7,7 +7,12 @@ import type { CellParser } from "./cell-parser";
 import { toMatchKey } from "./text-cells";
 import { WEEKDAY_GROUPS, WEEKDAY_VOCABULARIES } from "./weekday-vocabulary";
 
-/** Returns the ISO weekday's digit, "-" for a range, "" for an ignored word and "?" for an unknown one. */
+const RANGE_MARK = /[\p{Pd}−…>→~]+|\.{2,}/gu;
+
+/** The sorted ISO weekdays, unless an abbreviation fits several. */
+type Reading = number[] | "ambiguous";
+
+/** Returns the ISO weekday's digit, "*" if several fit, "-" for a range, "" for an ignored word and "?" for an unknown one. */
 function toSymbol(token: string, language: Language): string {
   const { names, aliases, rangeWords, ignoredWords } =
     WEEKDAY_VOCABULARIES[language];
@@ -23,9 +28,8 @@ function toSymbol(token: string, language: Language): string {
   const weekdays = names.flatMap((name, index) =>
     name.startsWith(token) ? index + 1 : [],
   );
-  return String(
-    aliases?.get(token) ?? (weekdays.length === 1 ? weekdays[0] : "?"),
-  );
+  const weekday = weekdays.length > 1 ? "*" : (weekdays[0] ?? "?");
+  return String(aliases?.get(token) ?? weekday);
 }
 
 /** A range may wrap around the end of the week: 6 to 1 is "671". */
@@ -37,18 +41,25 @@ function expandRange(first: number, last: number): string {
   ).join("");
 }
 
-/** Returns the sorted ISO weekdays, or undefined if `text` is not a list of weekdays in `language`. */
+/** Returns undefined if `text` is not a list of weekdays in `language`. */
 function parseInLanguage(
   text: string,
   language: Language,
-): number[] | undefined {
-  const tokens = text.replace(/[- ]feiras?/g, "").match(/\p{L}+|\d+|-/gu) ?? [];
+): Reading | undefined {
+  const tokens =
+    text
+      .replace(RANGE_MARK, "-")
+      .replace(/[- ]feiras?/g, "")
+      .match(/\p{L}+|\d+|-/gu) ?? [];
   const symbols = tokens.map((token) => toSymbol(token, language)).join("");
   // A number before a name, as in "1. Montag", means a week of the month.
   const hasOrdinal =
     language !== "pt" && /\d/.test(text) && /\p{L}/u.test(text);
-  if (hasOrdinal || !/^\d(-?\d)*$/.test(symbols)) {
+  if (hasOrdinal || !/^[\d*](-?[\d*])*$/.test(symbols)) {
     return undefined;
+  }
+  if (symbols.includes("*")) {
+    return "ambiguous";
   }
   const digits = symbols
     // "Mon-Wed-Fri" is a list.
@@ -61,7 +72,7 @@ function parseInLanguage(
 
 function listReadings(
   cell: SourceCell,
-): { language: Language; weekdays: number[] }[] {
+): { language: Language; weekdays: Reading }[] {
   const text = toMatchKey(String(cell));
   if (text.length > MAX_NAME_LENGTH) {
     return [];
@@ -104,7 +115,7 @@ export async function createWeekdayParser(
       ({ score, weekdays }) =>
         score === best.score && !isDeepStrictEqual(weekdays, best.weekdays),
     );
-    return isAmbiguous
+    return isAmbiguous || best.weekdays === "ambiguous"
       ? { code: "ambiguous_weekdays" }
       : { value: best.weekdays };
   };
