@@ -27,6 +27,13 @@ export function getDayOfMonth(shift) {
   return Number(toLocalDate(shift.start, TEST_TIMEZONE).slice(8));
 }
 
+export async function listCanceledDays(owner) {
+  const shifts = await listShifts(owner);
+  return shifts
+    .filter(({ status }) => status === "canceled")
+    .map(getDayOfMonth);
+}
+
 /** A series on Mondays and Wednesdays from 1 to 28 February, 06:00–08:00. `shiftsByDay` is keyed by day of month. */
 export async function createFebruarySeries(server, recurrenceOverrides) {
   const scenario = await createStaffedCompany(server);

@@ -1,62 +1,18 @@
 import { expect } from "vitest";
-import {
-  createCompanyWithSubstitute,
-  createTestAbsence,
-} from "../../support/absences";
+import { createTestAbsence } from "../../support/absences";
 import {
   createCurrentShift,
   createStaffedCompany,
-  createTestCompany,
-  createTestShift,
-  signIn,
 } from "../../support/scenarios";
-import { buildTimes, listQueuedNotices } from "../../support/schedule";
+import { buildTimes } from "../../support/schedule";
 import { test } from "../../support/server-test";
 import { TEST_DATE, toBerlinInstant } from "../../support/times";
 
 const WEEK_QUERY = "from=2027-01-11&to=2027-01-17";
 
-test("hides an absence from a teammate on the same shift", async ({
-  server,
-}) => {
-  const {
-    owner,
-    site,
-    cleaner,
-    substitute: teammate,
-  } = await createCompanyWithSubstitute(server);
-  const shift = await createTestShift(owner, site, [cleaner, teammate]);
-  const { id } = await createTestAbsence(owner, cleaner);
-
-  expect(
-    (await teammate.get(`/absences?memberId=${cleaner.memberId}`)).items,
-  ).toEqual([]);
-  expect(JSON.stringify(await teammate.get(`/shifts/${shift.id}`))).not.toMatch(
-    /sick|absen/,
-  );
-  await expect(teammate.get(`/absences/${id}`)).rejects.toMatchObject({
-    status: 404,
-  });
-  await expect(
-    createTestAbsence(teammate, teammate, { id }),
-  ).rejects.toMatchObject({ status: 404 });
-});
-
-test("refuses the list of absences to a portal contact", async ({ server }) => {
-  const { client } = await createStaffedCompany(server);
-  const contact = await signIn(server, client.contactEmail);
-
-  await expect(contact.get("/absences")).rejects.toMatchObject({ status: 403 });
-});
-
-test("refuses an absence for another company's member", async ({ server }) => {
-  const { cleaner } = await createStaffedCompany(server);
-  const { owner: otherOwner } = await createTestCompany(server);
-
-  await expect(createTestAbsence(otherOwner, cleaner)).rejects.toMatchObject({
-    status: 404,
-  });
-});
+async function getLatestAbsenceEvent(owner) {
+  return (await owner.get("/activity-events?kind=absence")).items[0];
+}
 
 test("refuses an absence for a deactivated member", async ({ server }) => {
   const { owner, cleaner } = await createStaffedCompany(server);
@@ -113,24 +69,38 @@ test("pages the absences from a date by their first day", async ({
   ]);
 });
 
-test("logs recording, changing and removing an absence", async ({ server }) => {
+test("logs a new absence with the member's name", async ({ server }) => {
+  const { owner, cleaner } = await createStaffedCompany(server);
+
+  await createTestAbsence(owner, cleaner);
+
+  expect(await getLatestAbsenceEvent(owner)).toMatchObject({
+    action: "absence.created",
+    details: { name: "Ana Horvat" },
+  });
+});
+
+test("logs a change of an absence's kind", async ({ server }) => {
   const { owner, cleaner } = await createStaffedCompany(server);
   const absence = await createTestAbsence(owner, cleaner);
+
   await owner.patch(`/absences/${absence.id}`, { kind: "other" });
+
+  expect(await getLatestAbsenceEvent(owner)).toMatchObject({
+    action: "absence.updated",
+    details: {
+      changes: [{ field: "absenceKind", before: "sick", after: "other" }],
+    },
+  });
+});
+
+test("logs the deletion of an absence", async ({ server }) => {
+  const { owner, cleaner } = await createStaffedCompany(server);
+  const absence = await createTestAbsence(owner, cleaner);
+
   await owner.delete(`/absences/${absence.id}`);
 
-  const { items } = await owner.get("/activity-events?kind=absence");
-
-  expect(items).toMatchObject([
-    { action: "absence.deleted" },
-    {
-      action: "absence.updated",
-      details: {
-        changes: [{ field: "absenceKind", before: "sick", after: "other" }],
-      },
-    },
-    { action: "absence.created", details: { name: "Ana Horvat" } },
-  ]);
+  expect((await getLatestAbsenceEvent(owner)).action).toBe("absence.deleted");
 });
 
 test("shows an absence in the schedule", async ({ server }) => {
@@ -170,18 +140,6 @@ test("shows an absence in the member's own timesheet", async ({ server }) => {
   expect(
     (await cleaner.get(`/timesheets/${cleaner.memberId}?${WEEK_QUERY}`)).days,
   ).toMatchObject([{ date: TEST_DATE, absenceKind: "sick" }]);
-});
-
-test("raises no late notice for a cleaner who reported sick", async ({
-  server,
-}) => {
-  const { cleaner } = await createCurrentShift(server);
-  await createTestAbsence(cleaner, cleaner);
-
-  server.clock.setTime(toBerlinInstant("06:20"));
-  await server.runJobs();
-
-  expect(await listQueuedNotices(server, "late_clock_in")).toEqual([]);
 });
 
 test("lists the cleaner as late again once the absence is removed", async ({

@@ -50,7 +50,7 @@ test("gives the absence's shifts to the substitute and leaves the later ones", a
   ]);
 });
 
-test("keeps the shifts without a decision under attention", async ({
+test("lists the shifts without a decision on the dashboard", async ({
   server,
 }) => {
   const { owner, path, items } = await createProposal(server);

@@ -9,9 +9,8 @@ import {
 } from "../../support/scenarios";
 import {
   buildTimes,
-  getDayOfMonth,
+  listCanceledDays,
   listQueuedNotices,
-  listShifts,
 } from "../../support/schedule";
 import { test } from "../../support/server-test";
 
@@ -35,30 +34,38 @@ async function createClosureScenario(server) {
   };
 }
 
-async function listCanceledDays(owner) {
-  return (await listShifts(owner))
-    .filter(({ status }) => status === "canceled")
-    .map(getDayOfMonth);
-}
-
-test("counts a closure's shifts without canceling them", async ({ server }) => {
+test("counts a closure's shifts in the preview", async ({ server }) => {
   const { owner, closure } = await createClosureScenario(server);
 
   expect(await owner.post("/closures/preview", closure)).toEqual({
     shiftCount: 3,
     startedCount: 0,
   });
+});
+
+test("cancels no shift in the preview", async ({ server }) => {
+  const { owner, closure } = await createClosureScenario(server);
+
+  await owner.post("/closures/preview", closure);
+
   expect(await listCanceledDays(owner)).toEqual([]);
 });
 
-test("cancels the chosen site's shifts in the range with one notice", async ({
-  server,
-}) => {
+test("cancels the chosen site's shifts in the range", async ({ server }) => {
   const { owner, closure } = await createClosureScenario(server);
 
   await owner.post("/closures", { ...closure, expectedShiftCount: 3 });
 
   expect(await listCanceledDays(owner)).toEqual([11, 12, 13]);
+});
+
+test("queues one notice for all of a cleaner's canceled shifts", async ({
+  server,
+}) => {
+  const { owner, closure } = await createClosureScenario(server);
+
+  await owner.post("/closures", closure);
+
   expect(await listQueuedNotices(server, "shift_changed")).toMatchObject([
     { payload: { change: "canceled", shiftCount: 3 } },
   ]);
@@ -72,7 +79,9 @@ test("cancels at all sites if siteIds is null", async ({ server }) => {
   expect(await listCanceledDays(owner)).toEqual([11, 11, 12, 12, 13, 13]);
 });
 
-test("leaves a started shift and says so", async ({ server }) => {
+test("skips a started shift and counts it in startedCount", async ({
+  server,
+}) => {
   const { owner, cleaner, shift, closure } =
     await createClosureScenario(server);
   await cleaner.clockIn(shift.id);

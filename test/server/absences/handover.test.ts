@@ -56,9 +56,9 @@ test("hands over the series itself, so that an extension goes to the successor",
   server,
 }) => {
   const scenario = await createLeavingMember(server);
-  const { owner, shift, substitute } = scenario;
+  const { owner, shift, substitute, source } = scenario;
+  await applyProposal(owner, source);
 
-  await applyProposal(scenario.owner, scenario.source);
   await owner.post(`/shifts/${shift.id}/extend`, { untilDate: "2027-07-05" });
 
   expect(await listShiftCleanerIds(owner)).toEqual(

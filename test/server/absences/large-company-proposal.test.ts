@@ -9,8 +9,8 @@ import { createTestMember, createTestShift } from "../../support/scenarios";
 import { buildTimes } from "../../support/schedule";
 import { test } from "../../support/server-test";
 
-/** Makes the company large enough for a shortlist, with 100 cleaners who have no shifts. */
-function insertIdleCleaners(server, { companyId }) {
+/** Makes the company large enough for a shortlist, with 100 more cleaners. */
+function insertCleanersWithoutShifts(server, { companyId }) {
   return sql`
     INSERT INTO member (id, company_id, name, first_name, email, role, finance_access, language, created_at)
     SELECT gen_random_uuid(), ${companyId}, 'Sunita Rai', 'Sunita', n || '@example.com', 'cleaner', false, 'en', now()
@@ -21,39 +21,39 @@ function insertIdleCleaners(server, { companyId }) {
 test.for([
   {
     nearbyCount: 1,
-    nearbyLimit: null,
-    distantLimit: null,
+    nearbyLimitSeconds: null,
+    distantLimitSeconds: null,
     expectedName: "Luka Marić",
   },
   {
     nearbyCount: 5,
-    nearbyLimit: 3600,
-    distantLimit: null,
+    nearbyLimitSeconds: 3600,
+    distantLimitSeconds: null,
     expectedName: "Petra Novak",
   },
   {
     nearbyCount: 1,
-    nearbyLimit: 3600,
-    distantLimit: 3600,
+    nearbyLimitSeconds: 3600,
+    distantLimitSeconds: 3600,
     expectedName: "Sunita Rai",
   },
 ])(
   "widens the search in a large company until it finds $expectedName within the weekly limit",
   async (
-    { nearbyCount, nearbyLimit, distantLimit, expectedName },
+    { nearbyCount, nearbyLimitSeconds, distantLimitSeconds, expectedName },
     { server },
   ) => {
     const scenario = await createNeighboringShifts(server, 9000);
     const { owner, site, substitute } = scenario;
-    await insertIdleCleaners(server, owner);
+    await insertCleanersWithoutShifts(server, owner);
     await owner.patch(`/members/${substitute.memberId}`, {
-      weeklyLimitSeconds: distantLimit,
+      weeklyLimitSeconds: distantLimitSeconds,
     });
     const nearbyCleaners = await Promise.all(
       Array.from({ length: nearbyCount }, () =>
         createTestMember(owner, {
           name: "Luka Marić",
-          weeklyLimitSeconds: nearbyLimit,
+          weeklyLimitSeconds: nearbyLimitSeconds,
         }),
       ),
     );
@@ -69,7 +69,7 @@ test("finds the nearest cleaner beyond 50 nearer sites without a shift", async (
   server,
 }) => {
   const scenario = await createNeighboringShifts(server, 1200);
-  await insertIdleCleaners(server, scenario.owner);
+  await insertCleanersWithoutShifts(server, scenario.owner);
   for (let northMeters = 10; northMeters <= 500; northMeters += 10) {
     await createSiteToTheNorth(scenario, northMeters);
   }
@@ -84,7 +84,7 @@ test("finds the nearest cleaner although a crew was nearer earlier that day", as
 }) => {
   const scenario = await createNeighboringShifts(server, 1200);
   const { owner, site } = scenario;
-  await insertIdleCleaners(server, owner);
+  await insertCleanersWithoutShifts(server, owner);
   const crew = await Promise.all(
     Array.from({ length: 5 }, () => createTestMember(owner)),
   );
@@ -101,7 +101,7 @@ test("proposes nobody in a large company whose other members are all absent", as
   server,
 }) => {
   const scenario = await createNeighboringShifts(server, 1200);
-  await insertIdleCleaners(server, scenario.owner);
+  await insertCleanersWithoutShifts(server, scenario.owner);
   await sql`
     INSERT INTO absence (id, company_id, member_id, kind, from_date, to_date, created_at)
     SELECT id, company_id, id, 'vacation', '2027-01-01', '2027-01-31', now()

@@ -114,7 +114,7 @@ test("offers only alternatives that fit the rest of the proposal", () => {
   fc.assert(property, PROPERTY_OPTIONS);
 });
 
-test("does not change its arguments", () => {
+test("does not mutate its arguments", () => {
   const property = fc.property(substitutionCaseArbitrary, (testCase) => {
     const originalCase = structuredClone(testCase);
 
@@ -195,7 +195,7 @@ test("requires time to travel across midnight", () => {
   expect(listSubstituteIds([vacancy], staff)).toEqual([null]);
 });
 
-test("lets the shift with the fewest candidates choose first", () => {
+test("fills the shift with the fewest candidates first", () => {
   const laterVacancy = buildVacancy("later", buildLocatedShift(13, 16));
   const staff = [
     buildStaffMember("ana", { workedSiteIds: [NOON_VACANCY.siteId] }),

@@ -12,18 +12,27 @@ import {
 import { listQueuedNotices } from "../../support/schedule";
 import { test } from "../../support/server-test";
 
-test("returns the same absence and notifies once for a repeated sick report", async ({
+test("returns the same absence for a repeated sick report", async ({
+  server,
+}) => {
+  const { cleaner } = await createCurrentShift(server);
+  const absence = await createTestAbsence(cleaner, cleaner);
+
+  expect(await createTestAbsence(cleaner, cleaner, { id: absence.id })).toEqual(
+    absence,
+  );
+});
+
+test("queues one notice for a sick report sent twice at once", async ({
   server,
 }) => {
   const { cleaner } = await createCurrentShift(server);
   const id = randomUUID();
 
-  const [first, second] = await Promise.all([
-    createTestAbsence(cleaner, cleaner, { id }),
-    createTestAbsence(cleaner, cleaner, { id }),
-  ]);
+  await Promise.all(
+    [1, 2].map(() => createTestAbsence(cleaner, cleaner, { id })),
+  );
 
-  expect(second).toEqual(first);
   expect(await listQueuedNotices(server, "sick_reported")).toHaveLength(1);
 });
 

@@ -1,5 +1,6 @@
 import { expect } from "vitest";
 import { createCurrentShift, createTestShift } from "../../support/scenarios";
+import { buildTimes } from "../../support/schedule";
 import { test } from "../../support/server-test";
 import {
   correctEntry,
@@ -140,4 +141,33 @@ test("accepts a clock-in sent at once to a shift that has moved", async ({
     status: "accepted",
     flags: [],
   });
+});
+
+test("stores a clock-in queued before a move as pending although it fits the new times", async ({
+  server,
+}) => {
+  const { owner, cleaner, shift } = await createCurrentShift(server);
+  server.clock.setTime(toBerlinInstant("06:10"));
+  await owner.patch(`/shifts/${shift.id}`, buildTimes("06:15", "08:15"));
+
+  const timeEntry = await cleaner.clockIn(shift.id, {
+    occurredAt: shift.start,
+    offlineQueued: true,
+  });
+
+  expect(timeEntry).toMatchObject({
+    status: "pending",
+    flags: ["schedule_conflict"],
+  });
+});
+
+test("stores a clock-in sent at once by a replaced cleaner as pending", async ({
+  server,
+}) => {
+  const { owner, cleaner, shift } = await createCurrentShift(server);
+  await owner.patch(`/shifts/${shift.id}`, { cleanerIds: [owner.memberId] });
+
+  const timeEntry = await cleaner.clockIn(shift.id);
+
+  expect(timeEntry.status).toBe("pending");
 });

@@ -11,33 +11,42 @@ import { signIn } from "../../support/scenarios";
 import { test } from "../../support/server-test";
 import { toBerlinInstant } from "../../support/times";
 
+/** Each site's last shift that starts on `date` or the day before, keyed by the site's name. */
+async function getLatestShiftsBySite(server, date) {
+  const owner = await signIn(server, DEMO_USERS.owner.email);
+  const { items } = await owner.get(
+    `/shifts?from=${addDays(date, -1)}&to=${date}`,
+  );
+  return Object.fromEntries(items.map((shift) => [shift.site.name, shift]));
+}
+
 describe.each([
   ["just after midnight on a Sunday", "2027-01-17", "00:05"],
   ["on a weekday evening", "2027-01-14", "17:40"],
 ])("seeded %s", (_description, date, time) => {
-  test("has a done, a running and a late shift, and one for Ana to clock in to", async ({
-    server,
-  }) => {
+  test("has a completed, a running and a late shift", async ({ server }) => {
     await createDemoCompany(server, toBerlinInstant(time, date));
-    const owner = await signIn(server, DEMO_USERS.owner.email);
-    const cleaner = await signIn(server, DEMO_USERS.cleaner.email);
 
-    const { items } = await owner.get(
-      `/shifts?from=${addDays(date, -1)}&to=${date}`,
-    );
-    const latestShifts = Object.fromEntries(
-      items.map((shift) => [shift.site.name, shift]),
-    );
-    const { id, site } = latestShifts["Lumen Offices"];
-    const timeEntry = await cleaner.clockIn(id, {
-      position: offsetPosition(site, {}),
-    });
-
-    expect(latestShifts).toMatchObject({
+    expect(await getLatestShiftsBySite(server, date)).toMatchObject({
       "Sava Depot": { status: "completed" },
       "Lipa Hotel": { status: "in_progress" },
       "Orbit Gym": { cleaners: [{ firstName: "Ivan", state: "late" }] },
     });
+  });
+
+  test("accepts Ana's clock-in at Lumen Offices without a flag", async ({
+    server,
+  }) => {
+    await createDemoCompany(server, toBerlinInstant(time, date));
+    const cleaner = await signIn(server, DEMO_USERS.cleaner.email);
+    const { id, site } = (await getLatestShiftsBySite(server, date))[
+      "Lumen Offices"
+    ];
+
+    const timeEntry = await cleaner.clockIn(id, {
+      position: offsetPosition(site, {}),
+    });
+
     expect(timeEntry).toMatchObject({ status: "accepted", flags: [] });
   });
 });

@@ -9,16 +9,10 @@ import {
   buildTimes,
   createFebruarySeries,
   getDayOfMonth,
+  listCanceledDays,
   listShifts,
 } from "../../support/schedule";
 import { test } from "../../support/server-test";
-
-async function listCanceledDays(owner) {
-  const shifts = await listShifts(owner);
-  return shifts
-    .filter(({ status }) => status === "canceled")
-    .map(getDayOfMonth);
-}
 
 test("cancels one occurrence by default", async ({ server }) => {
   const { owner, shiftsByDay } = await createFebruarySeries(server);

@@ -10,13 +10,20 @@ import {
 } from "../../support/schedule";
 import { test } from "../../support/server-test";
 
-test("creates one shift per date, each with the rule", async ({ server }) => {
+test("creates one shift per date", async ({ server }) => {
+  const { shifts } = await createFebruarySeries(server, { intervalWeeks: 2 });
+
+  expect(shifts.map(getDayOfMonth)).toEqual([1, 3, 15, 17]);
+});
+
+test("returns the rule with sorted weekdays on a later occurrence", async ({
+  server,
+}) => {
   const { shifts } = await createFebruarySeries(server, {
     weekdays: [3, 1],
     intervalWeeks: 2,
   });
 
-  expect(shifts.map(getDayOfMonth)).toEqual([1, 3, 15, 17]);
   expect(shifts[3].recurrence).toEqual({
     weekdays: [1, 3],
     intervalWeeks: 2,
@@ -110,3 +117,16 @@ test.for([
     });
   },
 );
+
+test("repeats a series every 8 weeks", async ({ server }) => {
+  const { shifts } = await createFebruarySeries(server, {
+    weekdays: [1],
+    intervalWeeks: 8,
+    untilDate: "2027-03-31",
+  });
+
+  expect(shifts).toMatchObject([
+    buildTimes("06:00", "08:00", "2027-02-01"),
+    buildTimes("06:00", "08:00", "2027-03-29"),
+  ]);
+});

@@ -13,7 +13,9 @@ function extendSeries(owner, shift, untilDate) {
   return owner.post(`/shifts/${shift.id}/extend`, { untilDate });
 }
 
-test("continues a fortnightly series in the same weeks", async ({ server }) => {
+test("continues a series with intervalWeeks 2 in the same weeks", async ({
+  server,
+}) => {
   const { owner, shifts } = await createFebruarySeries(server, {
     weekdays: [1],
     intervalWeeks: 2,

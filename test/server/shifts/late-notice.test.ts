@@ -9,8 +9,9 @@ import {
 import { test } from "../../support/server-test";
 import { toBerlinInstant } from "../../support/times";
 
-async function listLateNoticesAt(server, time) {
-  server.clock.setTime(toBerlinInstant(time));
+/** Returns every late notice that has been queued. */
+async function runLateJobAt(server, localTime) {
+  server.clock.setTime(toBerlinInstant(localTime));
   await queueLateNotifications(server);
   return listQueuedNotices(server, "late_clock_in");
 }
@@ -26,7 +27,7 @@ test("notifies each owner and manager once when the job runs 10 times at once", 
     Array.from({ length: 10 }, () => queueLateNotifications(server)),
   );
 
-  const notices = await listLateNoticesAt(server, "06:17");
+  const notices = await runLateJobAt(server, "06:17");
   expect(notices.map(({ recipientId }) => recipientId).sort()).toEqual(
     [owner.memberId, manager.id].sort(),
   );
@@ -37,7 +38,7 @@ test("names the site and the cleaner 15 minutes after the start", async ({
 }) => {
   const { shift } = await createCurrentShift(server);
 
-  const [notice] = await listLateNoticesAt(server, "06:15");
+  const [notice] = await runLateJobAt(server, "06:15");
 
   expect(notice.payload).toEqual({
     shiftId: shift.id,
@@ -49,10 +50,10 @@ test("names the site and the cleaner 15 minutes after the start", async ({
 
 test.for(["06:14:59", "08:00"])(
   "queues none if the job first runs at %s",
-  async (time, { server }) => {
+  async (localTime, { server }) => {
     await createCurrentShift(server);
 
-    expect(await listLateNoticesAt(server, time)).toEqual([]);
+    expect(await runLateJobAt(server, localTime)).toEqual([]);
   },
 );
 
@@ -60,14 +61,14 @@ test("queues none after a clock-in", async ({ server }) => {
   const { cleaner, shift } = await createCurrentShift(server);
   await cleaner.clockIn(shift.id);
 
-  expect(await listLateNoticesAt(server, "06:20")).toEqual([]);
+  expect(await runLateJobAt(server, "06:20")).toEqual([]);
 });
 
 test("queues none for a canceled shift", async ({ server }) => {
   const { owner, shift } = await createCurrentShift(server);
   await owner.post(`/shifts/${shift.id}/cancel`);
 
-  expect(await listLateNoticesAt(server, "06:20")).toEqual([]);
+  expect(await runLateJobAt(server, "06:20")).toEqual([]);
 });
 
 test("queues none for a cleaner who is absent on the local start date", async ({
@@ -78,15 +79,15 @@ test("queues none for a cleaner who is absent on the local start date", async ({
   });
   await insertAbsence(server, cleaner);
 
-  expect(await listLateNoticesAt(server, "06:20")).toEqual([]);
+  expect(await runLateJobAt(server, "06:20")).toEqual([]);
 });
 
 test("queues another once the shift has been moved and is late again", async ({
   server,
 }) => {
   const { owner, shift } = await createCurrentShift(server);
-  await listLateNoticesAt(server, "06:20");
+  await runLateJobAt(server, "06:20");
   await owner.patch(`/shifts/${shift.id}`, buildTimes("14:00", "16:00"));
 
-  expect(await listLateNoticesAt(server, "14:20")).toHaveLength(2);
+  expect(await runLateJobAt(server, "14:20")).toHaveLength(2);
 });

@@ -4,11 +4,10 @@ import { expect } from "vitest";
 import { listActivityEventRows } from "../../support/activity-events";
 import { createCurrentShift } from "../../support/scenarios";
 import { test } from "../../support/server-test";
+import { runJobsAt } from "../../support/time-entries";
 import { toBerlinInstant } from "../../support/times";
 
-async function getStatusAt(server, { owner, shift }, time) {
-  server.clock.setTime(toBerlinInstant(time));
-  await server.runJobs();
+async function getShiftStatus({ owner, shift }) {
   return (await owner.get(`/shifts/${shift.id}`)).status;
 }
 
@@ -17,10 +16,12 @@ test.for([
   ["08:00:00", "missed"],
 ])(
   "at %s a shift without a clock-in is %s",
-  async ([time, expectedStatus], { server }) => {
+  async ([localTime, expectedStatus], { server }) => {
     const scenario = await createCurrentShift(server);
 
-    expect(await getStatusAt(server, scenario, time)).toBe(expectedStatus);
+    await runJobsAt(server, localTime);
+
+    expect(await getShiftStatus(scenario)).toBe(expectedStatus);
   },
 );
 
@@ -28,14 +29,18 @@ test("does not mark a canceled shift", async ({ server }) => {
   const scenario = await createCurrentShift(server);
   await scenario.owner.post(`/shifts/${scenario.shift.id}/cancel`);
 
-  expect(await getStatusAt(server, scenario, "09:00")).toBe("canceled");
+  await runJobsAt(server, "09:00");
+
+  expect(await getShiftStatus(scenario)).toBe("canceled");
 });
 
 test("does not mark a shift in progress", async ({ server }) => {
   const scenario = await createCurrentShift(server);
   await scenario.cleaner.clockIn(scenario.shift.id);
 
-  expect(await getStatusAt(server, scenario, "09:00")).toBe("in_progress");
+  await runJobsAt(server, "09:00");
+
+  expect(await getShiftStatus(scenario)).toBe("in_progress");
 });
 
 test("marks each of 255 overdue shifts once when two processes catch up", async ({
@@ -58,16 +63,16 @@ test("marks each of 255 overdue shifts once when two processes catch up", async 
 
 test("continues with other companies when one fails", async ({ server }) => {
   const failingCompanyId = "00000000-0000-4000-8000-000000000001";
-  const failing = await createCurrentShift(server, {
+  const failingScenario = await createCurrentShift(server, {
     company: { id: failingCompanyId },
   });
-  const other = await createCurrentShift(server);
+  const otherScenario = await createCurrentShift(server);
   await sql`ALTER TABLE shift ADD CHECK (company_id <> ${sql.lit(failingCompanyId)} OR status <> 'missed')`.execute(
     server.database,
   );
 
-  expect([
-    await getStatusAt(server, other, "09:00"),
-    await getStatusAt(server, failing, "09:00"),
-  ]).toEqual(["missed", "scheduled"]);
+  await runJobsAt(server, "09:00");
+
+  expect(await getShiftStatus(failingScenario)).toBe("scheduled");
+  expect(await getShiftStatus(otherScenario)).toBe("missed");
 });

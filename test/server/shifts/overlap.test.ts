@@ -10,6 +10,18 @@ import { test } from "../../support/server-test";
 
 const THREE_MONDAYS = { weekdays: [1], untilDate: "2027-01-25" };
 
+/** Requests 06:00–08:00 on three Mondays for a cleaner who works until 08:00 on the first and until 10:00 on the last. */
+async function createConflictingSeries(server) {
+  const { owner, cleaner, site } = await createCurrentShift(server);
+  await createTestShift(
+    owner,
+    site,
+    [cleaner],
+    buildTimes("07:00", "10:00", "2027-01-25"),
+  );
+  return createTestShift(owner, site, [cleaner], { recurrence: THREE_MONDAYS });
+}
+
 test("saves a shift that starts when another ends", async ({ server }) => {
   const { owner, cleaner, site } = await createCurrentShift(server);
 
@@ -76,27 +88,15 @@ test("offers the next time at which all chosen cleaners are free", async ({
   });
 });
 
-test("counts the conflicting dates of a series and offers a time that suits every date", async ({
-  server,
-}) => {
-  const { owner, cleaner, site } = await createCurrentShift(server);
-  await createTestShift(
-    owner,
-    site,
-    [cleaner],
-    buildTimes("07:00", "10:00", "2027-01-25"),
-  );
-
-  const creation = createTestShift(owner, site, [cleaner], {
-    recurrence: THREE_MONDAYS,
+test("counts the conflicting dates of a series", async ({ server }) => {
+  await expect(createConflictingSeries(server)).rejects.toMatchObject({
+    details: { conflictCount: 2, shiftCount: 3 },
   });
+});
 
-  await expect(creation).rejects.toMatchObject({
-    details: {
-      conflictCount: 2,
-      shiftCount: 3,
-      nextFreeTime: buildTimes("10:00", "12:00"),
-    },
+test("offers a time that suits every date of a series", async ({ server }) => {
+  await expect(createConflictingSeries(server)).rejects.toMatchObject({
+    details: { nextFreeTime: buildTimes("10:00", "12:00") },
   });
 });
 
@@ -105,9 +105,9 @@ test("saves no shift of a series that has one conflict", async ({ server }) => {
     shift: buildTimes("06:00", "08:00", "2027-01-25"),
   });
 
-  await Promise.allSettled([
+  await expect(
     createTestShift(owner, site, [cleaner], { recurrence: THREE_MONDAYS }),
-  ]);
+  ).rejects.toMatchObject({ code: "shift_overlap" });
 
   expect(await listShifts(owner)).toEqual([shift]);
 });
@@ -128,4 +128,26 @@ test("saves exactly one of 50 concurrent conflicting shifts", async ({
     Array(49).fill("shift_overlap"),
   );
   expect(await listShifts(owner)).toHaveLength(1);
+});
+
+test("saves a shift at the time of a canceled one", async ({ server }) => {
+  const { owner, cleaner, site, shift } = await createCurrentShift(server);
+  await owner.post(`/shifts/${shift.id}/cancel`);
+
+  const newShift = await createTestShift(owner, site, [cleaner]);
+
+  expect(newShift.status).toBe("scheduled");
+});
+
+test("saves a shift at a time when its cleaner works for another company", async ({
+  server,
+}) => {
+  const { cleaner } = await createCurrentShift(server);
+  const { owner, site } = await createStaffedCompany(server, {
+    company: { ownerEmail: cleaner.email },
+  });
+
+  const shift = await createTestShift(owner, site, [owner]);
+
+  expect(shift.status).toBe("scheduled");
 });

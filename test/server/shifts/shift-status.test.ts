@@ -3,11 +3,16 @@ import { markMissedShifts } from "@tidyshift/server/modules/shifts/shifts.jobs";
 import fc from "fast-check";
 import { expect } from "vitest";
 import {
+  completeShift,
   createStaffedCompany,
   createTestShift,
   signInAsCleaner,
 } from "../../support/scenarios";
-import { buildTimes, listQueuedNotices } from "../../support/schedule";
+import {
+  buildTimes,
+  listQueuedNotices,
+  listShifts,
+} from "../../support/schedule";
 import { test } from "../../support/server-test";
 import { TEST_DATE, toBerlinInstant } from "../../support/times";
 
@@ -87,7 +92,7 @@ test("completes a shift at the last clock-out with one notice, in any order of s
   await fc.assert(property, { seed: SEED, numRuns: 20 });
 });
 
-test("either refuses a cancellation or holds the clock-in that races with it", async ({
+test("refuses the cancellation or stores the clock-in as pending when both are concurrent", async ({
   server,
 }) => {
   const { owner, cleaner, site } = await createStaffedCompany(server);
@@ -103,4 +108,15 @@ test("either refuses a cancellation or holds the clock-in that races with it", a
     ["canceled", "pending", undefined],
     ["in_progress", "accepted", "shift_started"],
   ]);
+});
+
+test("completes a shift that an owner assigned to themselves and worked", async ({
+  server,
+}) => {
+  const { owner, site } = await createStaffedCompany(server);
+  const shift = await createTestShift(owner, site, [owner]);
+
+  await completeShift(server, owner, shift);
+
+  expect(await listShifts(owner)).toMatchObject([{ status: "completed" }]);
 });

@@ -6,6 +6,7 @@ import {
   createClosedEntry,
   createManualEntry,
 } from "../../support/time-entries";
+import { toBerlinInstant } from "../../support/times";
 
 const REJECTION = {
   status: 400,
@@ -28,6 +29,18 @@ test.for(["accepted", "voided"])(
 
     await expect(
       correctEntry(owner, timeEntry, { status, editReason: undefined }),
+    ).rejects.toMatchObject(REJECTION);
+  },
+);
+
+test.for([undefined, "  "])(
+  "refuses a corrected time whose reason is %j",
+  async (editReason, { server }) => {
+    const { owner, timeEntry } = await createClosedEntry(server);
+    const clockOutAt = toBerlinInstant("08:20");
+
+    await expect(
+      correctEntry(owner, timeEntry, { clockOutAt, editReason }),
     ).rejects.toMatchObject(REJECTION);
   },
 );

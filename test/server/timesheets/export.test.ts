@@ -23,13 +23,15 @@ import { test } from "../../support/server-test";
 import { correctEntry } from "../../support/time-entries";
 import { toBerlinInstant } from "../../support/times";
 
-function exportMember({ owner, cleaner }, format) {
+const LONGEST_REASON = "WORD ".repeat(2000);
+
+function exportMemberTimesheet({ owner, cleaner }, format) {
   return owner.get(
     `/timesheets/${cleaner.memberId}/export?${JANUARY}&format=${format}`,
   );
 }
 
-function exportTeam({ owner }, format) {
+function exportTeamTimesheet({ owner }, format) {
   return owner.get(`/timesheets/export?${JANUARY}&format=${format}`);
 }
 
@@ -51,18 +53,24 @@ async function createLateVisit(server) {
   return scenario;
 }
 
-test("writes the PDF in the company's language with Croatian and Slovenian letters", async ({
-  server,
-}) => {
+test("writes the PDF in the company's language", async ({ server }) => {
   const scenario = await createRatedCompany(server, {
     company: { defaultLanguage: "sl" },
-    cleaner: { name: "Đurđa Šćepanović-Žagar" },
   });
   await recordVisit(server, scenario);
 
-  expect(await readPdfText(await exportMember(scenario, "pdf"))).toMatch(
-    /Đurđa Šćepanović-Žagar Evidenca delovnih ur .* Začetek/,
-  );
+  expect(
+    await readPdfText(await exportMemberTimesheet(scenario, "pdf")),
+  ).toMatch(/Evidenca delovnih ur .* Začetek/);
+});
+
+test("prints Croatian and Slovenian letters", async ({ server }) => {
+  const name = "Đurđa Šćepanović-Žagar";
+  const scenario = await createRatedCompany(server, { cleaner: { name } });
+
+  expect(
+    await readPdfText(await exportMemberTimesheet(scenario, "pdf")),
+  ).toContain(name);
 });
 
 test("prints an overnight entry on both dates", async ({ server }) => {
@@ -73,7 +81,9 @@ test("prints an overnight entry on both dates", async ({ server }) => {
     endTime: "01:30",
   });
 
-  expect(await readPdfText(await exportMember(scenario, "pdf"))).toMatch(
+  expect(
+    await readPdfText(await exportMemberTimesheet(scenario, "pdf")),
+  ).toMatch(
     /11 Jan Lumen Offices 21:00 24:00 3:00 .* 12 Jan Lumen Offices 00:00 01:30 1:30/,
   );
 });
@@ -83,19 +93,28 @@ test("prints a correction with the previous times, the reason and the editor", a
 }) => {
   const scenario = await createCorrectedVisit(server, "Started early");
 
-  expect(await readPdfText(await exportMember(scenario, "pdf"))).toContain(
+  expect(
+    await readPdfText(await exportMemberTimesheet(scenario, "pdf")),
+  ).toContain(
     "Corrected · was 06:00–08:00 · “Started early” · Marta Kovač, 11 Jan 2027",
   );
 });
 
-test("continues a reason of 10,000 characters on the next page and repeats the table head", async ({
-  server,
-}) => {
-  const scenario = await createCorrectedVisit(server, "WORD ".repeat(2000));
+test("prints all of a reason of 10,000 characters", async ({ server }) => {
+  const scenario = await createCorrectedVisit(server, LONGEST_REASON);
 
-  const pages = await readPdfPages(await exportMember(scenario, "pdf"));
+  const text = await readPdfText(await exportMemberTimesheet(scenario, "pdf"));
 
-  expect(pages.join().match(/WORD/g)).toHaveLength(2000);
+  expect(text.match(/WORD/g)).toHaveLength(2000);
+});
+
+test("repeats the table header on the second page", async ({ server }) => {
+  const scenario = await createCorrectedVisit(server, LONGEST_REASON);
+
+  const pages = await readPdfPages(
+    await exportMemberTimesheet(scenario, "pdf"),
+  );
+
   expect(pages[1]).toMatch(/Date Site Start End .* Total .* 2 \/ 2/);
 });
 
@@ -104,12 +123,12 @@ test("prints the entries awaiting review before the days", async ({
 }) => {
   const scenario = await createLateVisit(server);
 
-  expect(await readPdfText(await exportMember(scenario, "pdf"))).toMatch(
-    /Awaiting review .* 07:00 08:00 Counted Days/,
-  );
+  expect(
+    await readPdfText(await exportMemberTimesheet(scenario, "pdf")),
+  ).toMatch(/Awaiting review .* 07:00 08:00 Counted Days/);
 });
 
-test("starts the team PDF with an overview and gives each member with records their own page", async ({
+test("orders the team PDF as an overview followed by one page per member with records", async ({
   server,
 }) => {
   const scenario = await createRatedCompany(server);
@@ -122,27 +141,31 @@ test("starts the team PDF with an overview and gives each member with records th
   });
   await recordVisit(server, scenario);
 
-  expect(await readPdfPages(await exportTeam(scenario, "pdf"))).toEqual([
+  expect(
+    await readPdfPages(await exportTeamTimesheet(scenario, "pdf")),
+  ).toEqual([
     expect.stringContaining("Ana Horvat 2:00 Ivan Babić 0:00 Total 2:00"),
     expect.stringContaining("Ana Horvat Timesheet"),
     expect.stringContaining("12 Jan Sick leave"),
   ]);
 });
 
-test("says so in the PDF when no hours were recorded", async ({ server }) => {
+test("prints a message for a member without hours", async ({ server }) => {
   const scenario = await createRatedCompany(server);
 
-  expect(await readPdfText(await exportMember(scenario, "pdf"))).toContain(
-    "No hours were recorded",
-  );
+  expect(
+    await readPdfText(await exportMemberTimesheet(scenario, "pdf")),
+  ).toContain("No hours were recorded");
 });
 
-test("writes an entry to XLSX with date, time and numeric cells and its reason", async ({
+test("writes an entry to XLSX with a typed cell for each value", async ({
   server,
 }) => {
   const scenario = await createCorrectedVisit(server, "Started early");
 
-  const sheets = await readXlsxSheets(await exportTeam(scenario, "xlsx"));
+  const sheets = await readXlsxSheets(
+    await exportTeamTimesheet(scenario, "xlsx"),
+  );
 
   expect(toRecords(sheets.Entries)).toMatchObject([
     {
@@ -156,14 +179,16 @@ test("writes an entry to XLSX with date, time and numeric cells and its reason",
   ]);
 });
 
-test("names the sheets as spreadsheets require in every language", async ({
+test("gives each sheet a valid XLSX name in every language", async ({
   server,
 }) => {
   const scenario = await createLateVisit(server);
 
   for (const defaultLanguage of LANGUAGES) {
     await scenario.owner.patch("", { defaultLanguage });
-    const sheets = await readXlsxSheets(await exportTeam(scenario, "xlsx"));
+    const sheets = await readXlsxSheets(
+      await exportTeamTimesheet(scenario, "xlsx"),
+    );
 
     expect(Object.keys(sheets)).toEqual(
       Array(6).fill(expect.stringMatching(/^[^[\]:*?/\\]{1,31}$/)),
@@ -175,17 +200,17 @@ test("refuses a team export with more entries than the limit", async ({
   server,
 }) => {
   const { owner, cleaner, shift } = await createCurrentShift(server);
-  const insertEntries = sql`
+  const insertStatement = sql`
     INSERT INTO time_entry (id, company_id, shift_id, member_id, status, flags, clock_in_at, created_at)
     SELECT gen_random_uuid(), ${owner.companyId}, ${shift.id}, ${cleaner.memberId}, 'voided', '{}', ${shift.start}, now()
     FROM generate_series(0, ${MAX_EXPORT_ROWS})`;
   await server.database.transaction().execute(async (transaction) => {
-    // On a busy machine, this setup outlasts the timeout of a request.
+    // On a busy machine, this insert exceeds the default statement_timeout.
     await sql`SET LOCAL statement_timeout = 0`.execute(transaction);
-    await insertEntries.execute(transaction);
+    await insertStatement.execute(transaction);
   });
 
-  await expect(exportTeam({ owner }, "xlsx")).rejects.toMatchObject({
+  await expect(exportTeamTimesheet({ owner }, "xlsx")).rejects.toMatchObject({
     status: 422,
     code: "export_too_large",
   });
