@@ -1,12 +1,19 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { offsetPosition } from "@tidyshift/fakes/positions";
-import { resumeApp } from "../support/mobile/app";
+import { createTestAbsence } from "../support/absences";
+import {
+  createTestServer,
+  createTestDevice,
+  launchApp,
+  resumeApp,
+} from "../support/mobile/app";
 import {
   expectServerShift,
   openCleanerSchedule,
   openShiftDetail,
 } from "../support/mobile/cleaner";
 import { pressButton, pressControl } from "../support/mobile/interactions";
+import { completeShift, createCurrentShift } from "../support/scenarios";
 
 test("asks for the permission at the first clock-in", async () => {
   const scenario = await openCleanerSchedule({
@@ -140,4 +147,76 @@ test("says that a mock location will be flagged", async () => {
   expect(
     await screen.findByText("This phone is using a simulated location"),
   ).toBeOnTheScreen();
+});
+
+test("clocks in once when a second Clock in button is pressed during the wait for a fix", async () => {
+  const scenario = await openCleanerSchedule({ distanceMeters: null });
+  const { server, device, site } = scenario;
+  let resolveFix;
+  jest.spyOn(device.location, "getFix").mockReturnValue(
+    new Promise((resolve) => {
+      resolveFix = resolve;
+    }),
+  );
+  await pressButton("Clock in");
+  await openShiftDetail();
+  await screen.findByText("Instructions");
+
+  fireEvent.press(screen.getByRole("button", { name: "Clock in" }));
+  resolveFix({
+    position: offsetPosition(site, {}),
+    measuredAt: server.clock.now(),
+  });
+  await pressButton("Start a break");
+
+  await expectServerShift(scenario, {
+    ownTimeEntries: [{ status: "accepted", breaks: [{ endAt: null }] }],
+  });
+});
+
+describe("with location services off", () => {
+  /** `changeShift` runs before the app opens. */
+  async function openChangedShift(changeShift) {
+    const server = await createTestServer();
+    const scenario = await createCurrentShift(server);
+    await changeShift({ server, ...scenario });
+    const device = await createTestDevice(server, scenario.cleaner);
+    device.location.access.set("services_off");
+    launchApp(device);
+    await openShiftDetail();
+  }
+
+  function openFinishedShift() {
+    return openChangedShift(({ server, cleaner, shift }) =>
+      completeShift(server, cleaner, shift),
+    );
+  }
+
+  test("offers Report damage on a finished shift", async () => {
+    await openFinishedShift();
+
+    expect(
+      await screen.findByRole("button", { name: /Report damage/ }),
+    ).toBeOnTheScreen();
+  });
+
+  test("explains the setting at Clock in again", async () => {
+    await openFinishedShift();
+
+    await pressButton("Clock in again");
+
+    expect(
+      await screen.findByRole("heading", { name: "Location services are off" }),
+    ).toBeOnTheScreen();
+  });
+
+  test("shows the notice of an absence", async () => {
+    await openChangedShift(({ owner, cleaner }) =>
+      createTestAbsence(owner, cleaner),
+    );
+
+    expect(
+      await screen.findByText("You’re down as away on this day"),
+    ).toBeOnTheScreen();
+  });
 });

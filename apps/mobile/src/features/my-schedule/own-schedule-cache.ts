@@ -112,16 +112,12 @@ export async function fetchOwnSchedule(
   };
 }
 
-/** Keeps the saved shifts that have queued events but that the server no longer lists, as after an unassignment. */
-export function mergeShiftsWithQueuedEvents(
+export function addMissingShifts(
   schedule: OwnSchedule,
-  savedSchedule: OwnSchedule | undefined,
-  pendingEvents: OutboxEvent[],
+  shifts: Shift[],
 ): OwnSchedule {
-  const missingShifts = (savedSchedule?.shifts ?? []).filter(
-    ({ id }) =>
-      pendingEvents.some(({ shiftId }) => shiftId === id) &&
-      !schedule.shifts.some((shift) => shift.id === id),
+  const missingShifts = shifts.filter(
+    ({ id }) => !schedule.shifts.some((shift) => shift.id === id),
   );
   return {
     ...schedule,
@@ -129,6 +125,20 @@ export function mergeShiftsWithQueuedEvents(
       getSecondsBetween(second.start, first.start),
     ),
   };
+}
+
+/** Keeps the saved shifts that have queued events but that the server no longer lists, as after an unassignment. */
+export function mergeShiftsWithQueuedEvents(
+  schedule: OwnSchedule,
+  savedSchedule: OwnSchedule | undefined,
+  pendingEvents: OutboxEvent[],
+): OwnSchedule {
+  return addMissingShifts(
+    schedule,
+    (savedSchedule?.shifts ?? []).filter(({ id }) =>
+      pendingEvents.some(({ shiftId }) => shiftId === id),
+    ),
+  );
 }
 
 /** Puts an event that the server has acknowledged into the saved schedule. */
@@ -148,14 +158,19 @@ export async function saveAcknowledgedEvent(
   const queryKey = getOwnScheduleKey(membership);
   // A refetch that began before the server stored the event would bring back data without it.
   await queryClient.cancelQueries({ queryKey });
+  const savedSchedule = queryClient.getQueryData<OwnSchedule>(queryKey);
+  if (savedSchedule === undefined) {
+    // Without data, the screen would show its skeleton until the outbox is empty.
+    void queryClient.refetchQueries({ queryKey });
+    return;
+  }
+
+  // The response holds only the event's own entry, and a clock-in also closes a forgotten one.
+  const schedule = applyEvent(savedSchedule, event, memberId);
   const timeEntry = timeEntrySchema.safeParse(response).data;
-  queryClient.setQueryData<OwnSchedule>(
+  queryClient.setQueryData(
     queryKey,
-    (schedule) =>
-      schedule &&
-      (timeEntry
-        ? applyServerEntry(schedule, timeEntry)
-        : applyEvent(schedule, event, memberId)),
+    timeEntry ? applyServerEntry(schedule, timeEntry) : schedule,
   );
   await saveNow();
 }

@@ -1,3 +1,8 @@
+import {
+  useIsMutating,
+  useMutation,
+  useQueryClient,
+} from "@tanstack/react-query";
 import { getClockInWindow } from "@tidyshift/domain/rules/clock-in-window";
 import {
   evaluateGeofence,
@@ -10,12 +15,13 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormatters } from "../../i18n/FormattersProvider";
 import { useStackNavigation } from "../../navigation/routes";
-import { useQueueEvent } from "../../outbox/useQueueEvent";
 import { usePorts } from "../../ports/ports";
 import { Button } from "../../ui/Button";
-import { useExclusiveAction } from "../../ui/useExclusiveAction";
 import { useDeviceLocation } from "../location/DeviceLocationProvider";
 import { canClockIn, listCountedEntries } from "../my-schedule/own-schedule";
+import { useQueueClockIn } from "./useQueueClockIn";
+
+const CLOCK_IN_FILTER = { mutationKey: ["clockIn"] };
 
 interface ClockInButtonProps {
   shift: Shift;
@@ -23,6 +29,24 @@ interface ClockInButtonProps {
   variant: "primary" | "accent";
   /** Called after the clock-in, or when location access stands in its way. */
   onSettled?: () => void;
+}
+
+/** Runs one clock-in at a time for all buttons, because the user can reach another while one waits for a GPS fix. */
+function useExclusiveClockIn(clockIn: () => Promise<void>): {
+  run: () => void;
+  isRunning: boolean;
+} {
+  const queryClient = useQueryClient();
+  const { mutate } = useMutation({ ...CLOCK_IN_FILTER, mutationFn: clockIn });
+
+  return {
+    run() {
+      if (queryClient.isMutating(CLOCK_IN_FILTER) === 0) {
+        mutate();
+      }
+    },
+    isRunning: useIsMutating(CLOCK_IN_FILTER) > 0,
+  };
 }
 
 export function ClockInButton({
@@ -36,9 +60,9 @@ export function ClockInButton({
   const { clock, haptics } = usePorts();
   const { formatTime } = useFormatters();
   const deviceLocation = useDeviceLocation();
-  const queueEvent = useQueueEvent(shift);
+  const queueClockIn = useQueueClockIn(shift);
 
-  const clockIn = useExclusiveAction(async () => {
+  const clockIn = useExclusiveClockIn(async () => {
     const access =
       deviceLocation.access === "granted"
         ? "granted"
@@ -53,7 +77,7 @@ export function ClockInButton({
     if (isOutsideFence(evaluateGeofence(shift.site, position))) {
       haptics.play("warning");
       navigation.navigate("ClockInReason", { shiftId: shift.id, position });
-    } else if (await queueEvent({ type: "clockIn", position }, tappedAt)) {
+    } else if (await queueClockIn({ position }, tappedAt)) {
       haptics.play("success");
       onSettled?.();
     }

@@ -1,14 +1,16 @@
 import { getSecondsBetween } from "@tidyshift/domain/rules/instants";
 import type { Shift } from "@tidyshift/domain/schemas/shifts";
-import { useEffect, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
+import { useMembership } from "../../auth/membership-context";
 import { useStackNavigation, type ScreenProps } from "../../navigation/routes";
 import { useOutboxState } from "../../outbox/OutboxProvider";
 import { CLOCK_UPDATE_SECONDS } from "../../ui/useNow";
 import { useDeviceLocation } from "../location/DeviceLocationProvider";
 import {
   canClockIn,
+  findAbsence,
   findOpenEntry,
   listCountedEntries,
   type OwnSchedule,
@@ -63,6 +65,8 @@ function MyShift({
   shift: Shift;
   schedule: OwnSchedule;
 }): ReactNode {
+  const { timezone } = useMembership().company;
+  const [hasTriedClockIn, setHasTriedClockIn] = useState(false);
   const { access } = useDeviceLocation();
   const now = useServerNow(CLOCK_UPDATE_SECONDS);
   const site = schedule.sites.find(({ id }) => id === shift.siteId);
@@ -84,7 +88,12 @@ function MyShift({
       </Animated.View>
     );
   }
+  // The explanation would hide the summary and Report damage of a finished shift, and the notice of an absence.
+  const isClockInExpected =
+    listCountedEntries(shift).length === 0 &&
+    findAbsence(schedule, shift, timezone) === undefined;
   if (
+    (isClockInExpected || hasTriedClockIn) &&
     canClockIn(shift, now) &&
     access !== undefined &&
     access !== "granted" &&
@@ -93,6 +102,12 @@ function MyShift({
     return <LocationAccessView shift={shift} site={site} access={access} />;
   }
   return (
-    <PlannedShiftView shift={shift} site={site} now={now} schedule={schedule} />
+    <PlannedShiftView
+      shift={shift}
+      site={site}
+      now={now}
+      schedule={schedule}
+      onClockInSettled={() => setHasTriedClockIn(true)}
+    />
   );
 }

@@ -46,6 +46,7 @@ interface PlannedShiftViewProps {
   site: Site | undefined;
   now: Date;
   schedule: OwnSchedule;
+  onClockInSettled: () => void;
 }
 
 /** The shift while the user is not clocked in to it. */
@@ -54,6 +55,7 @@ export function PlannedShiftView({
   site,
   now,
   schedule,
+  onClockInSettled,
 }: PlannedShiftViewProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -145,7 +147,12 @@ export function PlannedShiftView({
       )}
       {hasFooter && (
         <StickyFooter>
-          <ClockInButton shift={shift} now={now} variant="primary" />
+          <ClockInButton
+            shift={shift}
+            now={now}
+            variant="primary"
+            onSettled={onClockInSettled}
+          />
         </StickyFooter>
       )}
     </Screen>

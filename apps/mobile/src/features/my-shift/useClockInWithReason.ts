@@ -1,8 +1,8 @@
 import type { Shift } from "@tidyshift/domain/schemas/shifts";
 import { useStackNavigation, type StackRoutes } from "../../navigation/routes";
 import { useOutbox } from "../../outbox/OutboxProvider";
-import { useQueueEvent } from "../../outbox/useQueueEvent";
 import { usePorts } from "../../ports/ports";
+import { useQueueClockIn } from "./useQueueClockIn";
 
 /** Returns a function that clocks in with `reason`. A clock-in that the server refused keeps its id and its time. */
 export function useClockInWithReason(
@@ -12,7 +12,7 @@ export function useClockInWithReason(
   const navigation = useStackNavigation();
   const { haptics } = usePorts();
   const outbox = useOutbox();
-  const queueEvent = useQueueEvent(shift);
+  const queueClockIn = useQueueClockIn(shift);
 
   return async (reason) => {
     const rejectedEvent = outbox
@@ -22,7 +22,7 @@ export function useClockInWithReason(
       id: rejectedEvent.id,
       occurredAt: rejectedEvent.occurredAt,
     };
-    if (await queueEvent({ type: "clockIn", position, reason, ...original })) {
+    if (await queueClockIn({ position, reason, ...original })) {
       if (original) {
         outbox.removeRejectedEvent(original.id);
       }
