@@ -1,15 +1,23 @@
 import { screen } from "@testing-library/react-native";
-import { restartApp, resumeApp, waitForSavedText } from "../support/mobile/app";
+import {
+  createTestServer,
+  restartApp,
+  resumeApp,
+  waitForSavedText,
+} from "../support/mobile/app";
 import {
   expectServerShift,
   openCleanerSchedule,
   openShiftDetail,
 } from "../support/mobile/cleaner";
 import {
+  fillField,
   pressButton,
   pressControl,
   refreshScreen,
 } from "../support/mobile/interactions";
+import { openAppWithPush, tapLastPush } from "../support/mobile/push";
+import { createOpenEntry } from "../support/time-entries";
 import { toBerlinInstant } from "../support/times";
 
 describe("a refused clock-in", () => {
@@ -89,6 +97,25 @@ test("names the end as the planned end once it has passed", async () => {
   resumeApp();
 
   expect(await screen.findByText("Planned end 08:00")).toBeOnTheScreen();
+});
+
+test("keeps a finish note that was written in a second screen of the shift", async () => {
+  const server = await createTestServer();
+  const { owner, cleaner, shift } = await createOpenEntry(server);
+  const device = await openAppWithPush(server, cleaner);
+  await pressButton(/On site since/);
+  await owner.patch(`/shifts/${shift.id}`, { end: toBerlinInstant("09:00") });
+  await tapLastPush(server, device);
+  await pressButton("Finish note and photos");
+  await fillField("Finish note", "Out of soap");
+  await pressButton("Done");
+
+  await pressButton("Back");
+  await pressButton("Finish note and photos");
+
+  expect(screen.getByLabelText("Finish note")).toHaveDisplayValue(
+    "Out of soap",
+  );
 });
 
 describe("a break", () => {

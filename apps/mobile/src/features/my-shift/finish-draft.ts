@@ -1,4 +1,5 @@
-import { useState } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { toast } from "sonner-native";
 import { usePorts } from "../../ports/ports";
@@ -40,6 +41,13 @@ export function useFinishDraft(timeEntryId: string): {
   const { storage } = usePorts();
   const [draft, setDraft] = useState(() =>
     readFinishDraft(storage, timeEntryId),
+  );
+  // A notification can open the same shift in a second screen, which edits the same draft.
+  useFocusEffect(
+    useCallback(
+      () => setDraft(readFinishDraft(storage, timeEntryId)),
+      [storage, timeEntryId],
+    ),
   );
 
   function updateDraft(changes: Partial<FinishDraft>): void {
