@@ -5,6 +5,7 @@ import {
   pickDateOrTime,
   pressButton,
   pressControl,
+  refreshScreen,
 } from "../support/mobile/interactions";
 import {
   createStaffedCompany,
@@ -141,6 +142,28 @@ test("opens a further company once it is created", async () => {
   await pressButton("Create company");
 
   expect(await screen.findByText("Sjaj d.o.o.")).toBeOnTheScreen();
+});
+
+test("saves the edits made after an unanswered attempt to create a company", async () => {
+  const { owner, device } = await openOwnerSettings();
+  await pressButton("Create a new company");
+  await fillField("Company name", "Sjaj");
+  device.isResponseLost.set(true);
+  await pressButton("Create company");
+  await screen.findByText(/No answer from the server/);
+  device.isResponseLost.set(false);
+
+  await fillField("Company name", "Sjaj d.o.o.");
+  await fillField(/Your name/, "Marta Horvat");
+  await pressButton("Create company");
+
+  await screen.findByText("Sjaj d.o.o.");
+  expect((await owner.get("/v1/me")).memberships).toContainEqual(
+    expect.objectContaining({
+      name: "Marta Horvat",
+      company: expect.objectContaining({ name: "Sjaj d.o.o." }),
+    }),
+  );
 });
 
 test("signs a client contact out", async () => {

@@ -11,6 +11,7 @@ import { readResponse } from "../../api/api-client";
 import { ACCOUNT_QUERY_KEY } from "../../auth/account-query";
 import { useSession } from "../../auth/auth-context";
 import { useFormSubmit } from "../../forms/useFormSubmit";
+import { useSaveRecord } from "../../forms/useSaveRecord";
 import { useZodForm } from "../../forms/useZodForm";
 import { useLanguage } from "../../i18n/language";
 import { usePorts } from "../../ports/ports";
@@ -55,14 +56,35 @@ export function useCreateCompanyForm({
       defaultLanguage: language,
     },
   });
-  const submitForm = useFormSubmit(form, async ({ region, ...names }) => {
-    // A phone's region can also be an area such as "419", Latin America.
-    const deviceCountry = countrySchema.safeParse(country).data;
-    await readResponse(
-      api.POST("/v1/companies", {
-        body: { id, ...names, ...region, deviceCountry },
-      }),
-    );
+  const saveCompany = useSaveRecord<CreateCompanyValues, unknown>({
+    isNew: true,
+    create({ region, ...names }) {
+      // A phone's region can also be an area such as "419", Latin America.
+      const deviceCountry = countrySchema.safeParse(country).data;
+      return readResponse(
+        api.POST("/v1/companies", {
+          body: { id, ...names, ...region, deviceCountry },
+        }),
+      );
+    },
+    async update(values) {
+      const params = { path: { companyId: id } };
+      await readResponse(
+        api.PATCH("/v1/companies/{companyId}", {
+          params,
+          body: { name: values.name, ...values.region },
+        }),
+      );
+      await readResponse(
+        api.PATCH("/v1/companies/{companyId}/profile", {
+          params,
+          body: { name: values.ownerName },
+        }),
+      );
+    },
+  });
+  const submitForm = useFormSubmit(form, async (values) => {
+    await saveCompany(values, {});
     queryClient.setQueryData(
       ACCOUNT_QUERY_KEY,
       await readResponse(api.GET("/v1/me")),
