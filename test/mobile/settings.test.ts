@@ -166,6 +166,20 @@ test("saves the edits made after an unanswered attempt to create a company", asy
   );
 });
 
+test("stays in the open company when the user joins another on a second device", async () => {
+  const server = await createTestServer();
+  const { cleaner } = await createStaffedCompany(server);
+  await openApp(server, cleaner);
+  await pressControl("tab", "Settings");
+  server.clock.advanceSeconds(60);
+  await createTestCompany(server, { ownerEmail: cleaner.email });
+
+  await refreshScreen();
+
+  await screen.findByText("Switch company");
+  expect(screen.getByRole("tab", { name: "Hours" })).toBeOnTheScreen();
+});
+
 test("signs a client contact out", async () => {
   const server = await createTestServer();
   const { client } = await createStaffedCompany(server);

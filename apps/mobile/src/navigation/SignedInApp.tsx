@@ -64,6 +64,10 @@ function CompanyApp({ account }: { account: Account }): ReactNode {
     storage.getItem(SELECTED_COMPANY_KEY),
   );
   useAccountSync(account);
+  // A company joined on another device moves to the top of the list, and must not replace the open screens.
+  if (selectedCompanyId === null && account.memberships[0]) {
+    setSelectedCompanyId(account.memberships[0].companyId);
+  }
 
   const selection = useMemo(() => {
     const membership =
