@@ -182,6 +182,27 @@ test("joins the street, postcode and city columns", async ({ server }) => {
 });
 
 test.for([
+  ["Europe/Berlin", "Parkweg", "12a", "Parkweg 12a"],
+  ["Europe/Berlin", "Parkweg, Potsdam", "12", "Parkweg 12, Potsdam"],
+  ["Europe/Berlin", "Parkweg 12", "12", "Parkweg 12"],
+  ["Europe/Berlin", "Straße des 17. Juni", "17", "Straße des 17. Juni 17"],
+  ["Europe/Berlin", "Parkweg", "", "Parkweg"],
+  ["Europe/Paris", "rue de Rivoli", "12", "12 rue de Rivoli"],
+])(
+  "in %s, joins the street %s and the house number '%s' as %s",
+  async ([timezone, street, houseNumber, address], { server }) => {
+    const { owner } = await createTestCompany(server, { timezone });
+
+    await importFile(owner, "sites", [
+      "Nr.;Kunde;E-Mail;Objekt;Straße;Haus-Nr.",
+      `1;Vita;vita@example.com;Depot;${street};${houseNumber}`,
+    ]);
+
+    expect((await owner.get("/sites")).items).toMatchObject([{ address }]);
+  },
+);
+
+test.for([
   ["Via Roma 10", "Roma", "Via Roma 10, Roma"],
   ["12 rue de Paris", "Paris", "12 rue de Paris, Paris"],
   ["12 London Road", "London", "12 London Road, London"],

@@ -11,6 +11,7 @@ const importFieldSchema = z
     "contactEmail",
     "site",
     "address",
+    "houseNumber",
     "postcode",
     "city",
     "latitude",
@@ -48,7 +49,7 @@ export const IMPORT_FIELDS: Record<
       "instructions",
       "accessNotes",
     ],
-    supplementary: ["postcode", "city"],
+    supplementary: ["houseNumber", "postcode", "city"],
   },
   members: {
     required: ["name", "email"],

@@ -9,6 +9,9 @@ export const HEADER_ALIASES: Record<ImportField, string> = {
   site: "site name, Objektname, nom du site, nombre del centro, nome della sede, nome do local, naziv objekta, location, property, building, Standort, Einsatzort, Liegenschaft, chantier, lieu, sitio, ubicación, cantiere, sito, lokacija",
   address:
     "site address, street address, Anschrift, Objektadresse, domicilio, endereço, street, Straße, rue, calle, via, rua, ulica",
+  // A bare "No." or "Nr." is omitted, because it usually numbers the rows.
+  houseNumber:
+    "house no, street number, street no, Hausnr, HNr, n° de rue, numéro de voie, número de calle, civico, n. civico, nº de porta, kbr, kućni br, hišna št",
   postcode: "postal code, zip, zip code, Postleitzahl, CP",
   city: "town, Stadt, commune, localidad, población, comune, località, cidade, mjesto, mesto",
   latitude: "lat, Breite, zemljopisna širina, širina",

@@ -2,22 +2,16 @@ import type { Coordinates } from "@tidyshift/domain/schemas/fields";
 import type { Geocoder } from "../../../ports/geocoder";
 import { parseAmountCell, parseCoordinateCell } from "../cells/number-cells";
 import {
-  containsWords,
   parseEmailCell,
   parseLongTextCell,
   parseNameCell,
 } from "../cells/text-cells";
 import type { RowReader } from "../file/row-reader";
 import type { ParseOptions } from "../import-plan";
+import { readAddress } from "./site-address";
 
 /** Leaves most of the connection pool to other requests. */
 const GEOCODING_CONCURRENCY = 4;
-
-const ZERO_PADDED_POSTCODE_COUNTRIES = ["DE", "ES", "FR", "IT", "US"];
-const PADDED_POSTCODE_LENGTH = 5;
-
-/** Includes a leading house number. The name may contain a city's, as in "Via Roma". */
-const STREET_NAME = /^(\d\w*\W*)?[^\d,\n]*/;
 
 /** An undefined value is an empty cell. */
 export interface SiteInput {
@@ -30,30 +24,6 @@ export interface SiteInput {
   pricePerVisit?: string;
   instructions?: string;
   accessNotes?: string;
-}
-
-/** A numeric cell has lost the leading zeros that postcodes can have in `country`. */
-function readPostcode(row: RowReader, country: string | null): string {
-  const cell = row.getCell("postcode");
-  return typeof cell === "number" &&
-    ZERO_PADDED_POSTCODE_COUNTRIES.includes(country ?? "")
-    ? String(cell).padStart(PADDED_POSTCODE_LENGTH, "0")
-    : String(cell);
-}
-
-/** Appends the postcode and city of their own columns, unless the address has them after the street's name. */
-function readAddress(
-  row: RowReader,
-  country: string | null,
-): string | undefined {
-  return row.readOptional("address", (cell) => {
-    const street = String(cell);
-    const remainder = street.replace(STREET_NAME, "");
-    const locality = [readPostcode(row, country), String(row.getCell("city"))]
-      .filter((part) => part !== "" && !containsWords(remainder, part))
-      .join(" ");
-    return parseNameCell(locality === "" ? street : `${street}, ${locality}`);
-  });
 }
 
 function readCoordinates(row: RowReader): Coordinates | undefined {
