@@ -16,6 +16,9 @@ import { createRequestTransactions } from "./http/request-context";
 import { createResponseSerializer } from "./http/response-serializer";
 import { registerRoutes } from "./routes";
 
+// Fastify sets no limit, so a request that a phone abandoned would hold its connection and upload file.
+const RECEIVE_TIMEOUT_MILLISECONDS = 300_000;
+
 interface AppOptions {
   /** Comma-separated addresses or CIDR ranges whose X-Forwarded-For header is trusted. */
   trustedProxies?: string;
@@ -29,6 +32,7 @@ export async function createApp(
   const app = fastify({
     loggerInstance,
     bodyLimit: MAX_JSON_BODY_BYTES,
+    requestTimeout: RECEIVE_TIMEOUT_MILLISECONDS,
     trustProxy: options.trustedProxies ?? false,
     frameworkErrors: handleError,
   });
