@@ -48,7 +48,7 @@ test("new site", async ({ server, phone, page, t }) => {
     { steps: 8 },
   );
   await page.mouse.up();
-  await test.expect(slider).toHaveAttribute("aria-valuetext", "500 m");
+  await test.expect(slider).toHaveAttribute("aria-valuetext", "500\u00A0m");
   await phone.capture("site-map");
   await phone.press(t("common.done"));
 

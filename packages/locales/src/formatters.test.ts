@@ -11,9 +11,9 @@ function createBerlinFormatters(options) {
 }
 
 test.for([
-  [0, "0 min"],
-  [3599, "1 h"],
-  [11_040, "3 h 04 min"],
+  [0, "0\u00A0min"],
+  [3599, "1\u00A0h"],
+  [11_040, "3\u00A0h 04\u00A0min"],
 ])("formats %i seconds as %s", ([durationSeconds, expected]) => {
   expect(formatDuration(durationSeconds)).toBe(expected);
 });
@@ -34,9 +34,9 @@ test("follows a phone's 12-hour setting", () => {
 });
 
 test.for([
-  ["en", 60, "60 m"],
-  ["en", 2000, "2.0 km"],
-  ["de", 2000, "2,0 km"],
+  ["en", 60, "60\u00A0m"],
+  ["en", 2000, "2.0\u00A0km"],
+  ["de", 2000, "2,0\u00A0km"],
 ])(
   "formats a distance in %s: %i m is %s",
   ([language, distanceMeters, expected]) => {

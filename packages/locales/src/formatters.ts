@@ -90,15 +90,21 @@ export function splitDuration(durationSeconds: number): {
   return { hours: Math.floor(totalMinutes / 60), minutes: totalMinutes % 60 };
 }
 
+/** A line cannot break between the two. */
+function appendUnit(value: number | string, unit: string): string {
+  return `${value}\u00A0${unit}`;
+}
+
 /** "3 h 04 min". The unit symbols are the same in all eight languages. */
 export function formatDuration(durationSeconds: number): string {
   const { hours, minutes } = splitDuration(durationSeconds);
   if (hours === 0) {
-    return `${minutes} min`;
+    return appendUnit(minutes, "min");
   }
+  const hoursText = appendUnit(hours, "h");
   return minutes === 0
-    ? `${hours} h`
-    : `${hours} h ${String(minutes).padStart(2, "0")} min`;
+    ? hoursText
+    : `${hoursText} ${appendUnit(String(minutes).padStart(2, "0"), "min")}`;
 }
 
 /** Constructing an Intl formatter is far slower than using one, so each is built once per set of options. */
@@ -180,9 +186,12 @@ export function createFormatters(options: FormatterOptions): Formatters {
 
   function formatDistance(distanceMeters: number): string {
     if (distanceMeters < 1000) {
-      return `${formatNumber(distanceMeters)} m`;
+      return appendUnit(formatNumber(distanceMeters), "m");
     }
-    return `${formatNumber(distanceMeters / 1000, distanceMeters < 100_000 ? 1 : 0)} km`;
+    return appendUnit(
+      formatNumber(distanceMeters / 1000, distanceMeters < 100_000 ? 1 : 0),
+      "km",
+    );
   }
 
   function formatList(items: string[]): string {

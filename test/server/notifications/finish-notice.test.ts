@@ -30,7 +30,7 @@ test("states the site, the real date and times, and the cleaner's first name", a
 
   expect(email.subject).toBe("Cleaning finished: Lumen Offices");
   expect(email.text).toMatch(
-    /11 January 2027\nArrived: 06:02\nFinished: 07:58\nDuration: 1 h 56 min\nCleaned by: Ana\n/,
+    /11 January 2027\nArrived: 06:02\nFinished: 07:58\nDuration: 1\u00A0h 56\u00A0min\nCleaned by: Ana\n/,
   );
 });
 
