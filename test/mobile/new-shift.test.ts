@@ -146,6 +146,17 @@ test("says before any input that an ended plan allows no new shift", async () =>
   ).toBeOnTheScreen();
 });
 
+test("leads an owner from the shift form to the ended plan", async () => {
+  const server = await createTestServer(addFakeBilling);
+  const { owner } = await createStaffedCompany(server);
+  await setPlanStatus(server, owner, "canceled");
+  await openNewShift(server, owner);
+
+  await pressButton("View plan");
+
+  expect(await screen.findByText("Email me a billing link")).toBeOnTheScreen();
+});
+
 test("returns to the site picker from the form for a new site", async () => {
   const server = await createTestServer();
   await openNewShift(server, (await createStaffedCompany(server)).owner);

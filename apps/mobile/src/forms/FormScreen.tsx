@@ -3,9 +3,8 @@ import {
   usePreventRemove,
   type NavigationAction,
 } from "@react-navigation/native";
-import { useEffect, useState, type ReactNode, type Ref } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { Keyboard } from "react-native";
-import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { NavBar } from "../ui/NavBar";
 import { Screen } from "../ui/Screen";
 import { ScreenBody } from "../ui/ScreenBody";
@@ -21,7 +20,6 @@ interface FormScreenProps {
   /** True if `children` is a virtualized list, which scrolls by itself. */
   isList?: boolean;
   navBarAction?: ReactNode;
-  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   /** The submit button. */
   footer: ReactNode;
   children: ReactNode;
@@ -33,7 +31,6 @@ export function FormScreen({
   isDone,
   isList = false,
   navBarAction,
-  scrollRef,
   footer,
   children,
 }: FormScreenProps): ReactNode {
@@ -66,11 +63,7 @@ export function FormScreen({
         action={navBarAction}
         onBack={() => navigation.goBack()}
       />
-      {isList ? (
-        children
-      ) : (
-        <ScreenBody scrollRef={scrollRef}>{children}</ScreenBody>
-      )}
+      {isList ? children : <ScreenBody>{children}</ScreenBody>}
       <StickyFooter>{footer}</StickyFooter>
       {blockedAction && (
         <DiscardSheet

@@ -78,6 +78,8 @@ export function useFormSubmit<Values extends FieldValues, Output>(
     }
     isSavingRef.current = true;
     toast.dismiss();
+    // An error that remains is then mounted again, so it is announced and scrolled into view again.
+    form.clearErrors();
     void form
       .handleSubmit(save, () => haptics.play("error"))()
       .catch(showFailure)

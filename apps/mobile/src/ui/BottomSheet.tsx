@@ -1,5 +1,5 @@
 import XIcon from "lucide-react-native/icons/x";
-import { useEffect, type ReactNode } from "react";
+import { useEffect, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, ScrollView, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
@@ -13,9 +13,11 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "./IconButton";
 import { ModalLayer } from "./ModalLayer";
 import { timings } from "./motion";
+import { ScrollIntoViewContext } from "./ScrollIntoView";
 import { Text } from "./Text";
 import { createThemedStyles } from "./theme";
 import { radii, spacing } from "./tokens";
+import { useScrollIntoView } from "./useScrollIntoView";
 
 const DISMISS_DRAG_DISTANCE = 80;
 
@@ -116,18 +118,33 @@ export function BottomSheet({
           {size === "full" ? (
             <View style={styles.fill}>{children}</View>
           ) : (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
+            <SheetBody>{children}</SheetBody>
           )}
           {footer !== undefined && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
     </ModalLayer>
+  );
+}
+
+function SheetBody({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
+  const { scrollIntoView, scrollProps } = useScrollIntoView(scrollRef, {
+    isCoveredByKeyboard: false,
+  });
+  return (
+    <ScrollView
+      ref={scrollRef}
+      {...scrollProps}
+      keyboardShouldPersistTaps="handled"
+      alwaysBounceVertical={false}
+      contentContainerStyle={styles.content}
+    >
+      <ScrollIntoViewContext value={scrollIntoView}>
+        {children}
+      </ScrollIntoViewContext>
+    </ScrollView>
   );
 }
 

@@ -1,12 +1,20 @@
 import { capitalizeText } from "@tidyshift/locales/formatters";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useFormatters } from "../i18n/FormattersProvider";
 import { Text } from "./Text";
+import { MAX_FONT_SCALE } from "./tokens";
 
 const DAY_LABEL_WIDTH = 40;
 
-/** The weekday above the day of the month, at the start of a row. Without `date` it only keeps the space. */
+/** The width of a DayLabel, which grows with its text. */
+export function useDayLabelWidth(): number {
+  const { fontScale } = useWindowDimensions();
+  return DAY_LABEL_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+}
+
+/** The weekday, or "Today", above the day of the month, at the start of a row. Without `date` it only keeps the space. */
 export function DayLabel({
   date,
   isToday = false,
@@ -14,16 +22,20 @@ export function DayLabel({
   date: string | undefined;
   isToday?: boolean;
 }): ReactNode {
+  const { t } = useTranslation();
   const { formatLocalDate } = useFormatters();
+  const minWidth = useDayLabelWidth();
   return (
-    <View style={styles.label}>
+    <View style={[styles.label, { minWidth }]}>
       {date !== undefined && (
         <>
           <Text
             variant={isToday ? "captionStrong" : "caption"}
             color={isToday ? "primary" : "textSecondary"}
           >
-            {capitalizeText(formatLocalDate(date, "weekday"))}
+            {isToday
+              ? t("common.todayShort")
+              : capitalizeText(formatLocalDate(date, "weekday"))}
           </Text>
           <Text
             variant="title2"
@@ -40,6 +52,6 @@ export function DayLabel({
 }
 
 const styles = StyleSheet.create({
-  label: { minWidth: DAY_LABEL_WIDTH, alignItems: "center" },
+  label: { alignItems: "center" },
   day: { lineHeight: 24 },
 });

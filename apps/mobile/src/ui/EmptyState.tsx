@@ -27,7 +27,7 @@ export function EmptyState({
   return (
     <>
       <View style={styles.content}>
-        <Illustration name={illustration} />
+        <Illustration name={illustration} isFlexible={action !== undefined} />
         <Text
           role="heading"
           variant="title2"

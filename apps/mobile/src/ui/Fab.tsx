@@ -31,7 +31,7 @@ export function Fab({
       onPress={() => onPress()}
       style={({ pressed }) => [styles.fab, { bottom }, pressed && pressedStyle]}
     >
-      <ToastClearance />
+      <ToastClearance bottom={bottom} />
       <Icon icon={PlusIcon} size={24} color="onPrimary" />
       {isLabelVisible && (
         <Text variant="headline" color="onPrimary" style={styles.label}>

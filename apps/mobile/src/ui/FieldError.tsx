@@ -1,7 +1,8 @@
 import CircleAlertIcon from "lucide-react-native/icons/circle-alert";
 import { useEffect, type ReactNode } from "react";
-import { AccessibilityInfo, Platform, View } from "react-native";
+import { AccessibilityInfo, Platform } from "react-native";
 import { IconText } from "./IconText";
+import { ScrollIntoView } from "./ScrollIntoView";
 
 export function FieldError({
   message,
@@ -19,10 +20,10 @@ export function FieldError({
     return null;
   }
   return (
-    <View role="alert" aria-live="polite">
+    <ScrollIntoView key={message} role="alert" aria-live="polite">
       <IconText icon={CircleAlertIcon} color="danger">
         {message}
       </IconText>
-    </View>
+    </ScrollIntoView>
   );
 }

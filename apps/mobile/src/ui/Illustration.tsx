@@ -27,20 +27,37 @@ const SOURCES = {
   shiftFinished,
 };
 
+const FULL_SIZE = { width: 240, height: 168 };
+const COMPACT_SIZE = { width: 160, height: 112 };
+
 export type IllustrationName = keyof typeof SOURCES;
 
-export function Illustration({ name }: { name: IllustrationName }): ReactNode {
-  const isCompact = useIsShortWindow();
+interface IllustrationProps {
+  name: IllustrationName;
+  /** Takes only the free height of a growing parent, up to its full size. */
+  isFlexible?: boolean;
+}
+
+export function Illustration({
+  name,
+  isFlexible = false,
+}: IllustrationProps): ReactNode {
+  const { width, height } = useIsShortWindow() ? COMPACT_SIZE : FULL_SIZE;
   return (
     <Image
       source={SOURCES[name]}
+      contentFit="contain"
       accessible={false}
-      style={[styles.image, isCompact && styles.compact]}
+      style={[
+        styles.image,
+        { width, height, maxHeight: height },
+        isFlexible && styles.flexible,
+      ]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  image: { alignSelf: "center", width: 240, height: 168 },
-  compact: { width: 160, height: 112 },
+  image: { alignSelf: "center" },
+  flexible: { height: 48, flexGrow: 1 },
 });

@@ -31,6 +31,7 @@ interface PagedListProps<Item> {
   header?: ReactElement;
   /** Shown when there are no items and `search` is empty. */
   empty: ReactNode;
+  errorTitle?: string;
   search?: string;
   hasFab?: boolean;
   isInSheet?: boolean;
@@ -41,7 +42,7 @@ export function PagedList<Item extends { id: string }>(
   props: PagedListProps<Item>,
 ): ReactNode {
   return (
-    <QueryView query={props.query}>
+    <QueryView query={props.query} errorTitle={props.errorTitle}>
       {({ items }) => <LoadedList {...props} items={items} />}
     </QueryView>
   );

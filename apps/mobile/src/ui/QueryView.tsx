@@ -62,11 +62,22 @@ export function QueryView<Data>({
   if (query.error === null) {
     return <Skeleton>{skeleton}</Skeleton>;
   }
+  if (isWithdrawn) {
+    return (
+      <ScreenBody isRefreshable>
+        <EmptyState
+          illustration="noResults"
+          title={t("common.unavailableTitle")}
+          message={describeError(t, query.error)}
+        />
+      </ScreenBody>
+    );
+  }
   return (
     <>
       <ScreenBody>
         <EmptyState
-          illustration={isWithdrawn ? "noResults" : "loadError"}
+          illustration="loadError"
           title={errorTitle ?? t("common.loadErrorTitle")}
           message={[describeError(t, query.error), errorHint]
             .filter(Boolean)

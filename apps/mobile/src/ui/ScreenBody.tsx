@@ -1,22 +1,23 @@
-import type { ReactNode, Ref } from "react";
+import { useRef, type ReactNode } from "react";
 import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
 } from "react-native-keyboard-controller";
+import { ScrollIntoViewContext } from "./ScrollIntoView";
 import { spacing } from "./tokens";
 import { useBottomInset } from "./useBottomInset";
 import {
   useRefreshControl,
   type RefreshControlElement,
 } from "./useRefreshControl";
+import { useScrollIntoView } from "./useScrollIntoView";
 
 // A StickyFooter rides on the keyboard, so a focused field and its error must clear both.
 const KEYBOARD_CLEARANCE = 128;
 
 interface ScreenBodyProps {
   isRefreshable?: boolean;
-  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -39,20 +40,26 @@ function RefreshableBody(props: ScreenBodyProps): ReactNode {
 
 function ScrollingBody({
   refreshControl,
-  scrollRef,
   contentStyle,
   children,
 }: ScreenBodyProps & { refreshControl?: RefreshControlElement }): ReactNode {
   const paddingBottom = useBottomInset() + spacing.lg;
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const { scrollIntoView, scrollProps } = useScrollIntoView(scrollRef, {
+    isCoveredByKeyboard: true,
+  });
   return (
     <KeyboardAwareScrollView
       ref={scrollRef}
+      {...scrollProps}
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={[styles.content, { paddingBottom }, contentStyle]}
     >
-      {children}
+      <ScrollIntoViewContext value={scrollIntoView}>
+        {children}
+      </ScrollIntoViewContext>
     </KeyboardAwareScrollView>
   );
 }

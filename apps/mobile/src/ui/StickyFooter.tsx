@@ -1,5 +1,4 @@
-import { TabBarLayoutContext } from "@react-navigation/bottom-tabs";
-import { useContext, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { createThemedStyles } from "./theme";
@@ -17,12 +16,11 @@ export function StickyFooter({
 }): ReactNode {
   const styles = useStyles();
   const bottomInset = useBottomInset();
-  const isAboveTabBar = useContext(TabBarLayoutContext) !== undefined;
   const paddingBottom = Math.max(spacing.md, bottomInset + spacing.xs);
   return (
     <KeyboardStickyView offset={{ opened: paddingBottom - spacing.md }}>
       <View style={[styles.plain, styles[variant], { paddingBottom }]}>
-        {isAboveTabBar && <ToastClearance />}
+        <ToastClearance />
         {children}
       </View>
     </KeyboardStickyView>

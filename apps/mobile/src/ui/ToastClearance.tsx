@@ -1,29 +1,51 @@
-import { useFocusEffect } from "@react-navigation/native";
+import { TabBarLayoutContext } from "@react-navigation/bottom-tabs";
+import { NavigationContext, useFocusEffect } from "@react-navigation/native";
 import {
   createContext,
   useCallback,
-  type Dispatch,
+  useContext,
+  useState,
   type ReactNode,
-  type SetStateAction,
 } from "react";
+import { StyleSheet, View } from "react-native";
 import { useRequiredContext } from "../useRequiredContext";
 
-/** Sets the number of ToastClearance elements on the focused screen. */
-export const ToastClearanceContext = createContext<Dispatch<
-  SetStateAction<number>
-> | null>(null);
+/** Keeps the toasts above `height` points from the window's bottom edge, until the returned function is called. */
+export const ToastClearanceContext = createContext<
+  ((height: number) => () => void) | null
+>(null);
 
-/** Raises the toasts over a control that sits above the tab bar, while the caller's screen is focused. */
-export function ToastClearance(): ReactNode {
-  const setClearanceCount = useRequiredContext(
+interface ToastClearanceProps {
+  /** The distance from the parent's bottom edge to the tab bar, or else to the window's bottom edge. */
+  bottom?: number;
+}
+
+/** Keeps the toasts above its parent view while the screen is focused. It has no effect outside a navigator. */
+export function ToastClearance(props: ToastClearanceProps): ReactNode {
+  const isInNavigator = useContext(NavigationContext) !== undefined;
+  return isInNavigator && <MeasuredClearance {...props} />;
+}
+
+function MeasuredClearance({ bottom = 0 }: ToastClearanceProps): ReactNode {
+  const addClearance = useRequiredContext(
     ToastClearanceContext,
     "ToastProvider",
   );
+  const tabBarHeight = useContext(TabBarLayoutContext)?.height ?? 0;
+  const [parentHeight, setParentHeight] = useState(0);
+  const height = tabBarHeight + bottom + parentHeight;
+
   useFocusEffect(
-    useCallback(() => {
-      setClearanceCount((count) => count + 1);
-      return () => setClearanceCount((count) => count - 1);
-    }, [setClearanceCount]),
+    useCallback(() => addClearance(height), [addClearance, height]),
   );
-  return null;
+  return (
+    <View
+      style={styles.overlay}
+      onLayout={({ nativeEvent }) => setParentHeight(nativeEvent.layout.height)}
+    />
+  );
 }
+
+const styles = StyleSheet.create({
+  overlay: { position: "absolute", inset: 0, pointerEvents: "none" },
+});

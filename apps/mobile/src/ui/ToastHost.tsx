@@ -25,10 +25,10 @@ import { createThemedStyles } from "./theme";
 import { ToastClearanceContext } from "./ToastClearance";
 import { MAX_FONT_SCALE, radii, spacing, typography } from "./tokens";
 
-// Clears a StickyFooter or the tab bar.
-const BOTTOM_OFFSET = 92;
-// Clears the tab bar and a control above it.
-const RAISED_BOTTOM_OFFSET = 144;
+// Clears the tab bar, or a StickyFooter with one button.
+const MIN_BOTTOM_OFFSET = 84;
+// Keeps a toast on the screen when large text makes the cleared control very tall.
+const MAX_BOTTOM_OFFSET_FRACTION = 0.55;
 // Clears the header of a full-screen layer.
 const TOP_OFFSET = 88;
 // An action that would leave the text less width goes below it.
@@ -49,21 +49,36 @@ export function ToastProvider({
   children: ReactNode;
 }): ReactNode {
   const [layerIds, setLayerIds] = useState<string[]>([]);
-  const [clearanceCount, setClearanceCount] = useState(0);
+  const [clearances, setClearances] = useState<{ height: number }[]>([]);
+  const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
   const addLayer = useCallback((layerId: string) => {
     setLayerIds((ids) => [...ids, layerId]);
     return () => setLayerIds((ids) => ids.filter((id) => id !== layerId));
   }, []);
+  const addClearance = useCallback((height: number) => {
+    const clearance = { height };
+    setClearances((items) => [...items, clearance]);
+    return () =>
+      setClearances((items) => items.filter((item) => item !== clearance));
+  }, []);
+  const clearedOffset = Math.max(
+    MIN_BOTTOM_OFFSET,
+    ...clearances.map(({ height }) => height + spacing.md - insets.bottom),
+  );
 
   return (
     <ToastLayersContext value={{ topLayerId: layerIds.at(-1), addLayer }}>
-      <ToastClearanceContext value={setClearanceCount}>
+      <ToastClearanceContext value={addClearance}>
         {children}
       </ToastClearanceContext>
       {layerIds.length === 0 && (
         <ThemedToaster
           edge="bottom"
-          offset={clearanceCount > 0 ? RAISED_BOTTOM_OFFSET : BOTTOM_OFFSET}
+          offset={Math.min(
+            clearedOffset,
+            windowHeight * MAX_BOTTOM_OFFSET_FRACTION,
+          )}
         />
       )}
     </ToastLayersContext>

@@ -60,6 +60,7 @@ export function ActivityLogScreen(): ReactNode {
       <PagedList
         key={JSON.stringify(filters)}
         query={query}
+        errorTitle={t("activity.loadError")}
         search={search}
         inset="badge"
         getSection={getDaySection}

@@ -63,7 +63,11 @@ function AnalyticsReport({
   );
 
   return (
-    <QueryView query={overviewQuery} skeleton={<AnalyticsSkeleton />}>
+    <QueryView
+      query={overviewQuery}
+      errorTitle={t("analytics.loadError")}
+      skeleton={<AnalyticsSkeleton />}
+    >
       {({ analytics, members, sites }) => (
         <ScreenBody isRefreshable>
           <ConnectionNotice />

@@ -82,6 +82,7 @@ export function AttendanceList({
   return (
     <PagedList
       query={query}
+      errorTitle={t("attendance.loadError")}
       search={search}
       inset="avatar"
       hasFab

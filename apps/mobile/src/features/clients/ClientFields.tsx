@@ -47,6 +47,7 @@ export function ClientFields({
           name="contactEmail"
           label={t("common.email")}
           placeholder={t("clients.emailPlaceholder")}
+          isWrapping
           {...inputKinds.email}
           {...getNextFieldProps(form, "contactPhone")}
         />

@@ -36,6 +36,7 @@ export function ClientList(): ReactNode {
       )}
       <PagedList
         query={clientsQuery}
+        errorTitle={t("clients.loadError")}
         search={search}
         inset="avatar"
         hasFab

@@ -13,13 +13,15 @@ import { NewClientSheet } from "./NewClientSheet";
 
 interface ClientPickerSheetProps {
   selectedId: string | undefined;
+  /** Offers to add a client without leaving the current screen. */
+  canAddClient?: boolean;
   onSelect: (client: Client) => void;
   onClose: () => void;
 }
 
-/** Picks a client, or adds one without leaving the current screen. */
 export function ClientPickerSheet({
   selectedId,
+  canAddClient = false,
   onSelect,
   onClose,
 }: ClientPickerSheetProps): ReactNode {
@@ -56,20 +58,22 @@ export function ClientPickerSheet({
         />
       }
       footer={
-        <>
-          <Button
-            label={t("clients.add")}
-            icon={PlusIcon}
-            variant="neutral"
-            onPress={newClientSheet.open}
-          />
-          {newClientSheet.isOpen && (
-            <NewClientSheet
-              onSaved={selectClient}
-              onClose={newClientSheet.close}
+        canAddClient ? (
+          <>
+            <Button
+              label={t("clients.add")}
+              icon={PlusIcon}
+              variant="neutral"
+              onPress={newClientSheet.open}
             />
-          )}
-        </>
+            {newClientSheet.isOpen && (
+              <NewClientSheet
+                onSaved={selectClient}
+                onClose={newClientSheet.close}
+              />
+            )}
+          </>
+        ) : undefined
       }
       onClose={onClose}
     />

@@ -51,6 +51,7 @@ export function DamageReportsScreen({
       <PagedList
         key={[status, siteId].join()}
         query={query}
+        errorTitle={t("damage.loadError")}
         inset="thumbnail"
         renderRow={(report) => (
           <DamageReportRow

@@ -27,6 +27,7 @@ export function TodayShiftsScreen({
       />
       <PagedList
         query={useDayShifts(date)}
+        errorTitle={t("dashboard.loadError")}
         inset="avatar"
         getSection={() => section}
         renderRow={(shift) => <ShiftRow shift={shift} />}

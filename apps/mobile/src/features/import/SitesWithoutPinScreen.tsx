@@ -22,6 +22,7 @@ export function SitesWithoutPinScreen({
       />
       <PagedList
         query={sitesQuery}
+        errorTitle={t("sites.loadError")}
         inset="thumbnail"
         renderRow={(site) => <SiteRow site={site} />}
         empty={

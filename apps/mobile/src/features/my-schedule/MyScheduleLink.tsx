@@ -35,7 +35,7 @@ export function MyScheduleLink(): ReactNode {
           <ListRow
             leading={<IconTile icon={CalendarClockIcon} />}
             title={t("mySchedule.title")}
-            subtitle={`${shift.site.name} · ${describeShiftTime(shift)}`}
+            subtitle={[shift.site.name, describeShiftTime(shift)]}
             onPress={() => navigation.navigate("MySchedule")}
           />
         </ListGroup>

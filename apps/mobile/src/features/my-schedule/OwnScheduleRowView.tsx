@@ -14,7 +14,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useMembership } from "../../auth/membership-context";
 import { useFormatters } from "../../i18n/FormattersProvider";
 import { useStackNavigation } from "../../navigation/routes";
-import { DayLabel } from "../../ui/DayLabel";
+import { DayLabel, useDayLabelWidth } from "../../ui/DayLabel";
 import { Icon } from "../../ui/Icon";
 import { Chevron } from "../../ui/ListRow";
 import { PressableRow } from "../../ui/PressableRow";
@@ -109,6 +109,7 @@ function StatusOrDuration({
 
 function FreeDaysRow({ range }: { range: DateRange }): ReactNode {
   const { t } = useTranslation();
+  const dayLabelWidth = useDayLabelWidth();
   const { formatLocalDate, formatDateRange, formatList } = useFormatters();
   const days =
     countDays(range) <= 2
@@ -118,7 +119,7 @@ function FreeDaysRow({ range }: { range: DateRange }): ReactNode {
       : formatDateRange(range);
   return (
     <PressableRow style={styles.freeDaysRow}>
-      <View style={styles.freeDaysIcon}>
+      <View style={[styles.freeDaysIcon, { width: dayLabelWidth }]}>
         <Icon icon={CoffeeIcon} size={16} />
       </View>
       <Text variant="bodySmall" color="textSecondary">
@@ -140,5 +141,5 @@ const styles = StyleSheet.create({
   },
   titles: { flexGrow: 1, flexShrink: 1 },
   freeDaysRow: { minHeight: 40 },
-  freeDaysIcon: { width: 40, alignItems: "center" },
+  freeDaysIcon: { alignItems: "center" },
 });

@@ -77,6 +77,7 @@ export function OwnShiftLoader({
       ) : (
         <QueryView<unknown>
           query={schedule ? shiftQuery : scheduleQuery}
+          errorTitle={t("shifts.loadError")}
           skeleton={<ShiftSkeleton />}
         >
           {() => null}

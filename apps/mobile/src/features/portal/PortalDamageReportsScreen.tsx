@@ -48,6 +48,7 @@ export function PortalDamageReportsScreen(): ReactNode {
       )}
       <PagedList
         query={reportsQuery}
+        errorTitle={t("damage.loadError")}
         inset="thumbnail"
         getSection={({ occurredAt }) => ({
           title: capitalizeText(formatDate(occurredAt, "monthYear")),

@@ -28,6 +28,7 @@ export function PortalSitesScreen(): ReactNode {
       )}
       <PagedList
         query={sitesQuery}
+        errorTitle={t("sites.loadError")}
         search={search}
         renderRow={(site) => (
           <PortalSiteRow

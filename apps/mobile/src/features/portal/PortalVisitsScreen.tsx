@@ -51,7 +51,11 @@ export function PortalVisitsScreen({
           />
         }
       />
-      <QueryView query={visitsQuery} skeleton={<VisitsSkeleton />}>
+      <QueryView
+        query={visitsQuery}
+        errorTitle={t("portal.loadError")}
+        skeleton={<VisitsSkeleton />}
+      >
         {() => (
           <VisitHistory
             key={site?.id}

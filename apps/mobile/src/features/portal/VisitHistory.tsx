@@ -71,6 +71,7 @@ export function VisitHistory({
   return (
     <PagedList
       query={query}
+      errorTitle={t("portal.loadError")}
       inset="avatar"
       header={header}
       getSection={getSection}

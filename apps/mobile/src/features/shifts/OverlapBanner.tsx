@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { useMembership } from "../../auth/membership-context";
 import { useFormatters } from "../../i18n/FormattersProvider";
 import { Banner } from "../../ui/Banner";
+import { ScrollIntoView } from "../../ui/ScrollIntoView";
 import { toLocalShiftTimes } from "./local-times";
 
 interface OverlapBannerProps {
@@ -56,12 +57,14 @@ export function OverlapBanner({
   }
 
   return (
-    <Banner
-      tone="danger"
-      icon={CircleAlertIcon}
-      title={t("shifts.overlap.title", { name: overlap.memberName })}
-      message={`${siteName}, ${formatDate(start, "short")}, ${formatTimeRange(start, end)}.\n${extent}`}
-      action={buildMoveAction()}
-    />
+    <ScrollIntoView>
+      <Banner
+        tone="danger"
+        icon={CircleAlertIcon}
+        title={t("shifts.overlap.title", { name: overlap.memberName })}
+        message={`${siteName}, ${formatDate(start, "short")}, ${formatTimeRange(start, end)}.\n${extent}`}
+        action={buildMoveAction()}
+      />
+    </ScrollIntoView>
   );
 }

@@ -53,7 +53,11 @@ export function ShiftOverviewScreen({
           )
         }
       />
-      <QueryView query={shiftQuery} skeleton={<ShiftOverviewSkeleton />}>
+      <QueryView
+        query={shiftQuery}
+        errorTitle={t("shifts.loadError")}
+        skeleton={<ShiftOverviewSkeleton />}
+      >
         {(shift) => (
           <ScreenBody isRefreshable>
             <ConnectionNotice />

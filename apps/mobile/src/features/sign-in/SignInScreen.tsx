@@ -15,6 +15,7 @@ import { inputKinds } from "../../ui/Input";
 import { LightStatusBar } from "../../ui/LightStatusBar";
 import { Text } from "../../ui/Text";
 import { createThemedStyles } from "../../ui/theme";
+import { ToastClearance } from "../../ui/ToastClearance";
 import { spacing } from "../../ui/tokens";
 import { useSignInRequests } from "./sign-in-requests";
 import { SignInHero } from "./SignInHero";
@@ -55,6 +56,7 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactNode {
             { paddingBottom: Math.max(insets.bottom, spacing.sm) },
           ]}
         >
+          <ToastClearance />
           <View style={styles.titles}>
             <Text role="heading" variant="title2">
               {t("auth.signInTitle")}

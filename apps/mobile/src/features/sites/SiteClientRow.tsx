@@ -45,6 +45,7 @@ export function SiteClientRow({
           <NewClientSheet onSaved={selectClient} onClose={sheet.close} />
         ) : (
           <ClientPickerSheet
+            canAddClient
             selectedId={field.value}
             onSelect={selectClient}
             onClose={sheet.close}

@@ -2,10 +2,9 @@ import type { Client } from "@tidyshift/domain/schemas/clients";
 import type { Site } from "@tidyshift/domain/schemas/sites";
 import ArchiveIcon from "lucide-react-native/icons/archive";
 import BanknoteIcon from "lucide-react-native/icons/banknote";
-import { useEffect, useRef, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { useMembership } from "../../auth/membership-context";
 import { FormTextRow, getNextFieldProps } from "../../forms/FormFields";
 import { FormLoader } from "../../forms/FormLoader";
@@ -15,6 +14,7 @@ import { Banner } from "../../ui/Banner";
 import { Button } from "../../ui/Button";
 import { inputKinds } from "../../ui/Input";
 import { ListGroup } from "../../ui/ListGroup";
+import { ScrollIntoView } from "../../ui/ScrollIntoView";
 import { useClient } from "../clients/client-queries";
 import { RateRow } from "../rates/RateRow";
 import { AccessNotesRow } from "./AccessNotesRow";
@@ -74,24 +74,13 @@ function SiteEditor({
     submitForm,
     submitAndRestore,
   } = useSiteForm(site, initialClient?.id, () => setIsDone(true));
-  const { isDirty, errors } = form.formState;
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-
-  // These appear at the top of the form and have no input whose focus would scroll to them.
-  const topNotice = errors.clientId ?? errors.pin ?? pinControls.notice;
-  const isArchived = site?.archived;
-  useEffect(() => {
-    if (topNotice || isArchived) {
-      scrollRef.current?.scrollTo({ y: 0 });
-    }
-  }, [topNotice, isArchived]);
+  const { isDirty } = form.formState;
 
   return (
     <FormScreen
       title={t(site ? "sites.editTitle" : "sites.newTitle")}
       isDirty={isDirty}
       isDone={isDone}
-      scrollRef={scrollRef}
       navBarAction={
         // A form with unsaved edits stays open after archiving.
         site?.archived === false && (
@@ -109,14 +98,16 @@ function SiteEditor({
         />
       }
     >
-      {isArchived && (
-        <Banner
-          tone="neutral"
-          icon={ArchiveIcon}
-          title={t("sites.archivedTitle")}
-          message={t("sites.archivedMessage")}
-          action={{ label: t("sites.restore"), onPress: submitAndRestore }}
-        />
+      {site?.archived && (
+        <ScrollIntoView>
+          <Banner
+            tone="neutral"
+            icon={ArchiveIcon}
+            title={t("sites.archivedTitle")}
+            message={t("sites.archivedMessage")}
+            action={{ label: t("sites.restore"), onPress: submitAndRestore }}
+          />
+        </ScrollIntoView>
       )}
       <ListGroup>
         <FormTextRow

@@ -52,6 +52,7 @@ export function SiteList(): ReactNode {
       )}
       <PagedList
         query={sitesQuery}
+        errorTitle={t("sites.loadError")}
         search={search}
         inset="thumbnail"
         hasFab

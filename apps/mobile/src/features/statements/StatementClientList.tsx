@@ -27,6 +27,7 @@ export function StatementClientList({
       <SavedListNotice query={query} />
       <PagedList
         query={query}
+        errorTitle={t("clients.loadError")}
         search={search}
         inset="avatar"
         header={

@@ -40,6 +40,7 @@ export function StatementView({
   return (
     <QueryView
       query={useStatement(clientId, range)}
+      errorTitle={t("statements.loadError")}
       skeleton={
         <>
           <SummaryPanelSkeleton figureCount={2} />

@@ -46,6 +46,7 @@ export function MemberFields({
           name="email"
           label={t("common.email")}
           placeholder={t("team.emailPlaceholder")}
+          isWrapping
           {...inputKinds.email}
           {...getNextFieldProps(form, "phone")}
         />

@@ -51,6 +51,7 @@ export function TeamScreen(): ReactNode {
       )}
       <PagedList
         query={membersQuery}
+        errorTitle={t("team.loadError")}
         search={search}
         inset="avatar"
         hasFab

@@ -65,6 +65,7 @@ function TimesheetList({
       <SavedListNotice query={query} />
       <PagedList
         query={query}
+        errorTitle={t("timesheets.loadError")}
         search={search}
         inset="avatar"
         renderRow={(summary) => (

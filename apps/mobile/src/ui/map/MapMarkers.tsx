@@ -55,7 +55,12 @@ export function DistanceLabel({ text }: { text: string }): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.label}>
-      <Text variant="label" color="onInverse" numberOfLines={1}>
+      <Text
+        variant="label"
+        color="onInverse"
+        numberOfLines={1}
+        allowFontScaling={false}
+      >
         {text}
       </Text>
     </View>

@@ -2,14 +2,8 @@ import { CommonActions } from "@react-navigation/native";
 import type { Shift } from "@tidyshift/domain/schemas/shifts";
 import CreditCardIcon from "lucide-react-native/icons/credit-card";
 import LockIcon from "lucide-react-native/icons/lock";
-import { useRef, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  useWindowDimensions,
-  View,
-  type LayoutChangeEvent,
-} from "react-native";
-import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { useMembership } from "../../../auth/membership-context";
 import { FormScreen } from "../../../forms/FormScreen";
 import { TimezoneNote } from "../../../i18n/TimezoneNote";
@@ -25,9 +19,6 @@ import { countPlannedShifts, type ShiftPrefill } from "./shift-form-values";
 import { ShiftFields } from "./ShiftFields";
 import { useShiftForm } from "./useShiftForm";
 
-// The part of the window, below the navigation bar, that the footer never covers.
-const VISIBLE_BODY_FRACTION = 0.55;
-
 export function ShiftForm({
   shift,
   prefill = {},
@@ -37,7 +28,7 @@ export function ShiftForm({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { planStatus } = useMembership().company;
+  const { role, company } = useMembership();
   const form = useShiftForm(shift, prefill, (savedShift) => {
     // An edit of the series can remove the occurrence that the overview below shows.
     const previousRoute = navigation.getState().routes.at(-2);
@@ -48,9 +39,7 @@ export function ShiftForm({
       });
     }
   });
-  const { height: windowHeight } = useWindowDimensions();
   const scopeSheet = useDisclosure();
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { values, overlap } = form;
   const isStarted = shift !== undefined && isShiftStarted(shift);
 
@@ -70,21 +59,11 @@ export function ShiftForm({
     }
   }
 
-  function scrollToBanner({
-    nativeEvent: { layout },
-  }: LayoutChangeEvent): void {
-    const visibleHeight = windowHeight * VISIBLE_BODY_FRACTION;
-    scrollRef.current?.scrollTo({
-      y: Math.max(0, layout.y + layout.height - visibleHeight),
-    });
-  }
-
   return (
     <FormScreen
       title={t(shift ? "shifts.editTitle" : "shifts.newTitle")}
       isDirty={form.isDirty}
       isDone={form.isSaved}
-      scrollRef={scrollRef}
       footer={
         <Button
           label={getSubmitLabel()}
@@ -94,11 +73,19 @@ export function ShiftForm({
         />
       }
     >
-      {shift === undefined && planStatus === "canceled" && (
+      {shift === undefined && company.planStatus === "canceled" && (
         <Banner
           tone="danger"
           icon={CreditCardIcon}
           title={t("errors.plan_canceled")}
+          action={
+            role === "owner"
+              ? {
+                  label: t("plan.view"),
+                  onPress: () => navigation.navigate("Plan"),
+                }
+              : undefined
+          }
         />
       )}
       {isStarted && (
@@ -111,13 +98,11 @@ export function ShiftForm({
       )}
       <ShiftFields form={form} shiftId={shift?.id} isStarted={isStarted} />
       {overlap && (
-        <View onLayout={scrollToBanner}>
-          <OverlapBanner
-            overlap={overlap.details}
-            requestedDate={overlap.scope === "single" ? values.date : undefined}
-            onMove={isStarted ? undefined : form.changeValues}
-          />
-        </View>
+        <OverlapBanner
+          overlap={overlap.details}
+          requestedDate={overlap.scope === "single" ? values.date : undefined}
+          onMove={isStarted ? undefined : form.changeValues}
+        />
       )}
       <TimezoneNote />
       <RepeatFields form={form} isOptional={!shift?.recurrence} />

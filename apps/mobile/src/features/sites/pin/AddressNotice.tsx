@@ -4,11 +4,13 @@ import MapPinOffIcon from "lucide-react-native/icons/map-pin-off";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { useFormatters } from "../../../i18n/FormattersProvider";
 import { Banner } from "../../../ui/Banner";
 import { ListGroup } from "../../../ui/ListGroup";
 import { ListRow } from "../../../ui/ListRow";
 import { SectionHeader } from "../../../ui/SectionHeader";
+import { spacing } from "../../../ui/tokens";
 import type { PinEditorProps } from "./PinEditor";
 
 export function AddressNotice({ form, controls }: PinEditorProps): ReactNode {
@@ -57,7 +59,7 @@ export function AddressNotice({ form, controls }: PinEditorProps): ReactNode {
       );
     case "suggestions":
       return (
-        <>
+        <View style={styles.suggestions}>
           <SectionHeader
             variant="label"
             title={t("sites.lookup.suggestions")}
@@ -75,7 +77,11 @@ export function AddressNotice({ form, controls }: PinEditorProps): ReactNode {
               />
             ))}
           </ListGroup>
-        </>
+        </View>
       );
   }
 }
+
+const styles = StyleSheet.create({
+  suggestions: { gap: spacing.md },
+});

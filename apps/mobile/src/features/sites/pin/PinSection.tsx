@@ -5,6 +5,7 @@ import { BottomSheet } from "../../../ui/BottomSheet";
 import { Button } from "../../../ui/Button";
 import { FieldError } from "../../../ui/FieldError";
 import { ListGroup } from "../../../ui/ListGroup";
+import { ScrollIntoView } from "../../../ui/ScrollIntoView";
 import { useDisclosure } from "../../../ui/useDisclosure";
 import { AddressNotice } from "./AddressNotice";
 import { PinEditor, type PinEditorProps } from "./PinEditor";
@@ -15,7 +16,11 @@ export function PinSection(props: PinEditorProps): ReactNode {
   const mapSheet = useDisclosure();
   return (
     <>
-      <AddressNotice {...props} />
+      {props.controls.notice && (
+        <ScrollIntoView key={props.controls.notice.kind}>
+          <AddressNotice {...props} />
+        </ScrollIntoView>
+      )}
       {errors.pin && <FieldError message={t("sites.pinRequired")} />}
       <ListGroup>
         <PinEditor {...props} onExpand={mapSheet.open} />
