@@ -7,6 +7,7 @@ const previewPort = Number(process.env.PREVIEW_PORT ?? 8093);
 const SCREENSHOT_VARIANTS = {
   light: {},
   dark: { colorScheme: "dark" },
+  "en-430": { viewport: { width: 430, height: 932 } },
   "de-320": { locale: "de-DE", viewport: { width: 320, height: 640 } },
   "hr-320": { locale: "hr-HR", viewport: { width: 320, height: 640 } },
 } as const;

@@ -75,3 +75,13 @@ test("plan without a response", async ({ server, page, phone, t }) => {
   await phone.waitForText(t("common.loadErrorTitle"));
   await phone.capture("plan-error");
 });
+
+test("new shift after the plan has ended", async ({ server, phone, t }) => {
+  const { owner } = await createCurrentShift(server);
+  await setPlanStatus(server, owner, "canceled");
+  await phone.open(owner);
+  await phone.press(t("tabs.schedule"), "tab");
+  await phone.press(t("shifts.newTitle"));
+  await phone.waitForText(t("errors.plan_canceled"));
+  await phone.capture("shift-form-plan-ended");
+});

@@ -1,4 +1,6 @@
 import { test } from "../support/browser/browser-test";
+import { captureLoadStates } from "../support/browser/load-states";
+import { captureSaveStates } from "../support/browser/save-states";
 import { createListedSites } from "../support/browser/site-scenarios";
 import { createTestClient, createTestCompany } from "../support/scenarios";
 
@@ -59,4 +61,34 @@ test("existing clients", async ({ server, phone, t }) => {
   await phone.capture("client-delete");
   await phone.press(t("common.cancel"));
   await phone.capture("client-form-without-sites");
+});
+
+test("client form without a response", async ({ server, page, phone, t }) => {
+  const { owner } = await createTestCompany(server);
+  const client = await createTestClient(owner);
+  await openClientList(phone, t, owner);
+  await captureLoadStates(
+    { page, phone, t },
+    {
+      name: "client-form",
+      url: `**/clients/${client.id}`,
+      openScreen: () => phone.press(client.name),
+    },
+  );
+});
+
+test("client saved without a response", async ({ server, page, phone, t }) => {
+  const { owner } = await createTestCompany(server);
+  const client = await createTestClient(owner);
+  await openClientList(phone, t, owner);
+  await phone.press(client.name);
+  await phone.fill(t("common.email"), "facilities@lumen.example");
+  await captureSaveStates(
+    { page, phone, t },
+    {
+      name: "client-form",
+      url: `**/clients/${client.id}`,
+      submitLabel: t("clients.save"),
+    },
+  );
 });

@@ -78,3 +78,19 @@ test("damage reports without a response", async ({
     },
   );
 });
+
+test("damage report without access", async ({ server, page, phone, t }) => {
+  const { owner, cleaner, shift } = await createCurrentShift(server);
+  await createTestDamageReport(server, cleaner, shift);
+  await openMoreMenuItem({ phone, t }, owner, "damageReports");
+  await page.route(/damage-reports\//, async (route) =>
+    route.fulfill({
+      response: await route.fetch(),
+      status: 403,
+      json: { code: "forbidden", message: "role must be owner or manager" },
+    }),
+  );
+  await phone.press("Cracked glass panel");
+  await phone.waitForText(t("errors.forbidden"));
+  await phone.capture("damage-report-no-access");
+});

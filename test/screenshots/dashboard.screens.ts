@@ -148,3 +148,37 @@ test("dashboard of the demo company", async ({ server, page, phone, t }) => {
   await phone.waitForText(t("common.tomorrow"));
   await phone.capture("attention-list");
 });
+
+test("extension that overlaps a shift", async ({ server, phone, t }) => {
+  const { owner, site, cleaner } = await createCurrentShift(server, {
+    shift: { recurrence: { weekdays: [1], untilDate: "2027-01-18" } },
+  });
+  await createTestShift(
+    owner,
+    site,
+    [cleaner],
+    buildTimes("07:00", "09:00", "2027-03-01"),
+  );
+  await phone.open(owner);
+  await phone.press(t("dashboard.extend"));
+  await phone.press(t("dashboard.extendSheet.confirm"));
+  await phone.waitForText(t("shifts.overlap.title", { name: "Ana Horvat" }));
+  await phone.capture("dashboard-extend-overlap");
+});
+
+test("attention list after its last item", async ({ server, phone, t }) => {
+  const { owner, cleaner, shift } = await createCurrentShift(server, {
+    shift: {
+      ...buildTimes("06:00", "08:00", "2027-01-12"),
+      recurrence: { weekdays: [2, 3, 4], untilDate: "2027-01-14" },
+    },
+  });
+  await owner.delete(`/members/${cleaner.memberId}`);
+  await phone.open(owner);
+  await phone.press(t("dashboard.kinds.unassignedShifts"));
+  await phone.waitForText(t("common.tomorrow"));
+  await owner.post(`/shifts/${shift.id}/cancel?scope=future`);
+  await phone.setTime(toBerlinInstant("06:05"));
+  await phone.waitForText(t("dashboard.allHandledTitle"));
+  await phone.capture("attention-list-empty");
+});

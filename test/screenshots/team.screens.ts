@@ -1,5 +1,6 @@
 import { test } from "../support/browser/browser-test";
 import { captureLoadStates } from "../support/browser/load-states";
+import { captureSaveStates } from "../support/browser/save-states";
 import {
   createCurrentShift,
   createTestCompany,
@@ -101,6 +102,34 @@ test("team without a response", async ({ server, page, phone, t }) => {
       name: "team",
       url: /\/members\?/,
       openScreen: () => phone.press(t("tabs.team"), "tab"),
+    },
+  );
+});
+
+test("member form without a response", async ({ server, page, phone, t }) => {
+  const { owner, cleaner } = await createCurrentShift(server);
+  await openTeam(phone, t, owner);
+  await captureLoadStates(
+    { page, phone, t },
+    {
+      name: "member-form",
+      url: `**/members/${cleaner.memberId}`,
+      openScreen: () => phone.press("Ana Horvat"),
+    },
+  );
+});
+
+test("member saved without a response", async ({ server, page, phone, t }) => {
+  const { owner, cleaner } = await createCurrentShift(server);
+  await openTeam(phone, t, owner);
+  await phone.press("Ana Horvat");
+  await phone.fill(t("common.phone"), "+385915550117");
+  await captureSaveStates(
+    { page, phone, t },
+    {
+      name: "member-form",
+      url: `**/members/${cleaner.memberId}`,
+      submitLabel: t("common.saveChanges"),
     },
   );
 });
