@@ -84,7 +84,7 @@ test("detects English messages and dates before the switch", async () => {
   expect(listUntranslatedTexts()).toEqual(
     expect.arrayContaining([
       "Clock in",
-      "2 h this week",
+      "2\u00A0h this week",
       expect.stringContaining("January"),
     ]),
   );

@@ -94,8 +94,13 @@ test("shows events older than 7 days once the period includes them", async () =>
 test.each([
   ["financeAccess", false, true, ["Finance access", "Off", "On"]],
   ["pricePerVisit", null, "80.00", ["Price per visit", undefined, "€80.00"]],
-  ["weeklyLimitSeconds", 144000, null, ["Weekly limit", "40 h", "None"]],
-  ["maxTravelMinutes", 0, 90, ["Longest travel time", "0 min", "1 h 30 min"]],
+  ["weeklyLimitSeconds", 144000, null, ["Weekly limit", "40\u00A0h", "None"]],
+  [
+    "maxTravelMinutes",
+    0,
+    90,
+    ["Longest travel time", "0\u00A0min", "1\u00A0h 30\u00A0min"],
+  ],
   ["cleaners", ["Ana", "Ivan"], [], ["Cleaners", "Ana and Ivan", "None"]],
   ["weekdays", ["1", "3"], ["7"], ["Days", "Mon and Wed", "Sun"]],
   ["role", "cleaner", "manager", ["Role", "Cleaner", "Manager"]],
