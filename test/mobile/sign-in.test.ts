@@ -13,7 +13,11 @@ import {
   pressButton,
   pressControl,
 } from "../support/mobile/interactions";
-import { createTestCompany, createTestMember } from "../support/scenarios";
+import {
+  createTestClient,
+  createTestCompany,
+  createTestMember,
+} from "../support/scenarios";
 
 const EMAIL = "marta@example.com";
 
@@ -145,6 +149,22 @@ test("opens the cleaner's tabs with the invite link that launched the app", asyn
   await pressButton("Accept invite");
 
   expect(await screen.findByRole("tab", { name: "Hours" })).toBeOnTheScreen();
+});
+
+test("opens the inviting company for a user who owns another", async () => {
+  const server = await createTestServer();
+  const { owner: user } = await createTestCompany(server);
+  const { owner } = await createTestCompany(server, { name: "Sjaj" });
+  await createTestClient(owner, { contactEmail: user.email });
+  const device = await createTestDevice(server);
+  device.links.incomingUrl.set(
+    `tidyshift://invite/${await readInviteCode(server, user.email)}`,
+  );
+  launchApp(device);
+
+  await pressButton("Accept invite");
+
+  expect(await screen.findByText("Cleaned by Sjaj")).toBeOnTheScreen();
 });
 
 test("explains an invite code that is not valid", async () => {

@@ -43,13 +43,16 @@ export function AuthProvider({ children }: { children: ReactNode }): ReactNode {
     );
   }
 
-  async function signIn(tokens: Tokens): Promise<void> {
+  async function signIn(tokens: Tokens, companyId?: string): Promise<void> {
     // An invite link can be opened while someone is signed in.
     if (session) {
       session.end();
       removeUserData(session);
     }
     await saveTokens(ports, tokens);
+    if (companyId !== undefined) {
+      ports.storage.setItem(SELECTED_COMPANY_KEY, companyId);
+    }
     openSession(tokens);
     setInviteCode(null);
   }

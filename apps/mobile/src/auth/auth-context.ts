@@ -6,7 +6,8 @@ import type { Session } from "./session";
 export interface Auth {
   /** Null while nobody is signed in. */
   session: Session | null;
-  signIn: (tokens: Tokens) => Promise<void>;
+  /** Opens the company `companyId`, or else the user's first. */
+  signIn: (tokens: Tokens, companyId?: string) => Promise<void>;
   /** Removes the tokens and the saved server data. Queued events stay for the user's next sign-in. */
   signOut: () => void;
   /** The code to prefill in the Accept invite screen, or null while that screen is closed. */

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { SIGN_IN_CODE_LENGTH } from "../limits";
 import { normalizeInviteCode } from "../rules/invite-code";
-import { emailSchema, languageSchema, nameSchema } from "./fields";
+import { emailSchema, idSchema, languageSchema, nameSchema } from "./fields";
 
 export const requestCodeSchema = z.object({
   email: emailSchema,
@@ -29,3 +29,9 @@ export const tokensSchema = z
   .object({ accessToken: z.string(), refreshToken: z.string() })
   .meta({ id: "Tokens" });
 export type Tokens = z.infer<typeof tokensSchema>;
+
+export const acceptedInviteSchema = tokensSchema.extend({
+  /** The inviting company. */
+  companyId: idSchema,
+});
+export type AcceptedInvite = z.infer<typeof acceptedInviteSchema>;

@@ -24,7 +24,11 @@ export function useSignInRequests(): SignInRequests {
     },
     signInWithCode: async (body) =>
       signIn(await readResponse(api.POST("/v1/auth/sessions", { body }))),
-    signInWithInvite: async (body) =>
-      signIn(await readResponse(api.POST("/v1/auth/invites/accept", { body }))),
+    async signInWithInvite(body) {
+      const { companyId, ...tokens } = await readResponse(
+        api.POST("/v1/auth/invites/accept", { body }),
+      );
+      await signIn(tokens, companyId);
+    },
   };
 }

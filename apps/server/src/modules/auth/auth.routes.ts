@@ -1,4 +1,5 @@
 import {
+  acceptedInviteSchema,
   acceptInviteSchema,
   createSessionSchema,
   refreshTokenSchema,
@@ -51,7 +52,7 @@ export function registerAuthRoutes(
       schema: {
         summary: "Sign in with an invite code",
         body: acceptInviteSchema,
-        response: { 200: tokensSchema },
+        response: { 200: acceptedInviteSchema },
       },
     },
     (request) => signInWithInvite(dependencies, request.body.inviteCode),

@@ -1,5 +1,6 @@
 import { DEFAULT_LANGUAGE, type Language } from "@tidyshift/domain/languages";
 import type {
+  AcceptedInvite,
   CreateSessionInput,
   Tokens,
 } from "@tidyshift/domain/schemas/auth";
@@ -75,7 +76,7 @@ export async function signInWithCode(
 export function signInWithInvite(
   dependencies: Dependencies,
   inviteCode: string,
-): Promise<Tokens> {
+): Promise<AcceptedInvite> {
   const { database, authKeys, clock } = dependencies;
   return database.transaction().execute(async (transaction) => {
     const invite = await findLiveInvite(
@@ -93,10 +94,11 @@ export function signInWithInvite(
         "inviteCode is unknown, expired or already used",
       );
     }
-    return signInVerifiedEmail(transaction, dependencies, {
+    const tokens = await signInVerifiedEmail(transaction, dependencies, {
       email: invite.email,
       language: invite.language,
       invites,
     });
+    return { ...tokens, companyId: invite.companyId };
   });
 }
