@@ -7,7 +7,7 @@ import {
   setAirplaneMode,
 } from "../support/mobile/app";
 import { openCleanerSchedule, takePhoto } from "../support/mobile/cleaner";
-import { pressButton } from "../support/mobile/interactions";
+import { pressButton, pressControl } from "../support/mobile/interactions";
 import { openAppWithPush, tapLastPush } from "../support/mobile/push";
 import {
   createStaffedCompany,
@@ -95,4 +95,20 @@ test("loads the schedule without a saved copy while a queued photo is uploading"
   scheduleStall.resume();
 
   expect(await screen.findByRole("timer")).toBeOnTheScreen();
+});
+
+test("lists a clock-in that is acknowledged during the timesheet's first fetch", async () => {
+  const { device } = await openCleanerSchedule();
+  const clockInStall = stallRequests(device, "/clock-in");
+  await pressButton("Clock in");
+  await pressButton("Back");
+  const timesheetStall = stallRequests(device, "/timesheets/");
+  await pressControl("tab", "Hours");
+  await waitFor(() => expect(timesheetStall.requestCount).toBe(1));
+
+  clockInStall.resume();
+
+  await waitFor(() => expect(timesheetStall.requestCount).toBe(2));
+  timesheetStall.resume();
+  expect(await screen.findByText(/^since 06:00/)).toBeOnTheScreen();
 });

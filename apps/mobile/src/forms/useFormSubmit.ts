@@ -9,6 +9,7 @@ import { z } from "zod";
 import { ApiError, describeError } from "../api/api-error";
 import { useErrorToast } from "../api/useErrorToast";
 import { usePorts } from "../ports/ports";
+import { useLatestCallback } from "../useLatestCallback";
 
 const fieldIssuesSchema = z.object({
   issues: z.array(z.object({ field: z.string(), rule: z.string().optional() })),
@@ -52,13 +53,14 @@ export function useFormSubmit<Values extends FieldValues, Output>(
   const { haptics } = usePorts();
   const showErrorToast = useErrorToast();
   const isSavingRef = useRef(false);
+  const retrySubmit = useLatestCallback(submitForm);
 
   function showFailure(error: unknown): void {
     const fieldErrors = listFieldErrors(t, error, fieldsByErrorCode).filter(
       ({ field }) => field in form.getValues(),
     );
     if (fieldErrors.length === 0) {
-      showErrorToast(error, submitForm);
+      showErrorToast(error, retrySubmit);
       return;
     }
     haptics.play("error");

@@ -4,11 +4,13 @@ import type {
   ImportKind,
   ImportResult,
 } from "@tidyshift/domain/schemas/imports";
+import { refetchAfterChange } from "../../api/refetch-after-change";
 import { useErrorToast } from "../../api/useErrorToast";
 import { useSession } from "../../auth/auth-context";
 import { useMembership } from "../../auth/membership-context";
 import { usePorts } from "../../ports/ports";
 import { useExclusiveAction } from "../../ui/useExclusiveAction";
+import { useLatestCallback } from "../../useLatestCallback";
 import { uploadImport, type ImportUpload } from "./import-requests";
 
 export interface FileImport {
@@ -43,7 +45,7 @@ export function useFileImport(
   const saveMutation = useMutation({
     mutationFn: (upload: ImportUpload) =>
       uploadImport(session, companyId, { ...upload, dryRun: false }),
-    onSuccess: () => void queryClient.invalidateQueries(),
+    onSuccess: () => void refetchAfterChange(queryClient),
   });
   const upload = previewMutation.variables;
 
@@ -64,13 +66,15 @@ export function useFileImport(
     }
   };
 
+  const retryImport = useLatestCallback(saveImport);
+
   function saveImport(): void {
     if (upload) {
       saveMutation.mutate(upload, {
         // An edit by someone else can cause an error that the preview did not have.
         onSuccess: (result) =>
           result.isApplied ? onSaved(result) : refreshPreview(),
-        onError: (error) => showErrorToast(error, saveImport),
+        onError: (error) => showErrorToast(error, retryImport),
       });
     }
   }

@@ -10,6 +10,7 @@ import { Button } from "../../../ui/Button";
 import { CheckRow } from "../../../ui/CheckRow";
 import { ListGroup } from "../../../ui/ListGroup";
 import { Text } from "../../../ui/Text";
+import { useLatestCallback } from "../../../useLatestCallback";
 import { OverlapBanner } from "../../shifts/OverlapBanner";
 import { findShiftOverlap } from "../../shifts/shift-overlap";
 import { useExtendSeries } from "../dashboard-queries";
@@ -40,6 +41,8 @@ export function ExtendSeriesSheet({
   const overlap =
     variables?.untilDate === newUntilDate ? findShiftOverlap(error) : undefined;
 
+  const retryExtension = useLatestCallback(() => void extendSeries());
+
   function formatEndDate(addedMonthCount: number): string {
     return formatLocalDate(
       addMonths(untilDate, addedMonthCount),
@@ -58,7 +61,7 @@ export function ExtendSeriesSheet({
       );
     } catch (requestError) {
       if (findShiftOverlap(requestError) === undefined) {
-        showErrorToast(requestError, () => void extendSeries());
+        showErrorToast(requestError, retryExtension);
       }
     }
   }
