@@ -11,6 +11,7 @@ import { useFormatDay } from "../../i18n/useFormatDay";
 import { useStackNavigation } from "../../navigation/routes";
 import { usePorts } from "../../ports/ports";
 import { BottomSheet } from "../../ui/BottomSheet";
+import { Button } from "../../ui/Button";
 import { CheckRow } from "../../ui/CheckRow";
 import { EmptyState } from "../../ui/EmptyState";
 import { FilterRow } from "../../ui/FilterChip";
@@ -76,7 +77,19 @@ export function ShiftPickerSheet({
   }
 
   return (
-    <BottomSheet title={t("attendance.shift")} size="full" onClose={onClose}>
+    <BottomSheet
+      title={t("attendance.shift")}
+      size="full"
+      footer={
+        <Button
+          label={t("shifts.newTitle")}
+          icon={PlusIcon}
+          variant="neutral"
+          onPress={addShift}
+        />
+      }
+      onClose={onClose}
+    >
       <View style={styles.stepper}>
         <PeriodStepper
           label={formatDay(date)}
@@ -110,11 +123,6 @@ export function ShiftPickerSheet({
             illustration="emptySchedule"
             title={t("attendance.noShiftsTitle")}
             message={t("attendance.noShiftsMessage")}
-            action={{
-              label: t("shifts.newTitle"),
-              icon: PlusIcon,
-              onPress: addShift,
-            }}
           />
         }
       />

@@ -39,6 +39,8 @@ import { MAP_OVERLAP, ShiftMapHeader } from "./ShiftMapHeader";
 import { ShiftFacts, SiteInstructions } from "./SiteInstructions";
 
 const MAP_HEIGHT_FRACTION = 0.36;
+// Beyond this offset the map's back button is under the status bar.
+const NAV_BAR_SCROLL_OFFSET = 24;
 const SCROLL_THROTTLE_MILLISECONDS = 16;
 
 interface PlannedShiftViewProps {
@@ -80,7 +82,7 @@ export function PlannedShiftView({
         refreshControl={refreshControl}
         scrollEventThrottle={SCROLL_THROTTLE_MILLISECONDS}
         onScroll={({ nativeEvent }) =>
-          setHasNavBar(nativeEvent.contentOffset.y > mapHeight / 2)
+          setHasNavBar(nativeEvent.contentOffset.y > NAV_BAR_SCROLL_OFFSET)
         }
       >
         <ShiftMapHeader
