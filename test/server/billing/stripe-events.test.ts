@@ -123,6 +123,18 @@ test.for([
   },
 );
 
+test.for(["trialing", "incomplete"])(
+  "acknowledges an event for a subscription that is %s",
+  async (status, { server, stripe }) => {
+    await completeCheckout(server, stripe);
+    stripe.subscriptions = [buildSubscription(status)];
+
+    expect(
+      await sendWebhookEvent(server, buildSubscription(status)),
+    ).toMatchObject({ status: 204 });
+  },
+);
+
 test("acknowledges an event of an unknown customer", async ({ server }) => {
   expect(
     await sendWebhookEvent(server, buildSubscription("active")),
