@@ -16,6 +16,7 @@ import {
   insertPlannedShifts,
   updatePlannedShifts,
 } from "./planned-shifts.repository";
+import { refreshRescheduledShifts } from "./rescheduled-shifts";
 import { queueShiftNotices } from "./shift-notices.service";
 import { requireNoOverlap } from "./shift-overlap.service";
 import { recomputeShiftStatus } from "./shift-status.service";
@@ -83,14 +84,15 @@ export async function applyShiftChanges(
   plannedChanges: ShiftChange[],
 ): Promise<ShiftChange[]> {
   const { transaction, now } = context;
-  const changes = plannedChanges
+  const effectiveChanges = plannedChanges
     .filter(hasEffect)
     .sort(
       (first, second) =>
         first.after.start.getTime() - second.after.start.getTime(),
     );
 
-  await requireAddedCleanersActive(context, changes);
+  await requireAddedCleanersActive(context, effectiveChanges);
+  const changes = await refreshRescheduledShifts(context, effectiveChanges);
   await requireNoOverlap(
     context,
     changes.map(({ after }) => after).filter(({ isCanceled }) => !isCanceled),

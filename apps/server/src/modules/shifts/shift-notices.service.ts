@@ -84,8 +84,12 @@ export async function queueShiftNotices(
     ({ before, after }) =>
       after.end > now || (before !== null && before.end > now),
   );
+  // After a move between the past and the future, an added or removed member may have had only the past times.
+  const upcomingEffects = upcomingChanges
+    .flatMap(listEffects)
+    .filter(({ type, shift }) => type === "updated" || shift.end > now);
   const effectsByMemberId = groupBy(
-    upcomingChanges.flatMap(listEffects),
+    upcomingEffects,
     ({ memberId }) => memberId,
   );
   if (actor !== null && actor.role !== "client") {
