@@ -17,6 +17,7 @@ import { Text } from "../../ui/Text";
 import { spacing } from "../../ui/tokens";
 import { useDisclosure } from "../../ui/useDisclosure";
 import { useExclusiveAction } from "../../ui/useExclusiveAction";
+import { useOwnSchedule } from "../my-schedule/useOwnSchedule";
 import { EventRow } from "./EventRow";
 
 export function RejectedEventCard({
@@ -28,9 +29,17 @@ export function RejectedEventCard({
   const outbox = useOutbox();
   const { queuedPhotos } = usePorts();
   const removeSheet = useDisclosure();
+  // The reason screen needs the shift. Without it, the server accepts the late clock-in with a flag.
+  const isShiftInSchedule = useOwnSchedule().data?.shifts.some(
+    ({ id }) => id === event.shiftId,
+  );
 
   const resend = useExclusiveAction(async () => {
-    if (event.type === "clockIn" && errorCode === "reason_required") {
+    if (
+      event.type === "clockIn" &&
+      errorCode === "reason_required" &&
+      isShiftInSchedule
+    ) {
       navigation.navigate("ClockInReason", {
         shiftId: event.shiftId,
         position: event.position,
