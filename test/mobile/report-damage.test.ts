@@ -70,3 +70,25 @@ test("uploads the photo again when the report's first attempt fails", async () =
     ),
   ).toHaveLength(2);
 });
+
+test("keeps no queued photo of a report that could not be stored", async () => {
+  const { device } = await openCleanerSchedule();
+  await pressButton("Clock in");
+  await pressButton("Report damage");
+  await takePhoto();
+  await fillField("What is damaged?", "Cracked glass");
+  const writePhoto = jest.spyOn(device.queuedPhotos, "write");
+  const { setItem } = device.storage;
+  device.storage.setItem = (key, value) => {
+    if (key.startsWith("outbox.")) {
+      throw new Error("The disk is full");
+    }
+    setItem(key, value);
+  };
+
+  await pressButton("Send report");
+
+  await screen.findByText(/storage/);
+  const [photoId] = writePhoto.mock.lastCall;
+  expect(device.queuedPhotos.findUri(photoId)).toBeNull();
+});

@@ -46,6 +46,7 @@ export function useQueueEvent(shift: Shift): QueueEvent {
       await outbox.enqueue(event);
       return true;
     } catch {
+      listUploadedPhotoIds(event).forEach(queuedPhotos.remove);
       haptics.play("error");
       toast.error(t("sync.storageFailed"));
       return false;
