@@ -1,5 +1,6 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { getReadCacheKey } from "@tidyshift/mobile/src/api/query-cache";
+import { FlatList } from "react-native";
 import {
   createTestServer,
   launchApp,
@@ -7,10 +8,16 @@ import {
   setAirplaneMode,
 } from "../support/mobile/app";
 import { openCleanerSchedule, takePhoto } from "../support/mobile/cleaner";
-import { pressButton, pressControl } from "../support/mobile/interactions";
+import {
+  pressButton,
+  pressControl,
+  refreshScreen,
+} from "../support/mobile/interactions";
 import { openAppWithPush, tapLastPush } from "../support/mobile/push";
 import {
+  createCurrentShift,
   createStaffedCompany,
+  createTestMember,
   createTestShift,
   createTestSite,
 } from "../support/scenarios";
@@ -111,4 +118,26 @@ test("lists a clock-in that is acknowledged during the timesheet's first fetch",
   await waitFor(() => expect(timesheetStall.requestCount).toBe(2));
   timesheetStall.resume();
   expect(await screen.findByText(/^since 06:00/)).toBeOnTheScreen();
+});
+
+test("finishes a list's refetch when its end is reached meanwhile", async () => {
+  const server = await createTestServer();
+  const { owner, cleaner } = await createCurrentShift(server);
+  for (let index = 0; index < 58; index++) {
+    await createTestMember(owner, { name: `Cleaner ${index}` });
+  }
+  const device = await openApp(server, owner);
+  await pressControl("tab", "Schedule");
+  await pressControl("radio", "Day");
+  await screen.findByText("to 08:00");
+  const getColumnList = () => screen.UNSAFE_getByType(FlatList).props;
+  await owner.patch(`/members/${cleaner.memberId}`, { name: "Ana Babić" });
+  const stall = stallRequests(device, "/schedule");
+  await refreshScreen();
+
+  act(() => getColumnList().onEndReached());
+  stall.resume();
+
+  await waitFor(() => expect(getColumnList().data).toHaveLength(59));
+  expect(JSON.stringify(getColumnList().data[0])).toContain("Ana Babić");
 });

@@ -135,7 +135,22 @@ function LoadedList<Item extends { id: string }>({
 
 export function loadNextPage(query: ListQuery<unknown>): void {
   if (query.hasNextPage && !query.isFetchingNextPage) {
-    void query.fetchNextPage();
+    void fetchNextPageAfterRefetch(query);
+  }
+}
+
+/** By default `fetchNextPage` cancels a running refetch, which leaves the loaded pages outdated. */
+async function fetchNextPageAfterRefetch(
+  query: ListQuery<unknown>,
+): Promise<void> {
+  const options = { cancelRefetch: false };
+  const result = await query.fetchNextPage(options);
+  // During a refetch, the call only waits for it and adds no page.
+  if (
+    !result.isError &&
+    result.data?.items.length === query.data?.items.length
+  ) {
+    await query.fetchNextPage(options);
   }
 }
 
