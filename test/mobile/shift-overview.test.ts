@@ -1,6 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { createTestDamageReport } from "../support/damage-reports";
-import { createTestServer } from "../support/mobile/app";
+import { createTestServer, setAirplaneMode } from "../support/mobile/app";
 import { pressButton, pressControl } from "../support/mobile/interactions";
 import { openSeriesShift, openShift } from "../support/mobile/shifts";
 import { createCompletedVisit } from "../support/portal";
@@ -162,4 +162,36 @@ test("still offers to move one shift after a later one of its series overlaps", 
   expect(
     screen.queryByText("This and all future shifts"),
   ).not.toBeOnTheScreen();
+});
+
+describe("the retry of a failed move", () => {
+  async function failMove() {
+    const { device } = await openSeriesShift();
+    await pressButton("Move");
+    await pressControl("radio", "08:00");
+    setAirplaneMode(device, true);
+    await pressButton("This and all future shifts");
+    await screen.findByText("Try again");
+    setAirplaneMode(device, false);
+  }
+
+  test("is withdrawn when another time is chosen", async () => {
+    await failMove();
+
+    await pressControl("radio", "09:00");
+
+    await waitFor(
+      () => expect(screen.queryAllByText("Try again").length).toBe(0),
+      { timeout: 2000 },
+    );
+  });
+
+  test("is withdrawn when another scope is saved", async () => {
+    await failMove();
+
+    await pressButton("Only this shift");
+
+    await screen.findByText("1 shift changed");
+    expect(screen.queryAllByText("Try again").length).toBe(0);
+  });
 });

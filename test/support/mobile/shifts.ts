@@ -17,6 +17,6 @@ export async function openSeriesShift(arrange) {
   const scenario = await createFebruarySeries(server);
   await arrange?.(scenario);
   server.clock.setTime(toBerlinInstant("05:00", "2027-02-15"));
-  await openShift(server, scenario.owner, "Mon 15 Feb");
-  return scenario;
+  const device = await openShift(server, scenario.owner, "Mon 15 Feb");
+  return { ...scenario, device };
 }

@@ -56,7 +56,7 @@ export function MoveShiftSheet(props: ShiftSheetProps): ReactNode {
   });
 
   function changeTimes(changes: Partial<LocalShiftTimes>): void {
-    change.clearOverlap();
+    change.clearFailure();
     setTimes({ ...times, ...changes });
   }
 

@@ -15,7 +15,7 @@ export function ReassignShiftSheet(props: ReassignShiftSheetProps): ReactNode {
   const { t } = useTranslation();
   const { shift, replacedCleaner, onClose } = props;
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
-  const { applyChange, pendingScope, refusedScope, overlap, clearOverlap } =
+  const { applyChange, pendingScope, refusedScope, overlap, clearFailure } =
     useShiftChange(useUpdateShift(shift.id), "updated", props);
   const remainingIds = replacedCleaner
     ? shift.cleanerIds.filter((id) => id !== replacedCleaner.id)
@@ -33,7 +33,7 @@ export function ReassignShiftSheet(props: ReassignShiftSheetProps): ReactNode {
       selectedIds={selectedIds}
       assignedIds={shift.cleanerIds}
       onPress={({ id }) => {
-        clearOverlap();
+        clearFailure();
         setSelectedIds([id]);
       }}
       footer={

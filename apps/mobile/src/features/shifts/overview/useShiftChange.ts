@@ -25,7 +25,8 @@ interface ShiftChange<Variables> {
   overlap: ShiftOverlapDetails | undefined;
   /** The scope of the attempt that caused `overlap`. */
   refusedScope: ShiftScope | undefined;
-  clearOverlap: () => void;
+  /** Removes the overlap, or the toast whose retry would send the previous choice. */
+  clearFailure: () => void;
 }
 
 /** Runs a sheet's change. An overlap keeps the sheet open for its banner; any other result shows in a toast. */
@@ -39,7 +40,15 @@ export function useShiftChange<Variables extends ScopedRequest>(
   const showErrorToast = useErrorToast();
   const overlap = findShiftOverlap(mutation.error);
 
+  function clearFailure(): void {
+    if (mutation.isError) {
+      mutation.reset();
+      toast.dismiss();
+    }
+  }
+
   async function applyChange(variables: Variables): Promise<void> {
+    toast.dismiss();
     try {
       const result = await mutation.mutateAsync(variables);
       haptics.play("success");
@@ -60,10 +69,6 @@ export function useShiftChange<Variables extends ScopedRequest>(
     pendingScope: mutation.isPending ? mutation.variables.scope : undefined,
     overlap,
     refusedScope: overlap && mutation.variables?.scope,
-    clearOverlap() {
-      if (overlap) {
-        mutation.reset();
-      }
-    },
+    clearFailure,
   };
 }
