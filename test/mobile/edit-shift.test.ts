@@ -6,7 +6,11 @@ import {
   pressControl,
 } from "../support/mobile/interactions";
 import { openSeriesShift, openShift } from "../support/mobile/shifts";
-import { completeShift, createCurrentShift } from "../support/scenarios";
+import {
+  completeShift,
+  createCurrentShift,
+  createTestShift,
+} from "../support/scenarios";
 import { buildTimes, getDayOfMonth, listShifts } from "../support/schedule";
 
 async function saveAsSeries(untilDate) {
@@ -137,4 +141,25 @@ test("extends a started shift that becomes a series in the same edit", async () 
     buildTimes("06:00", "09:00"),
     buildTimes("06:00", "09:00", "2027-01-14"),
   ]);
+});
+
+test("saves an edit of one shift after a later one of its series overlaps", async () => {
+  await openSeriesShift(({ owner, site, cleaner }) =>
+    createTestShift(
+      owner,
+      site,
+      [cleaner],
+      buildTimes("09:00", "10:00", "2027-02-22"),
+    ),
+  );
+  await pressButton("Edit shift");
+  await pickDateOrTime(/^Start/, "08:00");
+  await pressButton("Save changes");
+  await pressButton("This and all future shifts");
+  await screen.findByText("Ana Horvat already has a shift");
+
+  await pressButton("Save changes");
+  await pressButton("Only this shift");
+
+  expect(await screen.findByText("1 shift changed")).toBeOnTheScreen();
 });

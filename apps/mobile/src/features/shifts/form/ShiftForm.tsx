@@ -42,6 +42,9 @@ export function ShiftForm({
   const scopeSheet = useDisclosure();
   const { values, overlap } = form;
   const isStarted = shift !== undefined && isShiftStarted(shift);
+  // An overlap of the series may lie on a later date than this occurrence.
+  const canSaveSingleShift =
+    overlap?.scope === "future" && shift !== undefined && !form.isRuleEdited;
 
   function getSubmitLabel(): string {
     if (shift) {
@@ -67,7 +70,7 @@ export function ShiftForm({
       footer={
         <Button
           label={getSubmitLabel()}
-          isDisabled={overlap !== undefined}
+          isDisabled={overlap !== undefined && !canSaveSingleShift}
           isLoading={form.isSubmitting}
           onPress={handleSubmit}
         />
