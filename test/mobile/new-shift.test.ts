@@ -134,6 +134,21 @@ test("saves one shift with the latest input after a lost response", async () => 
   expect(await listShifts(owner)).toMatchObject([buildTimes("07:00", "12:00")]);
 });
 
+test("leaves one shift when Repeat is switched off after a series' lost response", async () => {
+  const { owner, device } = await fillNewShift();
+  await pressControl("switch", "Repeat");
+  device.isResponseLost.set(true);
+  await pressButton(/^Create \d+ shifts/);
+  await screen.findByText(/No answer from the server/);
+  device.isResponseLost.set(false);
+  await pressControl("switch", "Repeat");
+
+  await pressButton("Create shift");
+
+  await screen.findByText("1 shift created");
+  expect((await listShifts(owner)).map(getDayOfMonth)).toEqual([11]);
+});
+
 test("says before any input that an ended plan allows no new shift", async () => {
   const server = await createTestServer(addFakeBilling);
   const { owner } = await createStaffedCompany(server);

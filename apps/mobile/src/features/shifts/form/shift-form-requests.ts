@@ -1,3 +1,4 @@
+import { getIsoWeekday, toLocalDate } from "@tidyshift/domain/rules/calendar";
 import type {
   CreateShiftInput,
   UpdateShiftInput,
@@ -31,6 +32,15 @@ export function buildShiftInput(
       ? { weekdays, intervalWeeks, untilDate }
       : undefined,
   };
+}
+
+/** The repeat rule whose only occurrence is on the date of `start`. */
+export function buildSingleDateRule(
+  start: string,
+  timezone: string,
+): CreateShiftInput["recurrence"] {
+  const date = toLocalDate(start, timezone);
+  return { weekdays: [getIsoWeekday(date)], intervalWeeks: 1, untilDate: date };
 }
 
 /** Sends only what was edited, because "all future" applies each key to every occurrence. */

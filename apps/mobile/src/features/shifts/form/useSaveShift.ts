@@ -3,7 +3,7 @@ import type {
   Shift,
   ShiftScope,
 } from "@tidyshift/domain/schemas/shifts";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { toast } from "sonner-native";
 import { useMembership } from "../../../auth/membership-context";
@@ -11,7 +11,11 @@ import { useSaveRecord } from "../../../forms/useSaveRecord";
 import { usePorts } from "../../../ports/ports";
 import { describeShiftChange } from "../shift-messages";
 import { useCreateShift, useUpdateShift } from "../shift-queries";
-import { buildShiftChanges, buildShiftInput } from "./shift-form-requests";
+import {
+  buildShiftChanges,
+  buildShiftInput,
+  buildSingleDateRule,
+} from "./shift-form-requests";
 import { countPlannedShifts, type ShiftFormValues } from "./shift-form-values";
 
 /** Returns the function that saves the form's values and reports the result in a toast. */
@@ -25,14 +29,25 @@ export function useSaveShift(
   const [id] = useState(shift?.id ?? generateId);
   const createShift = useCreateShift();
   const updateShift = useUpdateShift(id);
+  const isSeriesCreatedRef = useRef(false);
   const saveNewShift = useSaveRecord<Omit<CreateShiftInput, "id">, Shift>({
     isNew: true,
-    create: (input) => createShift.mutateAsync({ id, ...input }),
-    update: (input) =>
-      updateShift.mutateAsync({
+    async create(input) {
+      const createdShift = await createShift.mutateAsync({ id, ...input });
+      isSeriesCreatedRef.current = createdShift.recurrence !== null;
+      return createdShift;
+    },
+    update({ recurrence, ...input }) {
+      // An unanswered attempt may have created a series before the user switched Repeat off.
+      if (!recurrence && isSeriesCreatedRef.current && input.start) {
+        recurrence = buildSingleDateRule(input.start, timezone);
+      }
+      return updateShift.mutateAsync({
         ...input,
-        scope: input.recurrence ? "future" : "single",
-      }),
+        recurrence,
+        scope: recurrence ? "future" : "single",
+      });
+    },
   });
 
   return async (values, scope) => {
