@@ -1,5 +1,6 @@
+import { TabBarLayoutCallbackContext } from "@react-navigation/bottom-tabs";
 import { useQueryClient } from "@tanstack/react-query";
-import type { ReactNode } from "react";
+import { useContext, type ReactNode } from "react";
 import { View } from "react-native";
 import { TabBar } from "../ui/TabBar";
 import { Tabs } from "./StackNavigator";
@@ -25,13 +26,23 @@ export function TabNavigator({
           ),
       }}
       tabBar={(props) => (
-        <View>
+        <TabBarFrame>
           {renderAccessory?.(props.state.routeNames[props.state.index])}
           <TabBar {...props} />
-        </View>
+        </TabBarFrame>
       )}
     >
       {children}
     </Tabs.Navigator>
+  );
+}
+
+/** Reports the height of the tab bar with its accessory, which the toasts clear. */
+function TabBarFrame({ children }: { children: ReactNode }): ReactNode {
+  const reportLayout = useContext(TabBarLayoutCallbackContext);
+  return (
+    <View onLayout={({ nativeEvent }) => reportLayout?.(nativeEvent.layout)}>
+      {children}
+    </View>
   );
 }

@@ -46,9 +46,9 @@ export function useQueueEvent(shift: Shift): QueueEvent {
       await outbox.enqueue(event);
       return true;
     } catch {
-      listUploadedPhotoIds(event).forEach(queuedPhotos.remove);
       haptics.play("error");
       toast.error(t("sync.storageFailed"));
+      listUploadedPhotoIds(event).forEach(queuedPhotos.remove);
       return false;
     }
   };

@@ -4,6 +4,7 @@ import { useContext, useEffect, useState, type ReactNode } from "react";
 import { Modal, Platform, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { FullWindowOverlay } from "react-native-screens";
+import { ScrollIntoViewContext } from "./ScrollIntoView";
 import { ToastHost } from "./ToastHost";
 
 interface ModalLayerProps {
@@ -44,7 +45,10 @@ export function ModalLayer({
       style={isHidden ? styles.hidden : styles.root}
       onAccessibilityEscape={onRequestClose}
     >
-      <TabBarLayoutContext value={undefined}>{children}</TabBarLayoutContext>
+      {/* The tab bar and the scroll view of the screen behind do not apply to this layer. */}
+      <TabBarLayoutContext value={undefined}>
+        <ScrollIntoViewContext value={null}>{children}</ScrollIntoViewContext>
+      </TabBarLayoutContext>
       <ToastHost />
     </GestureHandlerRootView>
   );

@@ -1,10 +1,9 @@
-import {
-  TabBarLayoutCallbackContext,
-  type BottomTabBarProps,
-  type BottomTabNavigationOptions,
+import type {
+  BottomTabBarProps,
+  BottomTabNavigationOptions,
 } from "@react-navigation/bottom-tabs";
 import type { LucideIcon } from "lucide-react-native";
-import { useContext, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { Icon } from "./Icon";
 import { pressedStyle } from "./motion";
@@ -35,7 +34,6 @@ export function TabBar({
   insets,
 }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
-  const reportLayout = useContext(TabBarLayoutCallbackContext);
 
   function selectTab(route: { key: string; name: string }): void {
     navigation.emit({
@@ -49,7 +47,6 @@ export function TabBar({
   return (
     <View
       role="tablist"
-      onLayout={({ nativeEvent }) => reportLayout?.(nativeEvent.layout)}
       style={[
         styles.bar,
         { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.xs) },

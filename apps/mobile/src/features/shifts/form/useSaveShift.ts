@@ -37,11 +37,12 @@ export function useSaveShift(
       isSeriesCreatedRef.current = createdShift.recurrence !== null;
       return createdShift;
     },
-    update({ recurrence, ...input }) {
+    update(input) {
       // An unanswered attempt may have created a series before the user switched Repeat off.
-      if (!recurrence && isSeriesCreatedRef.current && input.start) {
-        recurrence = buildSingleDateRule(input.start, timezone);
-      }
+      const recurrence =
+        !input.recurrence && isSeriesCreatedRef.current && input.start
+          ? buildSingleDateRule(input.start, timezone)
+          : input.recurrence;
       return updateShift.mutateAsync({
         ...input,
         recurrence,
