@@ -4,14 +4,14 @@ import {
   createCurrentShift,
   createStaffedCompany,
 } from "../../support/scenarios";
-import { buildTimes } from "../../support/schedule";
+import { buildTimes, listQueuedNotices } from "../../support/schedule";
 import { test } from "../../support/server-test";
 import { TEST_DATE, toBerlinInstant } from "../../support/times";
 
 const WEEK_QUERY = "from=2027-01-11&to=2027-01-17";
 
-async function getLatestAbsenceEvent(owner) {
-  return (await owner.get("/activity-events?kind=absence")).items[0];
+async function listAbsenceEvents(owner) {
+  return (await owner.get("/activity-events?kind=absence")).items;
 }
 
 test("refuses an absence for a deactivated member", async ({ server }) => {
@@ -74,10 +74,12 @@ test("logs a new absence with the member's name", async ({ server }) => {
 
   await createTestAbsence(owner, cleaner);
 
-  expect(await getLatestAbsenceEvent(owner)).toMatchObject({
-    action: "absence.created",
-    details: { name: "Ana Horvat" },
-  });
+  expect(await listAbsenceEvents(owner)).toMatchObject([
+    {
+      action: "absence.created",
+      details: { name: "Ana Horvat" },
+    },
+  ]);
 });
 
 test("logs a change of an absence's kind", async ({ server }) => {
@@ -86,12 +88,15 @@ test("logs a change of an absence's kind", async ({ server }) => {
 
   await owner.patch(`/absences/${absence.id}`, { kind: "other" });
 
-  expect(await getLatestAbsenceEvent(owner)).toMatchObject({
-    action: "absence.updated",
-    details: {
-      changes: [{ field: "absenceKind", before: "sick", after: "other" }],
+  expect(await listAbsenceEvents(owner)).toMatchObject([
+    {
+      action: "absence.updated",
+      details: {
+        changes: [{ field: "absenceKind", before: "sick", after: "other" }],
+      },
     },
-  });
+    { action: "absence.created" },
+  ]);
 });
 
 test("logs the deletion of an absence", async ({ server }) => {
@@ -100,7 +105,10 @@ test("logs the deletion of an absence", async ({ server }) => {
 
   await owner.delete(`/absences/${absence.id}`);
 
-  expect((await getLatestAbsenceEvent(owner)).action).toBe("absence.deleted");
+  expect(await listAbsenceEvents(owner)).toMatchObject([
+    { action: "absence.deleted" },
+    { action: "absence.created" },
+  ]);
 });
 
 test("shows an absence in the schedule", async ({ server }) => {
@@ -140,6 +148,18 @@ test("shows an absence in the member's own timesheet", async ({ server }) => {
   expect(
     (await cleaner.get(`/timesheets/${cleaner.memberId}?${WEEK_QUERY}`)).days,
   ).toMatchObject([{ date: TEST_DATE, absenceKind: "sick" }]);
+});
+
+test("raises no late notice for a cleaner who reported sick", async ({
+  server,
+}) => {
+  const { cleaner } = await createCurrentShift(server);
+  await createTestAbsence(cleaner, cleaner);
+
+  server.clock.setTime(toBerlinInstant("06:20"));
+  await server.runJobs();
+
+  expect(await listQueuedNotices(server, "late_clock_in")).toEqual([]);
 });
 
 test("lists the cleaner as late again once the absence is removed", async ({

@@ -12,15 +12,17 @@ import {
 import { listQueuedNotices } from "../../support/schedule";
 import { test } from "../../support/server-test";
 
-test("returns the same absence for a repeated sick report", async ({
+test("returns the same absence for a sick report sent twice at once", async ({
   server,
 }) => {
   const { cleaner } = await createCurrentShift(server);
-  const absence = await createTestAbsence(cleaner, cleaner);
+  const id = randomUUID();
 
-  expect(await createTestAbsence(cleaner, cleaner, { id: absence.id })).toEqual(
-    absence,
+  const [first, second] = await Promise.all(
+    [1, 2].map(() => createTestAbsence(cleaner, cleaner, { id })),
   );
+
+  expect(second).toEqual(first);
 });
 
 test("queues one notice for a sick report sent twice at once", async ({

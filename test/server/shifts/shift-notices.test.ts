@@ -136,5 +136,8 @@ test("reports a restore", async ({ server }) => {
   await owner.post(`/shifts/${shift.id}/restore`);
 
   const notices = await listQueuedNotices(server, "shift_changed");
-  expect(notices.map(({ payload }) => payload.change)).toContain("restored");
+  expect(notices.map(({ payload }) => payload.change).sort()).toEqual([
+    "canceled",
+    "restored",
+  ]);
 });

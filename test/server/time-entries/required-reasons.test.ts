@@ -44,3 +44,11 @@ test.for([undefined, "  "])(
     ).rejects.toMatchObject(REJECTION);
   },
 );
+
+test("refuses to void an entry with a blank reason", async ({ server }) => {
+  const { owner, timeEntry } = await createClosedEntry(server);
+
+  await expect(
+    correctEntry(owner, timeEntry, { status: "voided", editReason: "  " }),
+  ).rejects.toMatchObject(REJECTION);
+});
