@@ -5,12 +5,12 @@ import {
   pressButton,
   pressControl,
 } from "../support/mobile/interactions";
-import { openSeriesShift, openShift } from "../support/mobile/shifts";
 import {
-  completeShift,
-  createCurrentShift,
-  createTestShift,
-} from "../support/scenarios";
+  openSeriesShift,
+  openSeriesShiftBeforeConflict,
+  openShift,
+} from "../support/mobile/shifts";
+import { completeShift, createCurrentShift } from "../support/scenarios";
 import { buildTimes, getDayOfMonth, listShifts } from "../support/schedule";
 
 async function saveAsSeries(untilDate) {
@@ -144,14 +144,7 @@ test("extends a started shift that becomes a series in the same edit", async () 
 });
 
 test("saves an edit of one shift after a later one of its series overlaps", async () => {
-  await openSeriesShift(({ owner, site, cleaner }) =>
-    createTestShift(
-      owner,
-      site,
-      [cleaner],
-      buildTimes("09:00", "10:00", "2027-02-22"),
-    ),
-  );
+  await openSeriesShiftBeforeConflict();
   await pressButton("Edit shift");
   await pickDateOrTime(/^Start/, "08:00");
   await pressButton("Save changes");

@@ -2,7 +2,11 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { createTestDamageReport } from "../support/damage-reports";
 import { createTestServer, setAirplaneMode } from "../support/mobile/app";
 import { pressButton, pressControl } from "../support/mobile/interactions";
-import { openSeriesShift, openShift } from "../support/mobile/shifts";
+import {
+  openSeriesShift,
+  openSeriesShiftBeforeConflict,
+  openShift,
+} from "../support/mobile/shifts";
 import { createCompletedVisit } from "../support/portal";
 import {
   createCurrentShift,
@@ -144,14 +148,7 @@ test("leads an owner from their own shift to the clock", async () => {
 });
 
 test("still offers to move one shift after a later one of its series overlaps", async () => {
-  await openSeriesShift(({ owner, site, cleaner }) =>
-    createTestShift(
-      owner,
-      site,
-      [cleaner],
-      buildTimes("09:00", "10:00", "2027-02-22"),
-    ),
-  );
+  await openSeriesShiftBeforeConflict();
   await pressButton("Move");
   await pressControl("radio", "08:00");
 

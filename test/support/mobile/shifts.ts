@@ -1,4 +1,5 @@
-import { createFebruarySeries } from "../schedule";
+import { createTestShift } from "../scenarios";
+import { buildTimes, createFebruarySeries } from "../schedule";
 import { toBerlinInstant } from "../times";
 import { createTestServer, openApp } from "./app";
 import { pressButton, pressControl } from "./interactions";
@@ -19,4 +20,16 @@ export async function openSeriesShift(arrange) {
   server.clock.setTime(toBerlinInstant("05:00", "2027-02-15"));
   const device = await openShift(server, scenario.owner, "Mon 15 Feb");
   return { ...scenario, device };
+}
+
+/** Like `openSeriesShift`. The cleaner has another shift from 09:00 to 10:00 on Monday 22 February. */
+export function openSeriesShiftBeforeConflict() {
+  return openSeriesShift(({ owner, site, cleaner }) =>
+    createTestShift(
+      owner,
+      site,
+      [cleaner],
+      buildTimes("09:00", "10:00", "2027-02-22"),
+    ),
+  );
 }

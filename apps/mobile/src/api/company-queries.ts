@@ -13,7 +13,7 @@ import type { Page } from "@tidyshift/domain/schemas/pagination";
 import { useSession } from "../auth/auth-context";
 import { useMembership } from "../auth/membership-context";
 import { readResponse, type ApiClient, type ApiResult } from "./api-client";
-import { refetchAfterChange } from "./refetch-after-change";
+import { reloadChangedData } from "./reload-changed-data";
 import { useErrorToast } from "./useErrorToast";
 
 export interface CompanyApi {
@@ -134,7 +134,7 @@ export function useCompanyMutation<Data, Variables = void>(
     mutationFn: (variables: Variables) =>
       readResponse(request(companyApi, variables)),
     // The account is included, because it holds the company's settings and the user's own name and role.
-    onSuccess: () => void refetchAfterChange(queryClient),
+    onSuccess: () => void reloadChangedData(queryClient),
   });
 }
 

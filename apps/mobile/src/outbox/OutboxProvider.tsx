@@ -10,7 +10,7 @@ import { useTranslation } from "react-i18next";
 import { toast } from "sonner-native";
 import { describeErrorCode } from "../api/api-error";
 import type { ReadCache } from "../api/query-cache";
-import { refetchAfterChange } from "../api/refetch-after-change";
+import { reloadChangedData } from "../api/reload-changed-data";
 import { useSession } from "../auth/auth-context";
 import { saveAcknowledgedEvent } from "../features/my-schedule/own-schedule-cache";
 import { usePorts } from "../ports/ports";
@@ -79,7 +79,7 @@ export function OutboxProvider({
         previousState.pendingEvents.length > 0 &&
         state.pendingEvents.length === 0
       ) {
-        void refetchAfterChange(readCache.queryClient, {
+        void reloadChangedData(readCache.queryClient, {
           queryKey: ["company"],
         });
       }

@@ -1,17 +1,16 @@
 import { capitalizeText } from "@tidyshift/locales/formatters";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useFormatters } from "../i18n/FormattersProvider";
 import { Text } from "./Text";
-import { MAX_FONT_SCALE } from "./tokens";
+import { useTextScale } from "./useTextScale";
 
 const DAY_LABEL_WIDTH = 40;
 
 /** The width of a DayLabel, which grows with its text. */
 export function useDayLabelWidth(): number {
-  const { fontScale } = useWindowDimensions();
-  return DAY_LABEL_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  return DAY_LABEL_WIDTH * useTextScale();
 }
 
 /** The weekday, or "Today", above the day of the month, at the start of a row. Without `date` it only keeps the space. */

@@ -1,8 +1,9 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Icon } from "./Icon";
-import { MAX_FONT_SCALE, typography, type ColorName } from "./tokens";
+import { typography, type ColorName } from "./tokens";
+import { useTextScale } from "./useTextScale";
 
 interface LineIconProps {
   icon: LucideIcon;
@@ -12,9 +13,7 @@ interface LineIconProps {
 
 /** An icon that is centered on the first line of the small text beside it, at any font scale. */
 export function LineIcon(props: LineIconProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
-  const height =
-    typography.bodySmall.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
+  const height = typography.bodySmall.lineHeight * useTextScale();
   return (
     <View style={[styles.line, { height }]}>
       <Icon {...props} />

@@ -1,8 +1,8 @@
 import type { SiteAnalytics } from "@tidyshift/domain/schemas/analytics";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
 import { useFormatters } from "../../i18n/FormattersProvider";
-import { MAX_FONT_SCALE, type ColorName } from "../../ui/tokens";
+import type { ColorName } from "../../ui/tokens";
+import { useTextScale } from "../../ui/useTextScale";
 import { useFormatHours } from "./useFormatHours";
 
 /** From this total on, three amounts with decimals leave no room for the name. */
@@ -52,7 +52,7 @@ export function useSiteColumns(totals: SiteFigures): SiteColumns {
   const { t } = useTranslation();
   const { formatMoney, formatShortMoney, formatNumber } = useFormatters();
   const formatHours = useFormatHours();
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   const isRounded = [totals.revenue, totals.cost].some(
     (amount) => Number(amount) >= MIN_ROUNDED_TOTAL,
   );
@@ -100,9 +100,7 @@ export function useSiteColumns(totals: SiteFigures): SiteColumns {
 
   return {
     columns,
-    columnWidth:
-      Math.max(MIN_COLUMN_WIDTH, ...textWidths) *
-      Math.min(fontScale, MAX_FONT_SCALE),
+    columnWidth: Math.max(MIN_COLUMN_WIDTH, ...textWidths) * textScale,
     hasAmounts,
     isRounded,
   };

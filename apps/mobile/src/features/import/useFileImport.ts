@@ -4,7 +4,7 @@ import type {
   ImportKind,
   ImportResult,
 } from "@tidyshift/domain/schemas/imports";
-import { refetchAfterChange } from "../../api/refetch-after-change";
+import { reloadChangedData } from "../../api/reload-changed-data";
 import { useErrorToast } from "../../api/useErrorToast";
 import { useSession } from "../../auth/auth-context";
 import { useMembership } from "../../auth/membership-context";
@@ -45,7 +45,7 @@ export function useFileImport(
   const saveMutation = useMutation({
     mutationFn: (upload: ImportUpload) =>
       uploadImport(session, companyId, { ...upload, dryRun: false }),
-    onSuccess: () => void refetchAfterChange(queryClient),
+    onSuccess: () => void reloadChangedData(queryClient),
   });
   const upload = previewMutation.variables;
 

@@ -2,7 +2,7 @@ import { StackActions, type NavigationAction } from "@react-navigation/native";
 import { useQueryClient } from "@tanstack/react-query";
 import { pushDataSchema } from "@tidyshift/domain/schemas/notifications";
 import { useEffect, useEffectEvent, type ReactNode } from "react";
-import { refetchAfterChange } from "../../api/refetch-after-change";
+import { reloadChangedData } from "../../api/reload-changed-data";
 import { useCompanySelection } from "../../auth/membership-context";
 import type { StackRoutes } from "../../navigation/routes";
 import { usePorts } from "../../ports/ports";
@@ -57,9 +57,9 @@ export function PushNotifications({
   useEffect(
     () =>
       push.subscribe({
-        onMessage: () => void refetchAfterChange(queryClient),
+        onMessage: () => void reloadChangedData(queryClient),
         onTap() {
-          void refetchAfterChange(queryClient);
+          void reloadChangedData(queryClient);
           openTappedMessage();
         },
         onTokenChange: syncRegistration,

@@ -3,8 +3,8 @@ import CreditCardIcon from "lucide-react-native/icons/credit-card";
 import type { ComponentProps, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useMembership } from "../../auth/membership-context";
-import { useStackNavigation } from "../../navigation/routes";
 import { Banner } from "../../ui/Banner";
+import { useViewPlanAction } from "./useViewPlanAction";
 
 interface PlanStatusBannerProps {
   status: PlanStatus;
@@ -33,18 +33,7 @@ export function PlanStatusBanner({
 
 /** The dashboard's notice, which only owners see. */
 export function PlanBanner(): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useStackNavigation();
-  const { role, company } = useMembership();
-  return (
-    role === "owner" && (
-      <PlanStatusBanner
-        status={company.planStatus}
-        action={{
-          label: t("plan.view"),
-          onPress: () => navigation.navigate("Plan"),
-        }}
-      />
-    )
-  );
+  const { planStatus } = useMembership().company;
+  const action = useViewPlanAction();
+  return action && <PlanStatusBanner status={planStatus} action={action} />;
 }

@@ -11,6 +11,7 @@ import { useStackNavigation } from "../../../navigation/routes";
 import { Banner } from "../../../ui/Banner";
 import { Button } from "../../../ui/Button";
 import { useDisclosure } from "../../../ui/useDisclosure";
+import { useViewPlanAction } from "../../plan/useViewPlanAction";
 import { isShiftStarted } from "../display-status";
 import { OverlapBanner } from "../OverlapBanner";
 import { EditScopeSheet } from "./EditScopeSheet";
@@ -28,7 +29,8 @@ export function ShiftForm({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { role, company } = useMembership();
+  const { planStatus } = useMembership().company;
+  const viewPlanAction = useViewPlanAction();
   const form = useShiftForm(shift, prefill, (savedShift) => {
     // An edit of the series can remove the occurrence that the overview below shows.
     const previousRoute = navigation.getState().routes.at(-2);
@@ -76,19 +78,12 @@ export function ShiftForm({
         />
       }
     >
-      {shift === undefined && company.planStatus === "canceled" && (
+      {shift === undefined && planStatus === "canceled" && (
         <Banner
           tone="danger"
           icon={CreditCardIcon}
           title={t("errors.plan_canceled")}
-          action={
-            role === "owner"
-              ? {
-                  label: t("plan.view"),
-                  onPress: () => navigation.navigate("Plan"),
-                }
-              : undefined
-          }
+          action={viewPlanAction}
         />
       )}
       {isStarted && (
